@@ -1,0 +1,25 @@
+import { invalidField, parseInput, Refusal } from '../support/refusal.js';
+
+/**
+ * Calls `use({stream, fileName, …fields})` with a multipart body's one file, and the fields that came before
+ * it, checked by `schema`. Whatever `use` leaves unread is dropped, so that the client can read the reply.
+ */
+export async function withUploadedFile(request, schema, use) {
+  const part = await request.file().catch(() => {
+    throw new Refusal(422, 'malformed');
+  });
+  if (!part) throw invalidField('file', 'required');
+  try {
+    const fields = Object.fromEntries(
+      Object.entries(part.fields).map(([name, field]) => [name, field.value]),
+    );
+    const fileName = (part.filename ?? '')
+      .toWellFormed()
+      .replace(/\p{Cc}/gu, '')
+      .normalize('NFC')
+      .slice(-255);
+    return await use({ ...parseInput(schema, fields), stream: part.file, fileName });
+  } finally {
+    part.file.resume();
+  }
+}

@@ -1,0 +1,74 @@
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+
+// Noto Sans JP has name characters such as 𠮷, which the app's own font lacks.
+const readFont = (weight) =>
+  fs.readFileSync(
+    createRequire(import.meta.url).resolve(
+      `@expo-google-fonts/noto-sans-jp/${weight}/NotoSansJP_${weight}.ttf`,
+    ),
+  );
+const FONTS = { regular: readFont('400Regular'), bold: readFont('700Bold') };
+
+const [INK, MUTED, BRAND, RULE, TINT] = ['#111827', '#4b5563', '#15803d', '#d1d5db', '#dcfce7'];
+const CELL = { border: [0, 0, 0.5, 0], borderColor: RULE, padding: [3, 4] };
+
+function drawTable(pdf, { columns, rows }) {
+  const cellsOf = (cells, style) =>
+    cells.map((text, index) => ({
+      text: String(text ?? ''),
+      align: { x: columns[index].right ? 'right' : 'left' },
+      ...style,
+    }));
+  const bold = { font: { src: 'bold' } };
+  pdf
+    .font('regular')
+    .fontSize(columns.length > 8 ? 7 : 9)
+    .table({
+      columnStyles: columns.map(({ width = '*' }) => width),
+      defaultStyle: CELL,
+      data: [
+        cellsOf(
+          columns.map(({ title }) => title),
+          { ...bold, backgroundColor: TINT },
+        ),
+        ...rows.map((row) => cellsOf(row.cells, row.bold && bold)),
+      ],
+    });
+}
+
+function drawBlock(pdf, block) {
+  pdf.fillColor(INK).moveDown(0.6);
+  if (block.heading) pdf.font('bold').fontSize(12).text(block.heading);
+  else if (block.columns) drawTable(pdf, block);
+  else if (block.facts)
+    pdf
+      .font('regular')
+      .fontSize(10)
+      .table({
+        columnStyles: [120, '*'],
+        defaultStyle: CELL,
+        data: block.facts.map(([label, value]) => [
+          { text: label, textColor: MUTED },
+          { text: String(value), textColor: INK },
+        ]),
+      });
+  else pdf.font('regular').fontSize(10).text(block.text);
+}
+
+export default function drawPdf({ title, blocks, landscape }) {
+  const pdf = new PDFDocument({
+    size: 'A4',
+    layout: landscape ? 'landscape' : 'portrait',
+    margin: 40,
+    font: null,
+    info: { Title: title },
+  });
+  for (const [name, bytes] of Object.entries(FONTS)) pdf.registerFont(name, bytes);
+  pdf.font('bold').fontSize(18).fillColor(BRAND).text(title).fontSize(10);
+  for (const block of blocks) drawBlock(pdf, block);
+  pdf.end();
+  return buffer(pdf);
+}

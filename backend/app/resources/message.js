@@ -1,0 +1,4 @@
+export function messageResource(row) {
+  const media = row.media ? JSON.parse(row.media) : [];
+  return { ...row, media, mediaIds: media.map(({ id }) => id) };
+}

@@ -1,0 +1,72 @@
+import { unique } from '#common/collections.js';
+import { announce } from '../events/announce.js';
+import { nextStamp, saveThreads, SIDES } from '../models/threads.js';
+import { messageResource } from '../resources/message.js';
+import { newId } from '../support/ids.js';
+
+function stampedRow({
+  thread,
+  sender,
+  kind,
+  id = newId(),
+  clientId = null,
+  text = null,
+  media = [],
+  documentId = null,
+  requestId = null,
+}) {
+  const sentAt = nextStamp(thread);
+  return {
+    id,
+    threadId: thread.id,
+    senderId: sender.id,
+    senderRole: sender.role,
+    senderName: sender.displayName,
+    clientId,
+    kind,
+    text,
+    media: media.length > 0 ? JSON.stringify(media) : null,
+    documentId,
+    requestId,
+    sentAt,
+    changedAt: sentAt,
+    deletedAt: null,
+  };
+}
+
+/**
+ * The one way into a thread. Each draft is `{thread, sender, kind, …}`, with its thread locked. Resolves to a
+ * Message for each draft, or null where that sender has used the `clientId` before.
+ */
+export async function appendMessages(tx, drafts) {
+  const rows = drafts.map(stampedRow);
+  const inserted = await tx.db
+    .insertInto('messages')
+    .values(rows)
+    .onConflict((conflict) => conflict.columns(['senderId', 'clientId']).doNothing())
+    .returning('id')
+    .execute();
+  const insertedIds = new Set(inserted.map(({ id }) => id));
+
+  const messages = rows.map((row, index) => {
+    if (!insertedIds.has(row.id)) return null;
+    const { thread } = drafts[index];
+    thread.lastMessageAt = row.sentAt;
+    thread[SIDES[SIDES[row.senderRole].other].unread] += 1;
+    const message = messageResource(row);
+    announce(tx, thread, 'message.created', message);
+    return message;
+  });
+  await saveThreads(tx, unique(drafts.map(({ thread }) => thread)));
+  return messages;
+}
+
+export async function findSentMessage(ctx, senderId, clientId) {
+  const row = await ctx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where('senderId', '=', senderId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+  return row && messageResource(row);
+}

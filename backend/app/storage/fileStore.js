@@ -1,0 +1,57 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+async function syncToDisk(target) {
+  const handle = await fs.open(target);
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Files under `DATA_DIR/files`, by storage key. Nothing there is partial: bytes arrive in `incoming` first. */
+export async function openFileStore(dataDir) {
+  const root = path.join(dataDir, 'files');
+  const incoming = path.join(dataDir, 'incoming');
+  await Promise.all([root, incoming].map((folder) => fs.mkdir(folder, { recursive: true })));
+  const pathOf = (storageKey) => path.join(root, storageKey);
+
+  return {
+    root,
+    incoming,
+    pathOf,
+
+    /** Writes a stream, or a list of buffers, to a temporary file: `{path, sizeBytes, sha256}`. Then `keep` or `discard` it. */
+    async receive(source) {
+      const file = { path: path.join(incoming, randomUUID()), sizeBytes: 0 };
+      const hash = createHash('sha256');
+      async function* measure(chunks) {
+        for await (const chunk of chunks) {
+          hash.update(chunk);
+          file.sizeBytes += chunk.length;
+          yield chunk;
+        }
+      }
+      await pipeline(source, measure, createWriteStream(file.path)).catch(async (error) => {
+        await this.discard(file);
+        throw error;
+      });
+      return { ...file, sha256: hash.digest('hex') };
+    },
+
+    /** Resolves to `{storageKey, sizeBytes, sha256}` once the file would survive a power cut. */
+    async keep({ path: temporary, sizeBytes, sha256 }) {
+      const name = path.basename(temporary);
+      const storageKey = `${name.slice(0, 2)}/${name}`;
+      const folder = path.dirname(pathOf(storageKey));
+      await syncToDisk(temporary);
+      if (await fs.mkdir(folder, { recursive: true })) await syncToDisk(root);
+      await fs.rename(temporary, pathOf(storageKey));
+      await syncToDisk(folder);
+      return { storageKey, sizeBytes, sha256 };
+    },
+
+    discard: (file) => fs.rm(file.path, { force: true }),
+    remove: (storageKey) => fs.rm(pathOf(storageKey), { force: true }),
+  };
+}

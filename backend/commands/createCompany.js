@@ -1,0 +1,21 @@
+import { describeIssue } from '#common/schemas/fields.js';
+import { newCompany } from '#common/schemas/accounts.js';
+import { closeContext, openContext } from '../app/context.js';
+import { createCompany } from '../app/services/companies.js';
+import { translator } from '../app/support/translate.js';
+import { readSettings } from '../config/settings.js';
+
+export default async function createCompanyCommand(options) {
+  const { data, error } = newCompany.safeParse(options);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw new Error(`--${path[0]}: ${describeIssue(translator('en'), message)}`);
+  }
+  const ctx = await openContext(readSettings(process.env));
+  try {
+    await createCompany(ctx, data);
+    console.log(`Created ${data.name}. Sign in to the app as ${data.manager}.`);
+  } finally {
+    await closeContext(ctx);
+  }
+}

@@ -1,0 +1,36 @@
+import { OWNED } from '../schemaBuilder.js';
+
+export async function up({ table, unique }) {
+  // `clock` is the last stamp given in the thread. The read markers are stamps too.
+  await table('threads', {
+    ...OWNED,
+    clock: 'text',
+    lastMessageAt: 'text?',
+    readOwner: 'text',
+    readManager: 'text',
+    unreadOwner: 'int=0',
+    unreadManager: 'int=0',
+  });
+  await unique('threads', ['companyId', 'ownerId']);
+
+  // `media` is a JSON list that describes each photo and video.
+  await table('messages', {
+    id: 'text',
+    threadId: 'threads.id',
+    senderId: 'text',
+    senderRole: 'text',
+    senderName: 'text',
+    clientId: 'text?',
+    kind: 'text',
+    text: 'text?',
+    media: 'text?',
+    documentId: 'text?',
+    requestId: 'text?',
+    sentAt: 'text',
+    changedAt: 'text',
+    deletedAt: 'text?',
+  });
+  await unique('messages', ['senderId', 'clientId']);
+  await unique('messages', ['threadId', 'sentAt']);
+  await unique('messages', ['threadId', 'changedAt']);
+}

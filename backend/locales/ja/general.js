@@ -1,0 +1,12 @@
+export default {
+  errors: {
+    not_found: '見つかりませんでした。削除された可能性があります。',
+    invalid: '入力内容をご確認ください。',
+    malformed: '送信内容を読み取れませんでした。',
+    too_large: '送信内容が大きすぎます。',
+    unsupported_type: 'この形式には対応していません。',
+    too_many_tries: '操作の回数が上限に達しました。{{minutes}}分後にもう一度お試しください。',
+    link_expired: 'リンクの有効期限が切れました。もう一度ファイルを開いてください。',
+    server_error: 'サーバーでエラーが発生しました。もう一度お試しください。',
+  },
+};

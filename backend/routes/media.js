@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { MEDIA_PURPOSES } from '#common/enums.js';
+import { byId, id } from '#common/schemas/fields.js';
+import { LINKED, PUBLIC } from '../app/http/access.js';
+import { asDownload } from '../app/http/download.js';
+import { withUploadedFile } from '../app/http/uploadedFile.js';
+import { FILE_PATH, linkToFile, openFileLink } from '../app/services/fileLinks.js';
+import { storeUpload } from '../app/services/uploads.js';
+
+const PURPOSE_OF_TYPE = { image: 'photo', video: 'video' };
+
+const uploadFields = z
+  .object({
+    mime: z.string(),
+    size: z.coerce.number().int().min(0),
+    clientId: id.optional(),
+    purpose: z.enum(MEDIA_PURPOSES).optional(),
+  })
+  .transform((fields) => ({
+    ...fields,
+    purpose: fields.purpose ?? PURPOSE_OF_TYPE[/^(image|video)\//.exec(fields.mime)?.[1]] ?? 'document',
+  }));
+
+export default async function mediaRoutes(app, { ctx }) {
+  app.post('/media', { config: LINKED }, (request) =>
+    withUploadedFile(request, uploadFields, (upload) => storeUpload(ctx, request.actor, upload)),
+  );
+  app.get('/media/:id', { schema: { params: byId } }, ({ actor, params }) =>
+    linkToFile(ctx, actor, 'media', params.id),
+  );
+  app.get('/documents/:id/file', { schema: { params: byId } }, ({ actor, params }) =>
+    linkToFile(ctx, actor, 'document', params.id),
+  );
+
+  app.get(
+    FILE_PATH,
+    { config: PUBLIC, schema: { querystring: z.object({ token: z.string() }) } },
+    async ({ query }, reply) => {
+      const file = await openFileLink(ctx, query.token);
+      return asDownload(reply, file).sendFile(file.storageKey, { contentType: false, cacheControl: false });
+    },
+  );
+}

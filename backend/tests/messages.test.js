@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { makePdf, sendDocument, sendMessage } from './support/records.js';
+import { useServer } from './support/server.js';
+
+const server = await useServer();
+const manager = await server.addManager();
+
+test('a burst with repeats is stored once each, in order', async () => {
+  const owner = await server.addOwner(manager);
+  const socket = await owner.openSocket();
+  const sends = Array.from({ length: 30 }, (_, index) => ({
+    threadId: owner.threadId,
+    clientId: randomUUID(),
+    text: `${index}`,
+  }));
+  for (const send of [...sends, ...sends]) socket.sendFrame('message.send', send);
+  socket.sendFrame('message.send', { threadId: 'unknown', clientId: 'last', text: 'x' });
+  assert.equal((await socket.received('message.refused')).code, 'not_found');
+  socket.close();
+
+  const stored = await manager.all(`/threads/${owner.threadId}/messages`, {
+    since: '2000-01-01T00:00:00Z',
+    limit: 7,
+  });
+  assert.deepEqual(
+    stored.map(({ text }) => text),
+    sends.map(({ text }) => text),
+  );
+  assert.equal(new Set(stored.map(({ sentAt }) => sentAt)).size, 30);
+  assert.equal((await manager.all('/threads', { ownerId: owner.user.id }))[0].unreadManager, 30);
+});
+
+test('the read marker only moves forward', async () => {
+  const owner = await server.addOwner(manager);
+  const sent = [];
+  for (const text of ['一', '二', '三']) sent.push(await sendMessage(manager, owner, { text }));
+  const read = async ({ sentAt }) =>
+    (await owner.post(`/threads/${owner.threadId}/read`, { upTo: sentAt })).unreadOwner;
+  assert.deepEqual([await read(sent[1]), await read(sent[0]), await read(sent[2])], [1, 1, 0]);
+});
+
+test('a document comes back byte for byte after a restart', async () => {
+  const owner = await server.addOwner(manager);
+  const bytes = await makePdf();
+  const { documentId } = await sendDocument(manager, owner, { bytes });
+  await server.restart();
+  assert.deepEqual(await owner.download(`/documents/${documentId}/file`), bytes);
+});

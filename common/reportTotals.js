@@ -1,0 +1,21 @@
+import { CATEGORIES, INCOME_CATEGORIES } from './enums.js';
+
+export const directionOf = (category) => (INCOME_CATEGORIES.includes(category) ? 'income' : 'expense');
+
+/** `{income, expense, net}` of anything with a category and an amount. */
+export function totalsOf(lines) {
+  const sums = { income: 0, expense: 0 };
+  for (const { category, amount } of lines) sums[directionOf(category)] += amount;
+  return { ...sums, net: sums.income - sums.expense };
+}
+
+/** `{category, direction, amount}` for each category that has lines, income first. */
+export function categoriesOf(lines) {
+  const sums = new Map();
+  for (const { category, amount } of lines) sums.set(category, (sums.get(category) ?? 0) + amount);
+  return CATEGORIES.filter((category) => sums.has(category)).map((category) => ({
+    category,
+    direction: directionOf(category),
+    amount: sums.get(category),
+  }));
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../enums.js';
+import { INVITE_CODE_LENGTH } from '../limits.js';
+import { id, line, optional, text, typedCode } from './fields.js';
+
+export const email = typedCode.transform((value) => value.toLowerCase()).pipe(z.email('email').max(254));
+
+// Codes are shown and read out in groups, so people type dashes between them.
+const groupedCode = typedCode.transform((value) => value.replace(/[-‐−–ー]/g, '').toUpperCase());
+
+export const codeRequest = z.object({ email });
+
+export const codeCheck = z.object({
+  email,
+  code: groupedCode.pipe(z.string().regex(/^\d{6}$/, 'signInCode')),
+});
+
+export const profileChange = z
+  .object({
+    displayName: line(),
+    language: z.enum(LANGUAGES),
+    notifyMessages: z.boolean(),
+    notifyRequests: z.boolean(),
+    notifyReports: z.boolean(),
+    pushToken: optional(text(1000)),
+  })
+  .partial();
+
+export const newInvitation = z
+  .object({ ownerName: line().optional(), ownerId: id.optional() })
+  .refine(({ ownerName, ownerId }) => ownerName || ownerId, { path: ['ownerName'], message: 'required' });
+
+export const invitationAcceptance = z.object({
+  code: groupedCode.pipe(z.string().regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), 'inviteCode')),
+});
+
+export const newCompany = z.object({ name: line(), manager: email });

@@ -1,0 +1,25 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { compareNames, isBlank, matchesSearch, searchTextOf } from '../text.js';
+
+test('names sort naturally', () => {
+  assert.deepEqual(['1001', '１０２', 'B1', '101', 'a2'].sort(compareNames), [
+    '101',
+    '１０２',
+    '1001',
+    'a2',
+    'B1',
+  ]);
+});
+
+test('search ignores width, case, kana and spacing', () => {
+  const record = searchTextOf('佐藤 花子', 'ｻｸﾗハイツ １０１');
+  assert.deepEqual(
+    ['佐藤花子', 'さくら 101', '佐藤 102'].map((query) => matchesSearch(record, query)),
+    [true, true, false],
+  );
+});
+
+test('an ideographic space is blank', () => {
+  assert.deepEqual(['\u3000\n', null, ' a'].map(isBlank), [true, true, false]);
+});

@@ -1,0 +1,26 @@
+const KATAKANA_TO_HIRAGANA = 0x60;
+
+/** The form in which text is compared and searched: one width, one case, hiragana for katakana. */
+export const foldText = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+
+/** What a record is searched in. Spaces are dropped, so 佐藤花子 finds 佐藤 花子. */
+export const searchTextOf = (...parts) =>
+  parts.map((part) => foldText(part ?? '').replace(/\s/g, '')).join('\n');
+
+export const searchWords = (query = '') => foldText(query).split(/\s+/).filter(Boolean);
+
+export const matchesSearch = (searchText, query) =>
+  searchWords(query).every((word) => searchText.includes(word));
+
+/** Ordering these keys by code unit sorts names naturally: 101, 102, 1001. */
+export const sortKeyOf = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+
+export const compareText = (a, b) => Number(a > b) - Number(a < b);
+export const compareNames = (a, b) => compareText(sortKeyOf(a), sortKeyOf(b));
+
+/** True for nothing, or only white space (U+3000 included) and zero-width characters. */
+export const isBlank = (text) => /^[\s\u200B-\u200D\u2060]*$/.test(text ?? '');
