@@ -59,7 +59,7 @@ export default [
   },
   js.configs.recommended,
   {
-    files: ['**/*.{js,jsx}'],
+    files: ['**/*.{js,jsx,mjs}'],
     plugins: { import: importPlugin },
     languageOptions: { globals: globals.node },
     rules: {

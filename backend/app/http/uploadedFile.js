@@ -13,7 +13,7 @@ export async function withUploadedFile(request, schema, use) {
     const fields = Object.fromEntries(
       Object.entries(part.fields).map(([name, field]) => [name, field.value]),
     );
-    const fileName = (part.filename ?? '')
+    const fileName = (fields.fileName ?? part.filename ?? '')
       .toWellFormed()
       .replace(/\p{Cc}/gu, '')
       .normalize('NFC')

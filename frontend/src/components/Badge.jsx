@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { useTheme } from '../contexts/PreferencesContext';
+import { radius, space, STATUS_TONES } from '../styles/theme';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A pill. Give it a `status` from STATUS_TONES, or a `tone`. */
+export function Badge({ label, status, tone = STATUS_TONES[status] ?? 'grey', icon, style, ...props }) {
+  const backgroundColor = useTheme().tones[tone].fill;
+  return (
+    <Row
+      gap="xs"
+      style={[
+        {
+          backgroundColor,
+          borderRadius: radius.md,
+          paddingHorizontal: space.sm,
+          paddingVertical: 2,
+          maxWidth: '100%',
+        },
+        style,
+      ]}
+      {...props}
+    >
+      {icon && <Icon name={icon} tone={tone} size={16} />}
+      <Text size="small" bold tone={tone} style={{ flexShrink: 1 }}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** A red count, shown only above zero. Its parent's label should say what it counts. */
+export function Count({ value, style, ...props }) {
+  const backgroundColor = useTheme().colors.danger;
+  if (!value) return null;
+  return (
+    <View
+      style={[
+        {
+          backgroundColor,
+          borderRadius: radius.pill,
+          minWidth: 20,
+          paddingHorizontal: 5,
+          paddingVertical: 1,
+        },
+        style,
+      ]}
+      {...props}
+    >
+      <Text size="caption" bold color="onDanger" align="center" numberOfLines={1}>
+        {value > 99 ? '99+' : value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useHostedQuestion } from '../contexts/DialogContext';
+import { useText } from '../hooks/useText';
+import { space } from '../styles/theme';
+import { Button } from './Button';
+import { Facts } from './Card';
+import { Row } from './Layout';
+import { Notice } from './Notice';
+import { useStyles } from './Overlays.styles';
+import { Text } from './Text';
+
+function Dialog({ title, message, facts, confirmLabel, danger, answer }) {
+  const styles = useStyles();
+  const { t } = useText();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+      <View style={[styles.scrim, styles.centred]}>
+        <View style={styles.dialog} testID="dialog">
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <Text heading size="title">
+              {title}
+            </Text>
+            {Boolean(message) && <Text color="secondary">{message}</Text>}
+            {facts && <Facts items={facts} />}
+          </ScrollView>
+          <Row wrap style={styles.footer}>
+            <Button
+              grow
+              variant="secondary"
+              label={t('app.cancel')}
+              onPress={() => answer(false)}
+              testID="dialog-cancel"
+            />
+            <Button
+              grow
+              variant={danger ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => answer(true)}
+              testID="dialog-confirm"
+            />
+          </Row>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+function ToastCard({ tone, text1, isVisible }) {
+  const styles = useStyles();
+  return isVisible && <Notice tone={tone} role="alert" title={text1} style={styles.toast} testID="toast" />;
+}
+
+const TOASTS = {
+  success: (toast) => <ToastCard tone="green" {...toast} />,
+  error: (toast) => <ToastCard tone="red" {...toast} />,
+  info: (toast) => <ToastCard tone="blue" {...toast} />,
+};
+
+/** Shows confirm dialogs and toasts: once at the root, and again inside each sheet, which covers the root. */
+export function Overlays() {
+  const question = useHostedQuestion();
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      {question && <Dialog {...question} />}
+      <Toast config={TOASTS} topOffset={top + 56 + space.sm} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import { Platform, View } from 'react-native';
+import { useTheme } from '../../contexts/PreferencesContext';
+import { useLayout } from '../../hooks/useLayout';
+import { fontSize, TOUCH } from '../../styles/theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { FieldFrame } from './Field';
+import { useStyles } from './Field.styles';
+
+export function Chip({ label, chosen, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      style={[styles.chip, chosen && styles.chosen, style]}
+      {...props}
+    >
+      <Text size="small" bold color={chosen ? 'onBrand' : 'secondary'} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * One choice among a few `{value, label}`. Phones use the system control while the labels fit it. Otherwise, and
+ * on web, where that control tells screen readers nothing, the choices are chips that wrap. Each is `${testID}-${value}`.
+ */
+export function Segmented({ options, value, onChange, testID, ...frame }) {
+  const styles = useStyles();
+  const { colors, font, dark } = useTheme();
+  const { width, scale } = useLayout();
+  const longest = Math.max(...options.map(({ label }) => label.length));
+  const fits = longest * fontSize.small * scale < (width * 0.8) / options.length;
+  const lettering = (color) => ({ ...font.bold, fontSize: fontSize.small * scale, color });
+
+  return (
+    <FieldFrame {...frame}>
+      {Platform.OS !== 'web' && fits ? (
+        <SegmentedControl
+          values={options.map(({ label }) => label)}
+          selectedIndex={options.findIndex((option) => option.value === value)}
+          onChange={({ nativeEvent }) => onChange(options[nativeEvent.selectedSegmentIndex].value)}
+          appearance={dark ? 'dark' : 'light'}
+          tintColor={colors.brand}
+          fontStyle={lettering(colors.secondary)}
+          activeFontStyle={lettering(colors.onBrand)}
+          style={{ height: TOUCH }}
+          testID={testID}
+        />
+      ) : (
+        <View role="radiogroup" aria-label={frame.label} style={styles.track}>
+          {options.map((option) => (
+            <Chip
+              key={option.value}
+              label={option.label}
+              chosen={option.value === value}
+              onPress={() => onChange(option.value)}
+              testID={`${testID}-${option.value}`}
+            />
+          ))}
+        </View>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,20 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { z } from 'zod';
+import en from '../locales/en';
+import ja from '../locales/ja';
+
+// Zod would otherwise compile its checks with eval, which the web build's content policy forbids.
+z.config({ jitless: true });
+
+export const i18n = i18next.createInstance();
+
+// React escapes text itself.
+i18n
+  .use(initReactI18next)
+  .init({
+    lng: 'en',
+    resources: { en: { translation: en }, ja: { translation: ja } },
+    interpolation: { escapeValue: false },
+    initAsync: false,
+  });

@@ -1,0 +1,18 @@
+export default {
+  tagline: 'Figures, approvals and documents in one place',
+  signIn: 'Sign in',
+  email: 'Email address',
+  emailHint: 'We will email you a code. There is no password to remember.',
+  sendCode: 'Send me a code',
+  expired: 'You have been signed out. Anything unsent is kept until you sign in again.',
+  enterCode: 'Enter your code',
+  code: '6-digit code',
+  codeHint: 'We sent a code to {{email}}. If it does not arrive, please look in your junk folder.',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way',
+  changeEmail: 'Use another email address',
+  waiting: 'Waiting for invitation',
+  waitingHint: 'You are signed in as {{email}}. Enter the invite code from your management company.',
+  inviteCode: 'Invite code (8 characters)',
+  join: 'Join',
+};

@@ -1,0 +1,1 @@
+export default { empty: 'No data yet from your management company' };

@@ -1,0 +1,1 @@
+export default { empty: '管理会社からの情報はまだありません' };

@@ -1,0 +1,3 @@
+import { OwnersScreen } from './OwnersScreen';
+
+export default { Owners: { component: OwnersScreen, path: '' } };

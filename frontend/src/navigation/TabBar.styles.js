@@ -1,0 +1,62 @@
+import { themedStyles } from '../hooks/useStyles';
+import { fontSize, radius, space } from '../styles/theme';
+
+export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  tab: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: 56,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: 6,
+    gap: 2,
+  },
+  raised: {
+    width: 64,
+    height: 64,
+    flexShrink: 0,
+    borderRadius: radius.pill,
+    borderWidth: 4,
+    borderColor: colors.surface,
+    backgroundColor: colors.brand,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: -4,
+    boxShadow: shadow,
+  },
+  label: { ...font.regular, flexShrink: 0, fontSize: fontSize.caption, lineHeight: 18, color: colors.muted },
+  activeLabel: { ...font.bold, color: colors.brandText },
+  count: { position: 'absolute', bottom: 36, left: '54%' },
+  rail: {
+    width: 220 * textScale,
+    backgroundColor: colors.surface,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+  },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.brand,
+  },
+  railTabs: { padding: space.sm, gap: space.xs },
+  railTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+  },
+  activeRailTab: { backgroundColor: colors.tint },
+  fill: { flex: 1 },
+  shell: { flex: 1, flexDirection: 'row' },
+}));

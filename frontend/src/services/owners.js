@@ -1,0 +1,3 @@
+import { getAll } from './api';
+
+export const fetchOwners = () => getAll('/owners');

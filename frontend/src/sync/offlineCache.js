@@ -1,0 +1,78 @@
+import { LRUCache } from 'lru-cache';
+
+// Android holds 6 MB in all and about 2 MB a row; a browser about 5 MB. The rest is left for the outbox.
+const BUDGET_BYTES = 4_000_000;
+const ROW_BYTES = 1_500_000;
+const WRITE_DELAY = 200;
+
+const bytesOf = (text) => new TextEncoder().encode(text).length;
+
+/**
+ * Keeps each query's data in its own row, dropping the longest unused past the budget. A query's
+ * `meta.persist` may be false, or a function that gives the part worth keeping.
+ */
+export async function openOfflineCache(queryClient, storage) {
+  const rows = new LRUCache({
+    maxSize: BUDGET_BYTES,
+    maxEntrySize: ROW_BYTES,
+    sizeCalculation: (bytes) => bytes,
+    noDisposeOnSet: true,
+    dispose: (bytes, hash) => storage.remove(hash),
+  });
+
+  const saved = (await storage.entries()).map(([hash, text]) => ({
+    hash,
+    bytes: bytesOf(text),
+    ...JSON.parse(text),
+  }));
+  for (const { hash, bytes, queryKey, data, updatedAt } of saved.sort((a, b) => a.updatedAt - b.updatedAt)) {
+    rows.set(hash, bytes);
+    queryClient.setQueryData(queryKey, data, { updatedAt });
+  }
+  await queryClient.invalidateQueries();
+
+  const changed = new Set();
+  let timer = null;
+
+  function save({ queryHash, queryKey, state, meta }) {
+    const text = JSON.stringify({
+      queryKey,
+      data: meta?.persist?.(state.data) ?? state.data,
+      updatedAt: state.dataUpdatedAt,
+    });
+    rows.set(queryHash, bytesOf(text));
+    return rows.has(queryHash)
+      ? storage.writeText(queryHash, text).catch(() => rows.delete(queryHash))
+      : storage.remove(queryHash);
+  }
+
+  function flush() {
+    clearTimeout(timer);
+    timer = null;
+    const writes = [...changed].map(save);
+    changed.clear();
+    return Promise.all(writes);
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+    if (type === 'removed' || (action?.type === 'error' && action.error.status === 404)) {
+      changed.delete(query);
+      rows.delete(query.queryHash);
+    } else if (action?.type === 'success' && query.meta?.persist !== false) {
+      changed.add(query);
+      timer ??= setTimeout(flush, WRITE_DELAY);
+    }
+  });
+
+  return {
+    /** Frees all the room that the cache takes. */
+    async evict() {
+      rows.clear();
+      await storage.clear();
+    },
+    close() {
+      unsubscribe();
+      return flush();
+    },
+  };
+}
