@@ -1,7 +1,7 @@
 import { codeCheck, codeRequest, profileChange } from '#common/schemas/accounts.js';
 import { languageOf, PUBLIC } from '../app/http/access.js';
 import { accountResource } from '../app/resources/user.js';
-import { changeProfile } from '../app/services/profile.js';
+import { changeProfile, deleteSignIn } from '../app/services/profile.js';
 import { issueSocketToken, signOut } from '../app/services/sessions.js';
 import { sendCode, verifyCode } from '../app/services/signIn.js';
 
@@ -19,4 +19,5 @@ export default async function authRoutes(app, { ctx }) {
 
   app.get('/me', async ({ actor }) => accountResource(actor));
   app.patch('/me', { schema: { body: profileChange } }, ({ actor, body }) => changeProfile(ctx, actor, body));
+  app.delete('/me', ({ actor }) => deleteSignIn(ctx, actor));
 }

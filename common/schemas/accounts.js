@@ -35,3 +35,7 @@ export const invitationAcceptance = z.object({
 });
 
 export const newCompany = z.object({ name: line(), manager: email });
+
+export const newColleague = z.object({ email, displayName: optional(line()) });
+
+export const nameChange = z.object({ displayName: line() });

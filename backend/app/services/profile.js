@@ -1,8 +1,10 @@
 import { announceChange, updateSockets } from '../events/announce.js';
-import { updateRow } from '../models/rows.js';
+import { deleteRows, updateRow } from '../models/rows.js';
 import { transact } from '../models/transaction.js';
 import { nameColumns } from '../models/users.js';
 import { accountResource } from '../resources/user.js';
+import { removeColleague } from './colleagues.js';
+import { detachSignIn } from './sessions.js';
 
 const asFlag = ([key, value]) => [key, typeof value === 'boolean' ? Number(value) : value];
 
@@ -17,4 +19,13 @@ export const changeProfile = (ctx, actor, changes) =>
     if (changes.displayName)
       announceChange(tx, { companyId: actor.companyId }, 'owners', 'colleagues', 'threads');
     return accountResource({ ...actor, ...user });
+  });
+
+/** Forgets the email address. What the company holds about the user stays. */
+export const deleteSignIn = (ctx, actor) =>
+  transact(ctx, async (tx) => {
+    await (actor.role === 'manager' ? removeColleague(tx, actor, actor.id) : detachSignIn(tx, actor));
+    if (actor.companyId) announceChange(tx, { companyId: actor.companyId }, 'owners');
+    else await deleteRows(tx, 'users', 'id', actor.id);
+    await deleteRows(tx, 'signIns', 'id', actor.authId);
   });

@@ -7,6 +7,7 @@ export default {
     wrong_code: 'That code is wrong or has expired. Please check the newest email.',
     mail_unavailable: 'The email could not be sent. Please try again shortly.',
     already_linked: 'This email address already belongs to an owner or a manager.',
+    last_manager: 'The company needs at least one manager. Add a colleague first.',
     invitation_unknown: 'That invite code was not found. Please check it and try again.',
     invitation_used:
       'That invite code has already been used. Please ask your management company for a new one.',
