@@ -38,6 +38,17 @@ export default {
     roomStatus: { vacant: 'Vacant', occupied: 'Occupied' },
     contractStatus: { active: 'Active', ended: 'Ended' },
   },
+  errors: {
+    document_too_large: 'A document can be at most {{limit}} MB.',
+    photo_too_large: 'A photo can be at most {{limit}} MB.',
+    video_too_large: 'A video can be at most {{limit}} MB.',
+    document_type: 'A document must be a PDF, JPEG or PNG file.',
+    photo_type: 'This file is not a photo that can be read.',
+    video_type: 'This file is not a video that can be read.',
+    file_empty: 'This file is empty.',
+    video_too_long: 'A video can be at most {{limit}} minutes long.',
+    too_many_files: 'At most {{limit}} files can be sent at once.',
+  },
   invalid: {
     value: 'This value is not valid',
     required: 'Please fill this in',

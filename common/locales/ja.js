@@ -39,6 +39,17 @@ export default {
     roomStatus: { vacant: '空室', occupied: '入居中' },
     contractStatus: { active: '契約中', ended: '終了' },
   },
+  errors: {
+    document_too_large: '書類は{{limit}}MBまで送信できます。',
+    photo_too_large: '写真は{{limit}}MBまで送信できます。',
+    video_too_large: '動画は{{limit}}MBまで送信できます。',
+    document_type: '書類はPDF・JPEG・PNG形式のみ送信できます。',
+    photo_type: '写真として読み込めないファイルです。',
+    video_type: '動画として読み込めないファイルです。',
+    file_empty: 'ファイルの中身が空です。',
+    video_too_long: '動画は{{limit}}分以内のものを送信できます。',
+    too_many_files: '一度に送信できるファイルは{{limit}}件までです。',
+  },
   invalid: {
     value: '入力内容が正しくありません',
     required: '入力してください',

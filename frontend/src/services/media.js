@@ -1,3 +1,4 @@
+import axios from 'axios';
 import { uploadFile } from './device/upload';
 
 /** Uploads a picked file, and resolves to its media record. The file's `id` makes a repeat harmless. */
@@ -8,3 +9,6 @@ export const uploadMedia = (file, options) =>
     { mime: file.mime, size: String(file.size), purpose: file.purpose, clientId: file.id },
     options,
   );
+
+/** Where a download comes from: its signed `url`, or its `path` with `params` as the query. */
+export const pathOf = ({ url, path, params }) => url ?? axios.getUri({ url: path, params });

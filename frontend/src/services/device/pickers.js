@@ -1,0 +1,70 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { photoSize } from '#common/files.js';
+import { MAX_ATTACHMENTS } from '#common/limits.js';
+
+/** Each `choose…` resolves to a list of `{uri, name, mime, size, …}`, which is empty on cancel. */
+export async function chooseFiles({ types, multiple }) {
+  const { assets } = await getDocumentAsync({ type: types, multiple });
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({
+    uri,
+    name,
+    mime: mimeType,
+    size: new File(uri).size,
+  }));
+}
+
+function mediaOf({ uri, fileName, mimeType, type, width, height, duration }) {
+  const file = new File(uri);
+  return {
+    uri,
+    name: fileName ?? file.name,
+    mime: mimeType ?? file.type,
+    size: file.size,
+    width,
+    height,
+    ...(type === 'video' ? { purpose: 'video', durationSec: duration / 1000 } : { purpose: 'photo' }),
+  };
+}
+
+/** The system's picker hands over only what is chosen, so it needs no permission. */
+export async function chooseFromGallery() {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: ['images', 'videos'],
+    allowsMultipleSelection: true,
+    selectionLimit: MAX_ATTACHMENTS,
+    // An iPhone records HEVC, which a manager's browser may not play.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+  });
+  return (assets ?? []).map(mediaOf);
+}
+
+export async function chooseFromCamera() {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return [];
+  const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
+  return (assets ?? []).map(mediaOf);
+}
+
+/** The sources that the user has refused, and that only the system's settings can allow again. */
+export async function deniedSources() {
+  const [camera, library] = (
+    await Promise.all([
+      ImagePicker.getCameraPermissionsAsync(),
+      ImagePicker.getMediaLibraryPermissionsAsync(),
+    ])
+  ).map(({ granted, canAskAgain }) => !granted && !canAskAgain);
+  return { camera, library };
+}
+
+/** Encodes a photo anew: upright, within the size limit, without its location, and no longer HEIC. */
+export async function shrinkPhoto(photo) {
+  const original = await ImageManipulator.manipulate(photo.uri).renderAsync();
+  const shrunk = await ImageManipulator.manipulate(original).resize(photoSize(original)).renderAsync();
+  const format = photo.mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const { uri, width, height } = await shrunk.saveAsync({ format, compress: 0.85 });
+  // Twenty decoded photos would otherwise wait for the garbage collector together.
+  for (const image of [original, shrunk]) image.release();
+  return { ...photo, uri, width, height, mime: `image/${format}`, size: new File(uri).size };
+}
