@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { absoluteUrl, api } from './api';
 import { uploadFile } from './device/upload';
 
 /** Uploads a picked file, and resolves to its media record. The file's `id` makes a repeat harmless. */
@@ -12,3 +13,6 @@ export const uploadMedia = (file, options) =>
 
 /** Where a download comes from: its signed `url`, or its `path` with `params` as the query. */
 export const pathOf = ({ url, path, params }) => url ?? axios.getUri({ url: path, params });
+
+/** A short-lived address from which a player can stream a video. */
+export const fetchVideoUri = async (id) => absoluteUrl((await api.get(`/media/${id}`)).url);

@@ -10,3 +10,5 @@ export async function readHead({ uri }, length) {
     handle.close();
   }
 }
+
+export const readBase64 = ({ uri }) => new File(uri).base64();

@@ -1,0 +1,20 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { downloadTo } from './download';
+
+/** One user's downloaded files, by id. The system may clear them when space runs short. */
+export function cachedFiles(userId) {
+  const root = new Directory(Paths.cache, 'files', userId);
+  const fileOf = (id) => new File(root, id);
+  const describe = (file) => (file.exists ? { uri: file.uri, size: file.size } : null);
+  const remove = async (entry) => entry.exists && entry.delete();
+
+  return {
+    open: async (id) => describe(fileOf(id)),
+    async download(id, path) {
+      await downloadTo(fileOf(id), path);
+      return describe(fileOf(id));
+    },
+    drop: (id) => remove(fileOf(id)),
+    clear: () => remove(root),
+  };
+}
