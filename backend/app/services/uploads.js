@@ -1,21 +1,31 @@
+import path from 'node:path';
 import { fileTypeFromFile } from 'file-type';
 import { MINUTE, nowInstant } from '#common/calendar.js';
-import { DOCUMENT_MIMES, MAX_UPLOAD_BYTES, MB } from '#common/limits.js';
+import { limitProblem, savedName } from '#common/files.js';
+import { DOCUMENT_MIMES } from '#common/limits.js';
 import { countTry } from '../models/rateCounters.js';
 import { mediaResource } from '../resources/media.js';
+import { cleanPhoto } from '../storage/photos.js';
+import { cleanVideo } from '../storage/videos.js';
 import { newId } from '../support/ids.js';
 import { Refusal } from '../support/refusal.js';
 
 const UPLOADS_PER_USER = { max: 600, window: MINUTE };
 
-const ACCEPTED_MIMES = {
-  document: DOCUMENT_MIMES,
-  photo: ['image/jpeg', 'image/png'],
-  video: ['video/mp4', 'video/quicktime'],
+/** `clean` resolves to the `file` to keep, and to what it learned about it. A document's bytes are untouched. */
+const PURPOSES = {
+  document: { mimes: DOCUMENT_MIMES, clean: (ctx, file) => ({ file }) },
+  photo: {
+    mimes: ['jpeg', 'png', 'heic', 'heif', 'webp', 'gif'].map((format) => `image/${format}`),
+    clean: cleanPhoto,
+  },
+  video: { mimes: ['video/mp4', 'video/quicktime'], clean: cleanVideo },
 };
 
-const tooLarge = (purpose) =>
-  new Refusal(413, `${purpose}_too_large`, { limit: MAX_UPLOAD_BYTES[purpose] / MB });
+function checkSize(purpose, size) {
+  const problem = limitProblem({ purpose, size });
+  if (problem) throw new Refusal(size === 0 ? 422 : 413, problem.code, problem);
+}
 
 const findUpload = (ctx, uploaderId, clientId) =>
   ctx.db
@@ -25,47 +35,60 @@ const findUpload = (ctx, uploaderId, clientId) =>
     .where('clientId', '=', clientId)
     .executeTakeFirst();
 
+/** The size that a client states proves nothing. */
 async function* limited(stream, purpose) {
   let size = 0;
-  for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
-    size += chunk.length;
-    if (size > MAX_UPLOAD_BYTES[purpose]) throw tooLarge(purpose);
-    yield chunk;
+  try {
+    for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
+      size += chunk.length;
+      checkSize(purpose, size);
+      yield chunk;
+    }
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal(408, 'upload_interrupted');
+  }
+  checkSize(purpose, size);
+}
+
+/** Resolves to the media columns that describe the stored file. Whatever goes wrong, nothing is left behind. */
+async function receiveFile(ctx, stream, purpose) {
+  const temporary = [await ctx.files.receive(limited(stream, purpose))];
+  try {
+    const [received] = temporary;
+    const mime = (await fileTypeFromFile(received.path))?.mime;
+    if (!PURPOSES[purpose].mimes.includes(mime)) throw new Refusal(415, `${purpose}_type`);
+    const { file, ...facts } = await PURPOSES[purpose].clean(ctx, received, mime);
+    temporary.push(file);
+    return { mime, ...facts, ...(await ctx.files.keep(file)) };
+  } finally {
+    await Promise.all(temporary.map(ctx.files.discard));
   }
 }
 
 export async function storeUpload(ctx, actor, { stream, fileName, purpose, size, clientId = null }) {
   const replayed = await findUpload(ctx, actor.id, clientId);
   if (replayed) return mediaResource(replayed);
-  if (size > MAX_UPLOAD_BYTES[purpose]) throw tooLarge(purpose);
+  if (size > 0) checkSize(purpose, size);
   await countTry(ctx, `uploads:${actor.id}`, UPLOADS_PER_USER);
 
-  const received = await ctx.files.receive(limited(stream, purpose));
-  try {
-    if (received.sizeBytes === 0) throw new Refusal(422, 'file_empty');
-    const mime = (await fileTypeFromFile(received.path))?.mime;
-    if (!ACCEPTED_MIMES[purpose].includes(mime)) throw new Refusal(415, `${purpose}_type`);
-    const stored = await ctx.files.keep(received);
-    const row = await ctx.db
-      .insertInto('media')
-      .values({
-        id: newId(),
-        companyId: actor.companyId,
-        uploaderId: actor.id,
-        clientId,
-        purpose,
-        fileName,
-        mime,
-        ...stored,
-        status: 'ready',
-        createdAt: nowInstant(),
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!row) await ctx.files.remove(stored.storageKey);
-    return mediaResource(row ?? (await findUpload(ctx, actor.id, clientId)));
-  } finally {
-    await ctx.files.discard(received);
-  }
+  const stored = await receiveFile(ctx, stream, purpose);
+  const row = await ctx.db
+    .insertInto('media')
+    .values({
+      id: newId(),
+      companyId: actor.companyId,
+      uploaderId: actor.id,
+      clientId,
+      purpose,
+      // A photo may have changed its format.
+      fileName: savedName(purpose === 'photo' ? path.parse(fileName).name : fileName, stored.mime),
+      ...stored,
+      status: 'ready',
+      createdAt: nowInstant(),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) await ctx.files.remove(stored.storageKey);
+  return mediaResource(row ?? (await findUpload(ctx, actor.id, clientId)));
 }

@@ -3,6 +3,7 @@ import { createWriteStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { MB } from '#common/limits.js';
 
 async function syncToDisk(target) {
   const handle = await fs.open(target);
@@ -39,6 +40,20 @@ export async function openFileStore(dataDir) {
       return { ...file, sha256: hash.digest('hex') };
     },
 
+    /** A received file with its hash made anew, after it was changed in place. One buffer serves any size. */
+    async remeasure(file) {
+      const hash = createHash('sha256');
+      const buffer = Buffer.alloc(MB);
+      const handle = await fs.open(file.path);
+      try {
+        for (let length; (length = (await handle.read(buffer)).bytesRead);)
+          hash.update(buffer.subarray(0, length));
+      } finally {
+        await handle.close();
+      }
+      return { ...file, sha256: hash.digest('hex') };
+    },
+
     /** Resolves to `{storageKey, sizeBytes, sha256}` once the file would survive a power cut. */
     async keep({ path: temporary, sizeBytes, sha256 }) {
       const name = path.basename(temporary);
@@ -49,6 +64,16 @@ export async function openFileStore(dataDir) {
       await fs.rename(temporary, pathOf(storageKey));
       await syncToDisk(folder);
       return { storageKey, sizeBytes, sha256 };
+    },
+
+    /** Removes what a server that was killed left half received: whatever was last written before `instant`. */
+    async discardAbandoned(instant) {
+      for (const name of await fs.readdir(incoming)) {
+        const file = { path: path.join(incoming, name) };
+        // A live upload may finish meanwhile.
+        const stats = await fs.stat(file.path).catch(() => null);
+        if (stats?.mtime < new Date(instant)) await fs.rm(file.path, { force: true, recursive: true });
+      }
     },
 
     discard: (file) => fs.rm(file.path, { force: true }),
