@@ -1,7 +1,9 @@
-import { nowInstant } from '#common/calendar.js';
+import { nowInstant, tokyoMonth } from '#common/calendar.js';
 import { indexBy, pick, unique } from '#common/collections.js';
 import { searchTextOf } from '#common/text.js';
 import { announceChange } from '../events/announce.js';
+import { recountFolders } from '../models/documents.js';
+import { deleteTexts } from '../models/documentTexts.js';
 import { enqueue } from '../models/jobs.js';
 import { among, insertRows } from '../models/rows.js';
 import { findVisible, ownershipOf } from '../models/visibility.js';
@@ -13,17 +15,28 @@ function announceFolders(tx, documents) {
     announceChange(tx, document, 'documents');
 }
 
+/** A statement belongs to its report's year, so that December's is with the rest at tax time. */
+async function readYears(tx, entries, createdAt) {
+  const ids = entries.map(({ reportId }) => reportId).filter(Boolean);
+  const reports = indexBy(
+    ids.length > 0 ? await tx.db.selectFrom('reports').select(['id', 'month']).where(among(tx, 'id', ids)).execute() : [],
+  );
+  return entries.map(({ reportId }) => (reports.get(reportId)?.month ?? tokyoMonth(createdAt)).slice(0, 4));
+}
+
 /**
  * The one way into the folders. Each entry is `{companyId, ownerId, file, title, propertyId?, docType?}` plus the
  * `messageId`, `requestId` or `reportId` that it came with. `file` is a stored file, such as an upload's row.
  */
 export async function fileDocuments(tx, sender, entries) {
   const createdAt = nowInstant();
-  const documents = entries.map((entry) => ({
+  const years = await readYears(tx, entries, createdAt);
+  const documents = entries.map((entry, index) => ({
     id: newId(),
     ...ownershipOf(entry),
     propertyId: entry.propertyId ?? null,
     docType: entry.docType ?? 'other',
+    year: years[index],
     title: entry.title,
     searchText: searchTextOf(entry.title),
     ...pick(entry.file, ['fileName', 'storageKey', 'mime', 'sizeBytes', 'sha256']),
@@ -36,6 +49,7 @@ export async function fileDocuments(tx, sender, entries) {
     createdAt,
   }));
   await insertRows(tx, 'documents', documents);
+  await recountFolders(tx, { added: documents });
   await enqueue(
     tx,
     'readDocumentText',
@@ -69,13 +83,15 @@ export async function fileAttachments(tx, actor, parent, attachments, source) {
 
 /** Takes documents out of folders, search and links. The caller has checked who may, and deals with what they came with. */
 export async function unfileDocuments(tx, ids) {
+  await deleteTexts(tx, ids);
   const documents = await tx.db
     .updateTable('documents')
-    .set({ recalledAt: nowInstant() })
+    .set({ recalledAt: nowInstant(), textNumber: null })
     .where(among(tx, 'id', ids))
     .where('recalledAt', 'is', null)
     .returningAll()
     .execute();
+  await recountFolders(tx, { removed: documents });
   announceFolders(tx, documents);
   return documents;
 }
