@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { DOC_TYPES } from '#common/enums.js';
 import { documentChanges } from '#common/schemas/documents.js';
-import { byId, id, instant, listQuery, search } from '#common/schemas/fields.js';
+import { byId, id, instant, listQuery, optional, requiredText, search } from '#common/schemas/fields.js';
+import { languageOf, PUBLIC } from '../app/http/access.js';
+import { asDownload } from '../app/http/download.js';
+import { ARCHIVE_PATH, linkToArchive, openArchive } from '../app/services/documentArchive.js';
 import { changeDocument, listFolders, markOpened, readDocument } from '../app/services/documents.js';
 import { listDocuments } from '../app/services/documentSearch.js';
+import { suggestFolder } from '../app/services/filingSuggestions.js';
 import { listRecalls, recallDocument } from '../app/services/recall.js';
 
 const folder = z.object({
@@ -14,6 +18,7 @@ const folder = z.object({
 });
 const documentsQuery = listQuery.extend({ ...folder.shape, q: search, sha256: z.hash('sha256').optional() });
 const recallsQuery = listQuery.extend({ since: instant.optional() });
+const pickedFile = z.object({ threadId: id, fileName: requiredText(2000), mediaId: optional(id) });
 
 export default async function documentRoutes(app, { ctx }) {
   app.get('/documents', { schema: { querystring: documentsQuery } }, ({ actor, query }) =>
@@ -24,6 +29,21 @@ export default async function documentRoutes(app, { ctx }) {
   );
   app.get('/documents/recalls', { schema: { querystring: recallsQuery } }, ({ actor, query }) =>
     listRecalls(ctx, actor, query),
+  );
+  app.post('/documents/suggestions', { schema: { body: pickedFile } }, ({ actor, body }) =>
+    suggestFolder(ctx, actor, body),
+  );
+
+  app.get('/documents/archive', { schema: { querystring: folder } }, (request) =>
+    linkToArchive(ctx, request.actor, languageOf(request), request.query),
+  );
+  app.get(
+    ARCHIVE_PATH,
+    { config: PUBLIC, schema: { querystring: z.object({ token: z.string() }) } },
+    async ({ query }, reply) => {
+      const archive = await openArchive(ctx, query.token);
+      return asDownload(reply, archive).send(archive.stream);
+    },
   );
 
   app.get('/documents/:id', { schema: { params: byId } }, ({ actor, params }) =>

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { PostgresIntrospector, sql } from 'kysely';
 import { OWNED } from '../schemaBuilder.js';
 
 const FILED = sql`"recalledAt" is null`;
@@ -18,7 +18,7 @@ const GRAM_INDEX = {
   ],
 };
 
-export async function up({ db, table, index }, engine) {
+export async function up({ db, table, index }) {
   // `year` is the year it is filed under. `openedAt` is when the side that received it first opened it.
   await table('documents', {
     ...OWNED,
@@ -73,5 +73,6 @@ export async function up({ db, table, index }, engine) {
 
   // The text inside a PDF. `searchText` is `text` folded, character for character.
   await table('documentTexts', { number: 'int', searchText: 'text', text: 'text', grams: 'text' }, ['number']);
+  const engine = db.introspection instanceof PostgresIntrospector ? 'postgres' : 'sqlite';
   for (const statement of GRAM_INDEX[engine]) await sql.raw(statement).execute(db);
 }

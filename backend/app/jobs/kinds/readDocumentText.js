@@ -1,0 +1,24 @@
+import { SECOND } from '#common/calendar.js';
+import { insertText } from '../../models/documentTexts.js';
+import { locking, transact } from '../../models/transaction.js';
+import { readPdfText } from '../../reading/pdfText.js';
+
+const LIMITS = { maxPages: 200, maxLength: 100_000, timeout: 30 * SECOND };
+
+const selectUnread = (ctx, id) =>
+  ctx.db
+    .selectFrom('documents')
+    .select(['id', 'ownerId', 'storageKey'])
+    .where('id', '=', id)
+    .where('textNumber', 'is', null)
+    .where('recalledAt', 'is', null);
+
+export async function run(ctx, { id }) {
+  const document = await selectUnread(ctx, id).executeTakeFirst();
+  const text = document && (await readPdfText(ctx, document, LIMITS));
+  if (!text) return;
+  await transact(ctx, async (tx) => {
+    // It may have been recalled while it was being read.
+    if (await locking(tx, selectUnread(tx, id)).executeTakeFirst()) await insertText(tx, document, text);
+  });
+}
