@@ -7,7 +7,23 @@ import { foldText } from './text.js';
 /** A document says what it is near its top. Further down it mentions other things. */
 const HEADING_LENGTH = 300;
 
-const SAME_KANJI = { 髙: '高', 﨑: '崎', 嵜: '崎', 濵: '浜', 濱: '浜', 邊: '辺', 邉: '辺', 澤: '沢', 齋: '斎', 櫻: '桜', 莊: '荘', 德: '徳', 廣: '広', ゖ: 'が', け: 'が' };
+const SAME_KANJI = {
+  髙: '高',
+  﨑: '崎',
+  嵜: '崎',
+  濵: '浜',
+  濱: '浜',
+  邊: '辺',
+  邉: '辺',
+  澤: '沢',
+  齋: '斎',
+  櫻: '桜',
+  莊: '荘',
+  德: '徳',
+  廣: '広',
+  ゖ: 'が',
+  け: 'が',
+};
 const VARIANTS = new RegExp(`[${Object.keys(SAME_KANJI).join('')}]`, 'g');
 const SEPARATORS = /[\s!-/:-@[-`{-~\u200B-\u206F\u2212\u3001-\u3004\u3008-\u3020・ー]/g;
 
@@ -26,13 +42,19 @@ const edgeOf = (character) => (/[a-z]/.test(character) ? '[a-z]' : /\d/.test(cha
 function patternOf(phrase, ending = '') {
   const characters = [...plainOf(phrase).replaceAll(' ', '')];
   const [first, last] = [edgeOf(characters[0]), edgeOf(characters.at(-1))];
-  return [first && `(?<!${first})`, characters.join(' *'), ending, last && `(?!${last})`].filter(Boolean).join('');
+  return [first && `(?<!${first})`, characters.join(' *'), ending, last && `(?!${last})`]
+    .filter(Boolean)
+    .join('');
 }
 
 /** Where each entry's `pattern` is found, leaving out what lies inside a longer find. */
 function findAll(plain, entries) {
   const found = entries.flatMap((entry) =>
-    [...plain.matchAll(entry.pattern)].map((match) => ({ ...entry, start: match.index, end: match.index + match[0].length })),
+    [...plain.matchAll(entry.pattern)].map((match) => ({
+      ...entry,
+      start: match.index,
+      end: match.index + match[0].length,
+    })),
   );
   const covers = (a, b) => a.start <= b.start && a.end >= b.end && a.end - a.start > b.end - b.start;
   return found.filter((hit) => !found.some((other) => covers(other, hit))).sort((a, b) => a.start - b.start);
@@ -50,12 +72,16 @@ const KEYWORDS = Object.entries(FILING_WORDS).flatMap(([docType, kinds]) =>
 
 // 第2さくらハイツ and さくらハイツII are other buildings than さくらハイツ, and さくらハイツ2月分 is not about さくらハイツ2.
 const NOT_AFTER = '(?<!第[\\d一二三四五] ?)';
-const NOT_BEFORE = '(?! ?(?:ii+(?![a-z])|別館|あねっくす|[\\d一二三]号館))(?!(?<=\\d)(?:[年月日階]|号室|f(?![a-z])))';
+const NOT_BEFORE =
+  '(?! ?(?:ii+(?![a-z])|別館|あねっくす|[\\d一二三]号館))(?!(?<=\\d)(?:[年月日階]|号室|f(?![a-z])))';
 
 function findProperties(plain, properties) {
   const entries = properties
     .filter(({ name }) => plainOf(name).trim())
-    .map((property) => ({ property, pattern: new RegExp(NOT_AFTER + patternOf(property.name) + NOT_BEFORE, 'g') }));
+    .map((property) => ({
+      property,
+      pattern: new RegExp(NOT_AFTER + patternOf(property.name) + NOT_BEFORE, 'g'),
+    }));
   return findAll(plain, entries);
 }
 
@@ -102,7 +128,10 @@ function unescaped(fileName) {
 }
 
 export function titleOf(fileName) {
-  const name = unescaped(fileName).normalize('NFC').replace(/[\0\r\n\t]/g, ' ').trim();
+  const name = unescaped(fileName)
+    .normalize('NFC')
+    .replace(/[\0\r\n\t]/g, ' ')
+    .trim();
   const title = name.replace(/(\.(pdf|jpe?g|png))+$/i, '').trim() || name;
   return title.slice(0, MAX_TITLE).replace(/[\uD800-\uDBFF]$/, '');
 }

@@ -17,7 +17,8 @@ await sendDocument(manager, owner, quote);
 const { sentAt } = await sendDocument(owner, owner, { bytes, title: '=1+1' });
 const day = tokyoDay(sentAt);
 
-const unzip = async (reader, query) => unzipSync(await reader.download(`/documents/archive?${new URLSearchParams(query)}`));
+const unzip = async (reader, query) =>
+  unzipSync(await reader.download(`/documents/archive?${new URLSearchParams(query)}`));
 
 test('a year downloads in its folders, with an index', async () => {
   const files = await unzip(owner, { year: day.slice(0, 4) });
@@ -25,7 +26,11 @@ test('a year downloads in its folders, with an index', async () => {
   assert.deepEqual(Object.keys(files), ['Index.csv', ...rows.map((row) => row.File)]);
   assert.deepEqual(
     rows.map((row) => row.File.replace(/\d{4}-\d\d-\d\d/, 'DAY')),
-    ['_さくらハイツ/Quotation/DAY 見積書（髙橋様）①.pdf', '_さくらハイツ/Quotation/DAY 見積書（髙橋様）① (2).pdf', 'General/Other/DAY =1+1.pdf'],
+    [
+      '_さくらハイツ/Quotation/DAY 見積書（髙橋様）①.pdf',
+      '_さくらハイツ/Quotation/DAY 見積書（髙橋様）① (2).pdf',
+      'General/Other/DAY =1+1.pdf',
+    ],
   );
   for (const row of rows) assert.ok(Buffer.from(files[row.File]).equals(bytes));
   assert.equal(rows[2].Title, "'=1+1");

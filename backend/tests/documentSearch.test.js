@@ -9,7 +9,8 @@ const server = await useServer();
 const manager = await server.addManager();
 const owner = await server.addOwner(manager);
 
-const titlesFor = async (q, reader = owner, more) => (await reader.all('/documents', { q, ...more })).map(({ title }) => title);
+const titlesFor = async (q, reader = owner, more) =>
+  (await reader.all('/documents', { q, ...more })).map(({ title }) => title);
 
 await sendDocument(manager, owner, { title: '壊れたファイル', bytes: Buffer.from('%PDF-1.7\nnothing more') });
 for (const [title, text] of [
@@ -30,7 +31,8 @@ test('titles match whatever their width, case or kana, and signs are only charac
 });
 
 test('matching titles come before matching text, at any page size', async () => {
-  for (const limit of [1, 2, 50]) assert.deepEqual(await titlesFor('見積', owner, { limit }), ['給湯器交換見積書', '巡回報告']);
+  for (const limit of [1, 2, 50])
+    assert.deepEqual(await titlesFor('見積', owner, { limit }), ['給湯器交換見積書', '巡回報告']);
   assert.equal((await owner.get('/documents', { q: '給湯器', limit: 1 })).next, null);
 });
 
@@ -48,9 +50,13 @@ test('text is searched within one owner’s documents only', async () => {
   assert.deepEqual(await titlesFor('見積', manager), ['給湯器交換見積書']);
 });
 
-test('a broken PDF is still found by its title', async () => assert.deepEqual(await titlesFor('壊れた'), ['壊れたファイル']));
+test('a broken PDF is still found by its title', async () =>
+  assert.deepEqual(await titlesFor('壊れた'), ['壊れたファイル']));
 
 test('Japanese text is read without an embedded font', withSamples, async () => {
-  await sendDocument(manager, owner, { title: 'sjis', bytes: readSample('files/ja-noembed-msgothic-sjis.pdf') });
+  await sendDocument(manager, owner, {
+    title: 'sjis',
+    bytes: readSample('files/ja-noembed-msgothic-sjis.pdf'),
+  });
   await eventually(async () => (await titlesFor('あいうえお')).includes('sjis'));
 });

@@ -9,9 +9,12 @@ const server = await useServer();
 const manager = await server.addManager();
 const bytes = await makePdf();
 
-const send = async (sender, owner, filing) => (await sendDocument(sender, owner, { bytes, ...filing })).documentId;
+const send = async (sender, owner, filing) =>
+  (await sendDocument(sender, owner, { bytes, ...filing })).documentId;
 const foldersOf = async (reader, query) =>
-  (await reader.all('/documents/folders', query)).map(({ propertyName, docType, count }) => `${propertyName} ${docType} ${count}`).sort();
+  (await reader.all('/documents/folders', query))
+    .map(({ propertyName, docType, count }) => `${propertyName} ${docType} ${count}`)
+    .sort();
 const idsOf = async (reader, query) => (await reader.all('/documents', query)).map(({ id }) => id);
 
 test('documents from either side are filed by what was sent, and listed newest first', async () => {
@@ -19,7 +22,8 @@ test('documents from either side are filed by what was sent, and listed newest f
   const { id: propertyId } = await addProperty(manager, owner);
   const socket = await owner.openSocket();
   const quotes = [];
-  for (let count = 0; count < 3; count += 1) quotes.unshift(await send(manager, owner, { propertyId, docType: 'quotation' }));
+  for (let count = 0; count < 3; count += 1)
+    quotes.unshift(await send(manager, owner, { propertyId, docType: 'quotation' }));
   const loose = await send(owner, owner);
 
   await socket.received('records.changed', ({ resources }) => resources.includes('documents'));
@@ -70,7 +74,11 @@ test('either side renames and moves a document, and the history says who', async
 test('counts stay right when moves race', async () => {
   const owner = await server.addOwner(manager);
   const id = await send(manager, owner);
-  await Promise.all(['contract', 'statement', 'quotation', 'other'].map((docType) => owner.patch(`/documents/${id}`, { docType })));
+  await Promise.all(
+    ['contract', 'statement', 'quotation', 'other'].map((docType) =>
+      owner.patch(`/documents/${id}`, { docType }),
+    ),
+  );
   assert.deepEqual(await foldersOf(owner), [`null ${(await owner.get(`/documents/${id}`)).docType} 1`]);
 });
 
@@ -93,21 +101,43 @@ test('a folder is suggested from the name, then from the text, among that owner�
   const [owner, neighbour] = [await server.addOwner(manager), await server.addOwner(manager)];
   const { id: propertyId } = await addProperty(manager, owner, 'メゾン髙橋');
   await addProperty(manager, neighbour, 'さくらハイツ');
-  const suggest = (fileName, mediaId) => manager.post('/documents/suggestions', { threadId: owner.threadId, fileName, mediaId });
+  const suggest = (fileName, mediaId) =>
+    manager.post('/documents/suggestions', { threadId: owner.threadId, fileName, mediaId });
 
-  assert.deepEqual(await suggest('さくらハイツ 見積.pdf'), { propertyId: null, docType: 'quotation', title: 'さくらハイツ 見積' });
+  assert.deepEqual(await suggest('さくらハイツ 見積.pdf'), {
+    propertyId: null,
+    docType: 'quotation',
+    title: 'さくらハイツ 見積',
+  });
   const { id } = await manager.upload(await makePdf('点 検 報 告 書', '物件名 メゾン髙橋'));
-  assert.deepEqual(await suggest('scan0001.pdf', id), { propertyId, docType: 'inspection', title: 'scan0001' });
+  assert.deepEqual(await suggest('scan0001.pdf', id), {
+    propertyId,
+    docType: 'inspection',
+    title: 'scan0001',
+  });
   const body = { threadId: owner.threadId, fileName: 'a.pdf', mediaId: id };
   assert.equal(await owner.statusOf('POST', '/documents/suggestions', body), 404);
   assert.equal(await neighbour.statusOf('POST', '/documents/suggestions', { ...body, mediaId: null }), 404);
 });
 
-test('scans, locked PDFs and unembedded fonts are filed, and come back byte for byte', withSamples, async () => {
-  const owner = await server.addOwner(manager);
-  for (const title of ['ja-noembed-heiseimin', 'ja-noembed-msgothic-sjis', 'password-libreoffice', 'scan-colour-jpeg', 'scan-jbig2-four-rotations']) {
-    const sample = readSample(`files/${title}.pdf`);
-    assert.deepEqual(await owner.download(`/documents/${await send(manager, owner, { bytes: sample, title })}/file`), sample);
-  }
-  assert.deepEqual(await foldersOf(owner), ['null other 5']);
-});
+test(
+  'scans, locked PDFs and unembedded fonts are filed, and come back byte for byte',
+  withSamples,
+  async () => {
+    const owner = await server.addOwner(manager);
+    for (const title of [
+      'ja-noembed-heiseimin',
+      'ja-noembed-msgothic-sjis',
+      'password-libreoffice',
+      'scan-colour-jpeg',
+      'scan-jbig2-four-rotations',
+    ]) {
+      const sample = readSample(`files/${title}.pdf`);
+      assert.deepEqual(
+        await owner.download(`/documents/${await send(manager, owner, { bytes: sample, title })}/file`),
+        sample,
+      );
+    }
+    assert.deepEqual(await foldersOf(owner), ['null other 5']);
+  },
+);

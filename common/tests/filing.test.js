@@ -5,7 +5,15 @@ import { suggestFiling, titleOf } from '../filing.js';
 import { MAX_TITLE } from '../limits.js';
 
 const propertiesOf = (...names) => names.map((name) => ({ id: name, name }));
-const PROPERTIES = propertiesOf('さくらハイツ', 'さくらハイツII', 'メゾン髙橋', 'Property A', 'コーポ緑ヶ丘', 'Lease House', 'パレス1');
+const PROPERTIES = propertiesOf(
+  'さくらハイツ',
+  'さくらハイツII',
+  'メゾン髙橋',
+  'Property A',
+  'コーポ緑ヶ丘',
+  'Lease House',
+  'パレス1',
+);
 
 function assertSuggests(cases, properties = PROPERTIES) {
   const found = cases.map(([name]) => {
@@ -84,5 +92,7 @@ test('the title is the name as written, without its extension', () => {
 
 test('any name and any property name can be read', () => {
   const anyText = fc.oneof(fc.string(), fc.string({ unit: 'binary' }));
-  fc.assert(fc.property(anyText, anyText, (name, property) => Boolean(suggestFiling(name, propertiesOf(property)))));
+  fc.assert(
+    fc.property(anyText, anyText, (name, property) => Boolean(suggestFiling(name, propertiesOf(property)))),
+  );
 });

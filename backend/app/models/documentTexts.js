@@ -38,10 +38,18 @@ export async function insertText(tx, { id, ownerId }, text) {
 export const deleteTexts = (tx, documentIds) =>
   tx.db
     .deleteFrom('documentTexts')
-    .where('number', 'in', tx.db.selectFrom('documents').select('textNumber').where(among(tx, 'id', documentIds)))
+    .where(
+      'number',
+      'in',
+      tx.db
+        .selectFrom('documents')
+        .select('textNumber')
+        .where(among(tx, 'id', documentIds)),
+    )
     .execute();
 
-const ownText = (columns) => sql`select ${columns} from "documentTexts" where number = documents."textNumber"`;
+const ownText = (columns) =>
+  sql`select ${columns} from "documentTexts" where number = documents."textNumber"`;
 
 /** A condition on `documents`: its text may hold `word`, going by the index. */
 export function mayHoldWord(ctx, ownerId, word) {

@@ -64,7 +64,8 @@ export function recountFolders(tx, { added = [], removed = [] }) {
     ...added.map((document) => ({ document, step: 1 })),
     ...removed.map((document) => ({ document, step: -1 })),
   ];
-  const keyOf = ({ document }) => [document.ownerId, placeOf(document), document.docType, document.year].join();
+  const keyOf = ({ document }) =>
+    [document.ownerId, placeOf(document), document.docType, document.year].join();
   const rows = [...groupBy(steps, keyOf)]
     .sort(([a], [b]) => compareText(a, b))
     .map(([, group]) => {

@@ -13,9 +13,22 @@ import { actorOfSession } from './sessions.js';
 
 export const ARCHIVE_PATH = '/document-archives';
 
-const INDEX_COLUMNS = ['date', 'property', 'docType', 'title', 'sender', 'note', 'path', 'sizeBytes', 'sha256'];
+const INDEX_COLUMNS = [
+  'date',
+  'property',
+  'docType',
+  'title',
+  'sender',
+  'note',
+  'path',
+  'sizeBytes',
+  'sha256',
+];
 
-const folderNames = (t, { propertyName, docType }) => [propertyName ?? t('terms.general'), t(`terms.docType.${docType}`)];
+const folderNames = (t, { propertyName, docType }) => [
+  propertyName ?? t('terms.general'),
+  t(`terms.docType.${docType}`),
+];
 
 /** `{url, name}` for a ZIP of one owner's documents. `folder` may narrow it to a property, a type and a year. */
 export async function linkToArchive(ctx, actor, language, { ownerId = actor.id, ...folder }) {
@@ -26,7 +39,12 @@ export async function linkToArchive(ctx, actor, language, { ownerId = actor.id, 
 
   const t = translator(language);
   const [property, docType] = folderNames(t, sample);
-  const parts = [owner.displayName, folder.propertyId && property, folder.docType ? docType : t('archive.name'), folder.year];
+  const parts = [
+    owner.displayName,
+    folder.propertyId && property,
+    folder.docType ? docType : t('archive.name'),
+    folder.year,
+  ];
   const name = `${savedName(parts.filter(Boolean).join('_'))}.zip`;
   return { ...signLink(ctx, ARCHIVE_PATH, { sessionHash: actor.sessionHash, language, filter, name }), name };
 }
@@ -50,9 +68,19 @@ function entriesOf(t, documents) {
     const [property, docType] = folderNames(t, document);
     const date = tokyoDay(document.createdAt);
     const note = document.supersededAt ? t('archive.superseded') : '';
-    const name = savedName([date, note && `[${note}]`, document.title].filter(Boolean).join(' '), document.mime);
+    const name = savedName(
+      [date, note && `[${note}]`, document.title].filter(Boolean).join(' '),
+      document.mime,
+    );
     const entryPath = claim([savedName(property), docType, name].join('/'));
-    return Object.assign(document, { date, property, docType, note, sender: document.senderName, path: entryPath });
+    return Object.assign(document, {
+      date,
+      property,
+      docType,
+      note,
+      sender: document.senderName,
+      path: entryPath,
+    });
   });
 }
 
@@ -76,10 +104,14 @@ function streamZip(ctx, t, entries) {
 
   zip.addBuffer(Buffer.from(indexOf(t, entries)), `${t('archive.index')}.csv`);
   for (const { path: entryPath, storageKey, sizeBytes, createdAt } of entries)
-    zip.addReadStreamLazy(entryPath, { compress: false, size: sizeBytes, mtime: new Date(createdAt) }, (give) => {
-      reading = createReadStream(ctx.files.pathOf(storageKey)).on('error', fail);
-      give(null, reading);
-    });
+    zip.addReadStreamLazy(
+      entryPath,
+      { compress: false, size: sizeBytes, mtime: new Date(createdAt) },
+      (give) => {
+        reading = createReadStream(ctx.files.pathOf(storageKey)).on('error', fail);
+        give(null, reading);
+      },
+    );
   zip.end();
   return stream;
 }

@@ -14,7 +14,8 @@ import { notFound } from '../support/refusal.js';
 
 const selectDocument = (ctx, actor, id) => selectDocuments(ctx, actor).where('documents.id', '=', id);
 
-export const findDocument = (ctx, actor, id) => selectDocument(ctx, actor, id).executeTakeFirstOrThrow(notFound);
+export const findDocument = (ctx, actor, id) =>
+  selectDocument(ctx, actor, id).executeTakeFirstOrThrow(notFound);
 
 export const listFolders = (ctx, actor, { ownerId, ...page }) =>
   readPage(selectFolders(ctx, actor, ownerId), page, { by: FOLDER_KEY, toItem: folderResource });
@@ -28,7 +29,11 @@ export async function readDocument(ctx, actor, id) {
         .onRef('threads.ownerId', '=', 'documents.ownerId'),
     )
     .leftJoin('reports', 'reports.id', 'documents.reportId')
-    .select(['threads.id as threadId', 'reports.month as reportMonth', 'reports.propertyId as reportPropertyId'])
+    .select([
+      'threads.id as threadId',
+      'reports.month as reportMonth',
+      'reports.propertyId as reportPropertyId',
+    ])
     .executeTakeFirstOrThrow(notFound);
   const changes = await ctx.db
     .selectFrom('documentChanges')

@@ -19,7 +19,13 @@ function announceFolders(tx, documents) {
 async function readYears(tx, entries, createdAt) {
   const ids = entries.map(({ reportId }) => reportId).filter(Boolean);
   const reports = indexBy(
-    ids.length > 0 ? await tx.db.selectFrom('reports').select(['id', 'month']).where(among(tx, 'id', ids)).execute() : [],
+    ids.length > 0
+      ? await tx.db
+          .selectFrom('reports')
+          .select(['id', 'month'])
+          .where(among(tx, 'id', ids))
+          .execute()
+      : [],
   );
   return entries.map(({ reportId }) => (reports.get(reportId)?.month ?? tokyoMonth(createdAt)).slice(0, 4));
 }

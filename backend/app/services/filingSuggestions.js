@@ -17,7 +17,9 @@ const findOwnUpload = (ctx, actor, id) =>
 
 export async function suggestFolder(ctx, actor, { threadId, fileName, mediaId }) {
   const { ownerId } = await findVisible(ctx, actor, 'threads', threadId);
-  const properties = await visible(ctx, actor, 'properties', ownerId).select(['id', 'name', 'archivedAt']).execute();
+  const properties = await visible(ctx, actor, 'properties', ownerId)
+    .select(['id', 'name', 'archivedAt'])
+    .execute();
   const upload = mediaId && (await findOwnUpload(ctx, actor, mediaId));
   const worthReading = upload?.mime === 'application/pdf' && suggestFiling(fileName, properties).open;
   const text = worthReading ? await readPdfText(ctx, upload, LIMITS) : '';

@@ -17,8 +17,20 @@ async function detachFromReports(tx, documents) {
   const reports = await tx.db
     .updateTable('reports')
     .set({ pdfDocumentId: null })
-    .where(among(tx, 'id', documents.map(({ reportId }) => reportId)))
-    .where(among(tx, 'pdfDocumentId', documents.map(({ id }) => id)))
+    .where(
+      among(
+        tx,
+        'id',
+        documents.map(({ reportId }) => reportId),
+      ),
+    )
+    .where(
+      among(
+        tx,
+        'pdfDocumentId',
+        documents.map(({ id }) => id),
+      ),
+    )
     .returning(['companyId', 'ownerId'])
     .execute();
   for (const report of reports) announceChange(tx, report, 'reports');
@@ -26,12 +38,20 @@ async function detachFromReports(tx, documents) {
 
 async function recallFromOwner(tx, actor, documents) {
   const thread = await lockThreadOf(tx, documents[0]);
-  const recalled = await unfileDocuments(tx, documents.map(({ id }) => id));
+  const recalled = await unfileDocuments(
+    tx,
+    documents.map(({ id }) => id),
+  );
   const cameWith = (source) => recalled.filter((document) => document[source]);
   const [inChat, inRequests, inReports] = ['messageId', 'requestId', 'reportId'].map(cameWith);
 
   // Withdrawing a request reads the thread afresh, so the messages are erased and saved first.
-  if (inChat.length > 0) await eraseMessages(tx, thread, inChat.map(({ messageId }) => messageId));
+  if (inChat.length > 0)
+    await eraseMessages(
+      tx,
+      thread,
+      inChat.map(({ messageId }) => messageId),
+    );
   if (inRequests.length > 0) await onDocumentsRecalled(tx, actor, inRequests);
   if (inReports.length > 0) await detachFromReports(tx, inReports);
 }
@@ -41,8 +61,11 @@ async function recallFromOwner(tx, actor, documents) {
  * came with. Those already recalled are passed over. A thread read before this call is stale after it.
  */
 export async function recallDocuments(tx, actor, ids) {
-  const documents = await selectDocuments(tx, actor).where(among(tx, 'documents.id', ids)).execute();
-  if (documents.some(({ senderRole }) => senderRole !== actor.role)) throw new Refusal(403, 'recall_not_sender');
+  const documents = await selectDocuments(tx, actor)
+    .where(among(tx, 'documents.id', ids))
+    .execute();
+  if (documents.some(({ senderRole }) => senderRole !== actor.role))
+    throw new Refusal(403, 'recall_not_sender');
   const byOwner = [...groupBy(documents, ({ ownerId }) => ownerId)].sort(([a], [b]) => compareText(a, b));
   for (const [, ofOwner] of byOwner) await recallFromOwner(tx, actor, ofOwner);
 }

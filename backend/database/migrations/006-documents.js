@@ -56,7 +56,14 @@ export async function up({ db, table, index }) {
   // How many documents each folder holds for each year. `place` is a property's id, or `general`.
   await table(
     'documentCounts',
-    { companyId: 'companies.id', ownerId: 'users.id', place: 'text', docType: 'text', year: 'text', count: 'int' },
+    {
+      companyId: 'companies.id',
+      ownerId: 'users.id',
+      place: 'text',
+      docType: 'text',
+      year: 'text',
+      count: 'int',
+    },
     ['companyId', 'ownerId', 'place', 'docType', 'year'],
   );
 
@@ -72,7 +79,9 @@ export async function up({ db, table, index }) {
   await index('documentChanges', ['documentId', 'id']);
 
   // The text inside a PDF. `searchText` is `text` folded, character for character.
-  await table('documentTexts', { number: 'int', searchText: 'text', text: 'text', grams: 'text' }, ['number']);
+  await table('documentTexts', { number: 'int', searchText: 'text', text: 'text', grams: 'text' }, [
+    'number',
+  ]);
   const engine = db.introspection instanceof PostgresIntrospector ? 'postgres' : 'sqlite';
   for (const statement of GRAM_INDEX[engine]) await sql.raw(statement).execute(db);
 }
