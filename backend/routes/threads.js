@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { byId, instant, listQuery, search } from '#common/schemas/fields.js';
 import { newMessage } from '#common/schemas/messages.js';
-import { listMessages, listThreads, markRead } from '../app/services/threads.js';
+import { findThread, listMessages, listThreads, markRead } from '../app/services/threads.js';
 
 const history = listQuery.extend({ since: instant.optional(), before: instant.optional() });
 
 export default async function threadRoutes(app, { ctx }) {
   app.get('/threads', { schema: { querystring: listQuery.extend({ q: search }) } }, ({ actor, query }) =>
     listThreads(ctx, actor, query),
+  );
+  app.get('/threads/:id', { schema: { params: byId } }, ({ actor, params }) =>
+    findThread(ctx, actor, params.id),
   );
   app.get(
     '/threads/:id/messages',

@@ -60,3 +60,17 @@ export const saveThreads = (tx, threads) =>
         ),
     ),
   );
+
+/** Counts what the other side sent after this side's marker, in a locked thread. */
+export async function recountUnread(tx, thread, role) {
+  const { read, unread, other } = SIDES[role];
+  const { count } = await tx.db
+    .selectFrom('messages')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('threadId', '=', thread.id)
+    .where('sentAt', '>', thread[read])
+    .where('senderRole', '=', other)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  thread[unread] = count;
+}

@@ -1,16 +1,32 @@
+import { sql } from 'kysely';
 import { announce } from '../events/announce.js';
 import { readPage } from '../models/pages.js';
 import { searching } from '../models/rows.js';
-import { saveThreads, SIDES } from '../models/threads.js';
+import { recountUnread, saveThreads, SIDES } from '../models/threads.js';
 import { transact } from '../models/transaction.js';
 import { findVisible, visible } from '../models/visibility.js';
 import { messageResource } from '../resources/message.js';
+import { notFound } from '../support/refusal.js';
+
+const PREVIEW_LENGTH = 100;
 
 const selectThreads = (ctx, actor, ownerId) =>
   visible(ctx, actor, 'threads', ownerId)
     .innerJoin('users', 'users.id', 'threads.ownerId')
+    .leftJoin('messages as last', (join) =>
+      join.onRef('last.threadId', '=', 'threads.id').onRef('last.sentAt', '=', 'threads.lastMessageAt'),
+    )
     .selectAll('threads')
-    .select('users.displayName as ownerName');
+    .select([
+      'users.displayName as ownerName',
+      'last.kind as lastKind',
+      'last.senderRole as lastSenderRole',
+      'last.deletedAt as lastDeletedAt',
+      sql`substr(${sql.ref('last.text')}, 1, ${sql.lit(PREVIEW_LENGTH)})`.as('lastText'),
+    ]);
+
+export const findThread = (ctx, actor, id) =>
+  selectThreads(ctx, actor).where('threads.id', '=', id).executeTakeFirstOrThrow(notFound);
 
 /** Most recently active first. */
 export const listThreads = (ctx, actor, { ownerId, q, ...page }) =>
@@ -19,15 +35,10 @@ export const listThreads = (ctx, actor, { ownerId, q, ...page }) =>
     direction: 'desc',
   });
 
-/** Oldest first. With `since`, pages forward through all that changed later; otherwise backward from the newest, or from `before`. */
-export async function listMessages(ctx, actor, threadId, { since, before, ...page }) {
-  await findVisible(ctx, actor, 'threads', threadId);
-  const messages = ctx.db.selectFrom('messages').selectAll().where('threadId', '=', threadId);
-  if (since)
-    return readPage(messages.where('changedAt', '>', since), page, {
-      by: ['changedAt'],
-      toItem: messageResource,
-    });
+const readChanges = (messages, since, page) =>
+  readPage(messages.where('changedAt', '>', since), page, { by: ['changedAt'], toItem: messageResource });
+
+async function readHistory(messages, before, page) {
   const { items, next } = await readPage(before ? messages.where('sentAt', '<', before) : messages, page, {
     by: ['sentAt'],
     direction: 'desc',
@@ -36,18 +47,17 @@ export async function listMessages(ctx, actor, threadId, { since, before, ...pag
   return { items: items.reverse(), next };
 }
 
-/** Counts what the other side sent after this side's marker, in a locked thread. */
-export async function recountUnread(tx, thread, role) {
-  const { read, unread, other } = SIDES[role];
-  const { count } = await tx.db
-    .selectFrom('messages')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('threadId', '=', thread.id)
-    .where('sentAt', '>', thread[read])
-    .where('senderRole', '=', other)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  thread[unread] = count;
+/**
+ * Oldest first. With `since`, pages forward through all that changed later; otherwise backward from the newest, or
+ * from `before`. `clock` is read ahead of the page, so the page reflects every change up to it.
+ */
+export async function listMessages(ctx, actor, threadId, { since, before, ...page }) {
+  const { clock } = await findVisible(ctx, actor, 'threads', threadId);
+  const messages = ctx.db.selectFrom('messages').selectAll().where('threadId', '=', threadId);
+  return {
+    ...(await (since ? readChanges(messages, since, page) : readHistory(messages, before, page))),
+    clock,
+  };
 }
 
 /** The marker only moves forward, and never past the thread's clock. */

@@ -1,6 +1,7 @@
 import { unique } from '#common/collections.js';
 import { announce } from '../events/announce.js';
-import { nextStamp, saveThreads, SIDES } from '../models/threads.js';
+import { among, updateRow } from '../models/rows.js';
+import { nextStamp, recountUnread, saveThreads, SIDES } from '../models/threads.js';
 import { messageResource } from '../resources/message.js';
 import { newId } from '../support/ids.js';
 
@@ -59,6 +60,32 @@ export async function appendMessages(tx, drafts) {
   });
   await saveThreads(tx, unique(drafts.map(({ thread }) => thread)));
   return messages;
+}
+
+/** Empties messages of a locked thread, leaving "Message deleted" in their place. The caller has checked who may. */
+export async function eraseMessages(tx, thread, ids) {
+  const rows = await tx.db
+    .selectFrom('messages')
+    .selectAll()
+    .where('threadId', '=', thread.id)
+    .where(among(tx, 'id', ids))
+    .where('deletedAt', 'is', null)
+    .execute();
+  for (const { id, mediaIds, documentId } of rows.map(messageResource)) {
+    const changedAt = nextStamp(thread);
+    const erased = await updateRow(tx, 'messages', id, {
+      text: null,
+      media: null,
+      documentId: null,
+      requestId: null,
+      erasedFileIds: JSON.stringify(documentId ? [documentId] : mediaIds),
+      changedAt,
+      deletedAt: changedAt,
+    });
+    announce(tx, thread, 'message.updated', messageResource(erased));
+  }
+  for (const role of Object.keys(SIDES)) await recountUnread(tx, thread, role);
+  await saveThreads(tx, [thread]);
 }
 
 export async function findSentMessage(ctx, senderId, clientId) {

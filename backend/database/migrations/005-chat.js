@@ -13,7 +13,8 @@ export async function up({ table, unique }) {
   });
   await unique('threads', ['companyId', 'ownerId']);
 
-  // `media` is a JSON list that describes each photo and video.
+  // `media` is a JSON list that describes each photo and video. `erasedFileIds` lists what a deleted
+  // message carried, so that devices can drop their copies.
   await table('messages', {
     id: 'text',
     threadId: 'threads.id',
@@ -29,6 +30,7 @@ export async function up({ table, unique }) {
     sentAt: 'text',
     changedAt: 'text',
     deletedAt: 'text?',
+    erasedFileIds: 'text?',
   });
   await unique('messages', ['senderId', 'clientId']);
   await unique('messages', ['threadId', 'sentAt']);

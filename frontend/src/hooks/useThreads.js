@@ -1,0 +1,37 @@
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { TRANSIENT } from '../config/queryClient';
+import { fetchThread, fetchThreads } from '../services/threads';
+import { usePagedQuery } from './usePagedQuery';
+
+const LIST = ['threads', 'list'];
+
+/** Most recently active first. */
+export const useThreads = (q = '') =>
+  usePagedQuery({
+    queryKey: [...LIST, q],
+    fetchPage: (cursor) => fetchThreads({ q: q || undefined, cursor }),
+    ...(q && { ...TRANSIENT, placeholderData: keepPreviousData }),
+  });
+
+/** Starts from the list's copy, so that any listed thread opens at once, and offline. */
+export function useThread(id) {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: ['threads', 'detail', id],
+    queryFn: () => fetchThread(id),
+    initialData: () =>
+      queryClient
+        .getQueriesData({ queryKey: LIST })
+        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+        .find((thread) => thread.id === id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** The thread of one owner. An owner leaves out `ownerId`. */
+export const useThreadOf = (ownerId, options) =>
+  useQuery({
+    queryKey: ['threads', 'owner', ownerId ?? null],
+    queryFn: async () => (await fetchThreads({ ownerId, limit: 1 })).items[0] ?? null,
+    ...options,
+  });
