@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { shelvesOf } from '#common/folders.js';
+import { Button } from '../../components/Button';
+import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { useUser } from '../../contexts/SessionContext';
+import { useFolders, useNewestDocuments } from '../../hooks/useDocuments';
+import { useOwners } from '../../hooks/useOwners';
+import { useText } from '../../hooks/useText';
+import { space } from '../../styles/theme';
+import { ArchiveSheet } from './ArchiveSheet';
+import { NewDocuments } from './NewDocuments';
+import { SearchResults, useSearchField } from './SearchResults';
+import { Shelf } from './Shelf';
+
+/** One owner's folders: an owner's own tab, and what a manager opens for any owner. */
+export function OwnerDocumentsScreen({ route }) {
+  const ownerId = route.params?.ownerId;
+  const { t } = useText();
+  const { role } = useUser();
+  const owner = useOwners({ enabled: role === 'manager' }).data?.find(({ id }) => id === ownerId);
+  const { q, field } = useSearchField(t('documents.search'));
+  const [archiving, setArchiving] = useState(false);
+  const folders = useFolders(ownerId);
+  const shelves = useMemo(() => shelvesOf(folders.data ?? []), [folders.data]);
+  const unopened = (useNewestDocuments(ownerId).data ?? []).filter(({ isNew }) => isNew);
+
+  const archive = {
+    icon: 'folder-download-outline',
+    label: t('documents.download'),
+    onPress: () => setArchiving(true),
+  };
+  return (
+    <Screen
+      title={t('app.tabs.documents')}
+      subtitle={owner?.displayName}
+      toolbar={field}
+      actions={[shelves.length > 0 && { ...archive, testID: 'archive' }]}
+      scroll={false}
+    >
+      {q ? (
+        <SearchResults ownerId={ownerId} q={q} />
+      ) : (
+        <List
+          query={folders}
+          items={shelves}
+          header={unopened.length > 0 && <NewDocuments documents={unopened} />}
+          empty={{ icon: 'folder-outline', title: t('documents.empty'), hint: t('documents.emptyHint') }}
+          renderItem={(shelf) => <Shelf shelf={shelf} unopened={unopened} />}
+          ListFooterComponent={
+            shelves.length > 0 ? (
+              <Button {...archive} variant="secondary" style={{ marginTop: space.lg }} />
+            ) : null
+          }
+        />
+      )}
+      {archiving && (
+        <ArchiveSheet ownerId={ownerId} folders={folders.data} onClose={() => setArchiving(false)} />
+      )}
+    </Screen>
+  );
+}
