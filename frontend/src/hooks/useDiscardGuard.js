@@ -3,6 +3,8 @@ import { useRef } from 'react';
 import { useConfirm } from '../contexts/DialogContext';
 import { useText } from './useText';
 
+export const discardQuestion = (t) => ({ title: t('app.discardTitle'), message: t('app.discardHint'), confirmLabel: t('app.discard'), danger: true });
+
 /** Asks before the screen closes with unsaved typing. Call the returned function after saving, before leaving. */
 export function useDiscardGuard(dirty) {
   const navigation = useNavigation();
@@ -11,13 +13,7 @@ export function useDiscardGuard(dirty) {
   const released = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    const question = {
-      title: t('app.discardTitle'),
-      message: t('app.discardHint'),
-      confirmLabel: t('app.discard'),
-      danger: true,
-    };
-    if (released.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (released.current || (await confirm(discardQuestion(t)))) navigation.dispatch(data.action);
   });
 
   return () => {

@@ -1,5 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { fetchProperties, fetchProperty, fetchRoom } from '../services/properties';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { TRANSIENT } from '../config/queryClient';
+import { fetchProperties, fetchProperty, fetchRoom, searchProperties } from '../services/properties';
+import { usePagedQuery } from './usePagedQuery';
 
 const current = (properties) => properties.filter(({ archivedAt }) => !archivedAt);
 
@@ -20,5 +22,14 @@ export const useProperty = (id) =>
     enabled: Boolean(id),
   });
 
-export const useRoom = (id) =>
-  useQuery({ queryKey: ['properties', 'room', id], queryFn: () => fetchRoom(id), enabled: Boolean(id) });
+/** A room that was never opened still shows offline, from its property's record. */
+export function useRoom(id) {
+  const queryClient = useQueryClient();
+  const fromProperty = () =>
+    queryClient.getQueriesData({ queryKey: ['properties', 'detail'] }).flatMap(([, property]) => property?.rooms ?? []).find((room) => room.id === id);
+  return useQuery({ queryKey: ['properties', 'room', id], queryFn: () => fetchRoom(id), enabled: Boolean(id), initialData: fromProperty, initialDataUpdatedAt: 0 });
+}
+
+/** The whole company's properties, a page at a time. */
+export const usePropertySearch = (q) =>
+  usePagedQuery({ queryKey: ['properties', 'search', q], fetchPage: (cursor) => searchProperties({ q, cursor }), placeholderData: keepPreviousData, ...(q && TRANSIENT) });

@@ -1,14 +1,41 @@
+import { Group, ListRow } from '../components/Card';
+import { Row } from '../components/Layout';
 import { Screen } from '../components/Screen';
-import { EmptyState } from '../components/States';
+import { EmptyState, Loaded } from '../components/States';
 import { useUser } from '../contexts/SessionContext';
+import { useHome } from '../hooks/useHome';
+import { useProperties } from '../hooks/useProperties';
 import { useText } from '../hooks/useText';
+import { occupancyText, sumOccupancy } from '../features/properties/occupancyText';
+import { CountCard, LatestCard } from './HomeCards';
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }) {
   const { t } = useText();
   const user = useUser();
+  const { data: properties = [] } = useProperties();
+  const open = (...route) => () => navigation.navigate(...route);
+
   return (
-    <Screen title={user.displayName} subtitle={user.companyName}>
-      <EmptyState icon="home-city-outline" title={t('home.empty')} />
+    <Screen title={t('home.greeting', { name: user.displayName })} subtitle={user.companyName}>
+      <Loaded query={useHome()} rows={3}>
+        {({ unread, pendingRequests, latest }) => (
+          <>
+            {latest ? (
+              <LatestCard latest={latest} onPress={open('Reports', { month: latest.month })} />
+            ) : (
+              unread + pendingRequests + properties.length === 0 && <EmptyState icon="home-city-outline" title={t('home.empty')} hint={t('home.emptyHint')} />
+            )}
+            <Row wrap gap="md" align="stretch">
+              <CountCard icon="clipboard-check-outline" tone="amber" count={pendingRequests} label={t('home.pendingRequests')} onPress={open('Requests')} testID="home-requests" />
+              <CountCard icon="forum-outline" tone="blue" count={unread} label={t('home.unread')} onPress={open('Chat')} testID="home-unread" />
+            </Row>
+          </>
+        )}
+      </Loaded>
+      <Group>
+        <ListRow icon="office-building-outline" tone="purple" title={t('properties.title')} subtitle={properties.length > 0 && `${t('properties.count', { count: properties.length })}\n${occupancyText(t, sumOccupancy(properties))}`} onPress={open('Properties')} testID="home-properties" />
+        <ListRow icon="cog-outline" tone="grey" title={t('settings.title')} subtitle={t('home.settingsHint')} onPress={open('Settings')} testID="open-settings" />
+      </Group>
     </Screen>
   );
 }

@@ -7,3 +7,4 @@ export const fetchSocketToken = async () => (await api.post('/auth/socket-token'
 export const fetchMe = () => api.get('/me');
 export const changeMe = (changes) => api.patch('/me', changes);
 export const acceptInvitation = (body) => api.post('/invitations/accept', body);
+export const deleteMe = () => api.delete('/me');

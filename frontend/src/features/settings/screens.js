@@ -1,1 +1,3 @@
-export default {};
+import { SettingsScreen } from './SettingsScreen';
+
+export default { Settings: { component: SettingsScreen, path: 'settings' } };

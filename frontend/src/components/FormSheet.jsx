@@ -1,0 +1,25 @@
+import { useConfirm } from '../contexts/DialogContext';
+import { discardQuestion } from '../hooks/useDiscardGuard';
+import { useText } from '../hooks/useText';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Sheet } from './Sheet';
+
+/** A short `useSchemaForm` in a sheet. It closes once `onSave` succeeds, and asks before dropping what was typed. */
+export function FormSheet({ title, form, submitLabel, onSave, onClose, children }) {
+  const { t } = useText();
+  const confirm = useConfirm();
+  const save = form.submit(async (values) => {
+    await onSave(values);
+    onClose();
+  });
+  async function close() {
+    if (!form.dirty || (await confirm(discardQuestion(t)))) onClose();
+  }
+  return (
+    <Sheet title={title} onClose={close} footer={<Button label={submitLabel ?? t('app.save')} busy={form.busy} onPress={save} testID="sheet-save" />}>
+      {children}
+      <Notice tone="red" message={form.failure} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card, Facts, Group, ListRow } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useUser } from '../../contexts/SessionContext';
+import { useProperty } from '../../hooks/useProperties';
+import { useText } from '../../hooks/useText';
+import { Occupancy } from './PropertyCard';
+import { contractSummary, roomSummary } from './roomText';
+
+function RoomRow({ room, onPress }) {
+  const text = useText();
+  const badge = <Badge status={room.status} label={text.t(`terms.roomStatus.${room.status}`)} />;
+  return (
+    <Group>
+      <ListRow title={room.label} subtitle={roomSummary(room)} trailing={badge} onPress={onPress} testID={`room-${room.label}`}>
+        {room.contract && <Text size="small" color="secondary">{contractSummary(text, room.contract)}</Text>}
+      </ListRow>
+    </Group>
+  );
+}
+
+function Overview({ property, isManager, editable, navigation }) {
+  const { t } = useText();
+  const { id: propertyId, ownerId } = property;
+  return (
+    <>
+      <Notice tone="grey" message={property.archivedAt && t('properties.archivedHint')} />
+      <Card>
+        <Facts
+          items={[
+            isManager && [t('owners.owner'), property.ownerName],
+            [t('properties.address'), property.addressText],
+            [t('properties.buildingType'), t(`terms.buildingType.${property.buildingType}`)],
+            isManager && [t('properties.code'), property.code],
+          ]}
+        />
+        <Occupancy property={property} />
+      </Card>
+      <Row wrap>
+        <Button grow variant="secondary" icon="chart-bar" label={t('properties.seeReports')} onPress={() => navigation.navigate('OwnerReports', { propertyId, ownerId })} />
+        {editable && <Button grow variant="secondary" icon="clipboard-plus-outline" label={t('owners.sendRequest')} onPress={() => navigation.navigate('RequestComposer', { propertyId, ownerId })} />}
+      </Row>
+      <Text heading size="heading">{t('properties.rooms')}</Text>
+    </>
+  );
+}
+
+export function PropertyDetailScreen({ route, navigation }) {
+  const { t } = useText();
+  const { propertyId } = route.params;
+  const query = useProperty(propertyId);
+  const property = query.data;
+  const isManager = useUser().role === 'manager';
+  const editable = isManager && Boolean(property) && !property.archivedAt;
+
+  return (
+    <Screen
+      title={property?.name ?? t('properties.title')}
+      scroll={false}
+      actions={[editable && { icon: 'pencil-outline', label: t('properties.editProperty'), onPress: () => navigation.navigate('PropertyForm', { propertyId }), testID: 'edit-property' }]}
+      footer={editable && <Button icon="plus" label={t('properties.addRoom')} onPress={() => navigation.navigate('RoomForm', { propertyId })} testID="add-room" />}
+    >
+      <List
+        query={query}
+        items={property?.rooms ?? []}
+        header={property && <Overview {...{ property, isManager, editable, navigation }} />}
+        renderItem={(room) => <RoomRow room={room} onPress={() => navigation.navigate('RoomDetail', { roomId: room.id })} />}
+        empty={{ icon: 'door', title: t('properties.noRooms') }}
+      />
+    </Screen>
+  );
+}

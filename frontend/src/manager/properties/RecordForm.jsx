@@ -1,0 +1,67 @@
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { useConfirm } from '../../contexts/DialogContext';
+import { showSuccess, useAction, useRefresh } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useText } from '../../hooks/useText';
+import { deleteRecord, saveRecord } from '../../services/properties';
+
+/** A form starts from its record, so until that is here the screen shows the query's state. */
+export const RecordLoader = ({ title, query, children }) =>
+  query.data ? children(query.data) : <Screen title={title}><Loaded query={query} /></Screen>;
+
+/**
+ * Saves or deletes a property, room or contract. `kind` is its route, `parent` the id that a new one hangs from.
+ * With `onSavedMore`, a second button saves and stays for the next one.
+ */
+export function RecordForm({ kind, id, parent, form, title, subtitle, onSaved, onSavedMore, onDeleted, children }) {
+  const { t } = useText();
+  const confirm = useConfirm();
+  const refresh = useRefresh();
+  const release = useDiscardGuard(form.dirty);
+  const leaving = (go) => (result) => {
+    release();
+    go(result);
+  };
+
+  const saveThen = (next) =>
+    form.submit(async (values) => {
+      const saved = await saveRecord(kind, id, { ...values, ...(!id && parent) });
+      await refresh('properties', 'owners');
+      showSuccess(t('app.saved'));
+      next(saved);
+    });
+
+  const removal = useAction(() => deleteRecord(kind, id), {
+    refresh: ['properties', 'owners'],
+    onSuccess: leaving((result) => {
+      showSuccess(t(result?.archived ? 'properties.archived' : 'properties.deleted'));
+      onDeleted();
+    }),
+  });
+
+  async function remove() {
+    const question = { title: t(`properties.remove.${kind}`), message: t(`properties.removeHint.${kind}`), confirmLabel: t('app.delete'), danger: true };
+    if (await confirm(question)) removal.mutate();
+  }
+
+  const footer = (
+    <>
+      <Notice tone="red" message={form.failure} />
+      <Row wrap>
+        {onSavedMore && <Button grow variant="secondary" label={t('properties.saveAndAdd')} disabled={form.busy} onPress={saveThen(onSavedMore)} testID="save-more" />}
+        <Button grow label={t('app.save')} busy={form.busy} onPress={saveThen(leaving(onSaved))} testID="save" />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen {...{ title, subtitle, footer }}>
+      {children}
+      {id && <Button variant="dangerOutline" icon="trash-can-outline" label={t('app.delete')} busy={removal.isPending} onPress={remove} testID="delete" />}
+    </Screen>
+  );
+}
