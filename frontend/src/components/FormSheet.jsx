@@ -17,7 +17,13 @@ export function FormSheet({ title, form, submitLabel, onSave, onClose, children 
     if (!form.dirty || (await confirm(discardQuestion(t)))) onClose();
   }
   return (
-    <Sheet title={title} onClose={close} footer={<Button label={submitLabel ?? t('app.save')} busy={form.busy} onPress={save} testID="sheet-save" />}>
+    <Sheet
+      title={title}
+      onClose={close}
+      footer={
+        <Button label={submitLabel ?? t('app.save')} busy={form.busy} onPress={save} testID="sheet-save" />
+      }
+    >
       {children}
       <Notice tone="red" message={form.failure} />
     </Sheet>

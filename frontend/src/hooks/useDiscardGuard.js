@@ -3,7 +3,12 @@ import { useRef } from 'react';
 import { useConfirm } from '../contexts/DialogContext';
 import { useText } from './useText';
 
-export const discardQuestion = (t) => ({ title: t('app.discardTitle'), message: t('app.discardHint'), confirmLabel: t('app.discard'), danger: true });
+export const discardQuestion = (t) => ({
+  title: t('app.discardTitle'),
+  message: t('app.discardHint'),
+  confirmLabel: t('app.discard'),
+  danger: true,
+});
 
 /** Asks before the screen closes with unsaved typing. Call the returned function after saving, before leaving. */
 export function useDiscardGuard(dirty) {

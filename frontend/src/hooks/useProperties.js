@@ -26,10 +26,24 @@ export const useProperty = (id) =>
 export function useRoom(id) {
   const queryClient = useQueryClient();
   const fromProperty = () =>
-    queryClient.getQueriesData({ queryKey: ['properties', 'detail'] }).flatMap(([, property]) => property?.rooms ?? []).find((room) => room.id === id);
-  return useQuery({ queryKey: ['properties', 'room', id], queryFn: () => fetchRoom(id), enabled: Boolean(id), initialData: fromProperty, initialDataUpdatedAt: 0 });
+    queryClient
+      .getQueriesData({ queryKey: ['properties', 'detail'] })
+      .flatMap(([, property]) => property?.rooms ?? [])
+      .find((room) => room.id === id);
+  return useQuery({
+    queryKey: ['properties', 'room', id],
+    queryFn: () => fetchRoom(id),
+    enabled: Boolean(id),
+    initialData: fromProperty,
+    initialDataUpdatedAt: 0,
+  });
 }
 
 /** The whole company's properties, a page at a time. */
 export const usePropertySearch = (q) =>
-  usePagedQuery({ queryKey: ['properties', 'search', q], fetchPage: (cursor) => searchProperties({ q, cursor }), placeholderData: keepPreviousData, ...(q && TRANSIENT) });
+  usePagedQuery({
+    queryKey: ['properties', 'search', q],
+    fetchPage: (cursor) => searchProperties({ q, cursor }),
+    placeholderData: keepPreviousData,
+    ...(q && TRANSIENT),
+  });

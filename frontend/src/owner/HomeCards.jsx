@@ -15,10 +15,17 @@ export function CountCard({ icon, tone, count, label, ...props }) {
   const { scale } = useLayout();
   const lit = count > 0 ? tone : undefined;
   return (
-    <Card style={[styles.count, { flexBasis: 130 * scale }, lit && { backgroundColor: tones[lit].fill }]} {...props}>
+    <Card
+      style={[styles.count, { flexBasis: 130 * scale }, lit && { backgroundColor: tones[lit].fill }]}
+      {...props}
+    >
       <IconTile name={icon} tone={tone} />
-      <Text size="figure" bold tone={lit}>{count}</Text>
-      <Text size="small" bold color="secondary" tone={lit} align="center">{label}</Text>
+      <Text size="figure" bold tone={lit}>
+        {count}
+      </Text>
+      <Text size="small" bold color="secondary" tone={lit} align="center">
+        {label}
+      </Text>
     </Card>
   );
 }
@@ -31,14 +38,25 @@ export function LatestCard({ latest, onPress }) {
     <Card onPress={onPress} style={styles.latest} testID="home-latest">
       <Row gap="md">
         {!cramped && <IconTile name="chart-bar" />}
-        <Text bold style={styles.grow}>{t('home.latestNet', { month: month(latest.month) })}</Text>
+        <Text bold style={styles.grow}>
+          {t('home.latestNet', { month: month(latest.month) })}
+        </Text>
         <Icon name="chevron-right" color="muted" />
       </Row>
       <Yen amount={latest.net} size={cramped ? 'body' : 'figure'} bold testID="home-net" />
       <Divider />
-      <Facts items={['income', 'expense'].map((side) => [t(`terms.${side}`), <Yen key={side} amount={latest[side]} />])} />
+      <Facts
+        items={['income', 'expense'].map((side) => [
+          t(`terms.${side}`),
+          <Yen key={side} amount={latest[side]} />,
+        ])}
+      />
       {latest.reported < latest.expected && (
-        <Notice tone="amber" title={t('home.partly', latest)} message={t('home.missing', { names: latest.missing.map(({ name }) => name).join(t('home.and')) })} />
+        <Notice
+          tone="amber"
+          title={t('home.partly', latest)}
+          message={t('home.missing', { names: latest.missing.map(({ name }) => name).join(t('home.and')) })}
+        />
       )}
     </Card>
   );

@@ -13,7 +13,10 @@ export function HomeScreen({ navigation }) {
   const { t } = useText();
   const user = useUser();
   const { data: properties = [] } = useProperties();
-  const open = (...route) => () => navigation.navigate(...route);
+  const open =
+    (...route) =>
+    () =>
+      navigation.navigate(...route);
 
   return (
     <Screen title={t('home.greeting', { name: user.displayName })} subtitle={user.companyName}>
@@ -23,18 +26,51 @@ export function HomeScreen({ navigation }) {
             {latest ? (
               <LatestCard latest={latest} onPress={open('Reports', { month: latest.month })} />
             ) : (
-              unread + pendingRequests + properties.length === 0 && <EmptyState icon="home-city-outline" title={t('home.empty')} hint={t('home.emptyHint')} />
+              unread + pendingRequests + properties.length === 0 && (
+                <EmptyState icon="home-city-outline" title={t('home.empty')} hint={t('home.emptyHint')} />
+              )
             )}
             <Row wrap gap="md" align="stretch">
-              <CountCard icon="clipboard-check-outline" tone="amber" count={pendingRequests} label={t('home.pendingRequests')} onPress={open('Requests')} testID="home-requests" />
-              <CountCard icon="forum-outline" tone="blue" count={unread} label={t('home.unread')} onPress={open('Chat')} testID="home-unread" />
+              <CountCard
+                icon="clipboard-check-outline"
+                tone="amber"
+                count={pendingRequests}
+                label={t('home.pendingRequests')}
+                onPress={open('Requests')}
+                testID="home-requests"
+              />
+              <CountCard
+                icon="forum-outline"
+                tone="blue"
+                count={unread}
+                label={t('home.unread')}
+                onPress={open('Chat')}
+                testID="home-unread"
+              />
             </Row>
           </>
         )}
       </Loaded>
       <Group>
-        <ListRow icon="office-building-outline" tone="purple" title={t('properties.title')} subtitle={properties.length > 0 && `${t('properties.count', { count: properties.length })}\n${occupancyText(t, sumOccupancy(properties))}`} onPress={open('Properties')} testID="home-properties" />
-        <ListRow icon="cog-outline" tone="grey" title={t('settings.title')} subtitle={t('home.settingsHint')} onPress={open('Settings')} testID="open-settings" />
+        <ListRow
+          icon="office-building-outline"
+          tone="purple"
+          title={t('properties.title')}
+          subtitle={
+            properties.length > 0 &&
+            `${t('properties.count', { count: properties.length })}\n${occupancyText(t, sumOccupancy(properties))}`
+          }
+          onPress={open('Properties')}
+          testID="home-properties"
+        />
+        <ListRow
+          icon="cog-outline"
+          tone="grey"
+          title={t('settings.title')}
+          subtitle={t('home.settingsHint')}
+          onPress={open('Settings')}
+          testID="open-settings"
+        />
       </Group>
     </Screen>
   );

@@ -6,7 +6,12 @@ import { useText } from '../../hooks/useText';
 import { occupancyText } from './occupancyText';
 import { useStyles } from './PropertyCard.styles';
 
-const BUILDING_ICONS = { apartment: 'office-building-outline', house: 'home-outline', commercial: 'store-outline', other: 'domain' };
+const BUILDING_ICONS = {
+  apartment: 'office-building-outline',
+  house: 'home-outline',
+  commercial: 'store-outline',
+  other: 'domain',
+};
 
 export function Occupancy({ property }) {
   const styles = useStyles();
@@ -16,7 +21,9 @@ export function Occupancy({ property }) {
       <View style={styles.track}>
         <View style={[styles.filled, { width: `${property.occupancy ?? 0}%` }]} />
       </View>
-      <Text size="small" bold color="secondary">{occupancyText(t, property)}</Text>
+      <Text size="small" bold color="secondary">
+        {occupancyText(t, property)}
+      </Text>
     </>
   );
 }
@@ -25,7 +32,14 @@ export function PropertyCard({ property, subtitle = property.addressText }) {
   const navigation = useNavigation();
   return (
     <Group>
-      <ListRow icon={BUILDING_ICONS[property.buildingType]} tone="purple" title={property.name} subtitle={subtitle} onPress={() => navigation.navigate('PropertyDetail', { propertyId: property.id })} testID="property">
+      <ListRow
+        icon={BUILDING_ICONS[property.buildingType]}
+        tone="purple"
+        title={property.name}
+        subtitle={subtitle}
+        onPress={() => navigation.navigate('PropertyDetail', { propertyId: property.id })}
+        testID="property"
+      >
         <Occupancy property={property} />
       </ListRow>
     </Group>

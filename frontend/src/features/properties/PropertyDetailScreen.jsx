@@ -17,8 +17,18 @@ function RoomRow({ room, onPress }) {
   const badge = <Badge status={room.status} label={text.t(`terms.roomStatus.${room.status}`)} />;
   return (
     <Group>
-      <ListRow title={room.label} subtitle={roomSummary(room)} trailing={badge} onPress={onPress} testID={`room-${room.label}`}>
-        {room.contract && <Text size="small" color="secondary">{contractSummary(text, room.contract)}</Text>}
+      <ListRow
+        title={room.label}
+        subtitle={roomSummary(room)}
+        trailing={badge}
+        onPress={onPress}
+        testID={`room-${room.label}`}
+      >
+        {room.contract && (
+          <Text size="small" color="secondary">
+            {contractSummary(text, room.contract)}
+          </Text>
+        )}
       </ListRow>
     </Group>
   );
@@ -42,10 +52,26 @@ function Overview({ property, isManager, editable, navigation }) {
         <Occupancy property={property} />
       </Card>
       <Row wrap>
-        <Button grow variant="secondary" icon="chart-bar" label={t('properties.seeReports')} onPress={() => navigation.navigate('OwnerReports', { propertyId, ownerId })} />
-        {editable && <Button grow variant="secondary" icon="clipboard-plus-outline" label={t('owners.sendRequest')} onPress={() => navigation.navigate('RequestComposer', { propertyId, ownerId })} />}
+        <Button
+          grow
+          variant="secondary"
+          icon="chart-bar"
+          label={t('properties.seeReports')}
+          onPress={() => navigation.navigate('OwnerReports', { propertyId, ownerId })}
+        />
+        {editable && (
+          <Button
+            grow
+            variant="secondary"
+            icon="clipboard-plus-outline"
+            label={t('owners.sendRequest')}
+            onPress={() => navigation.navigate('RequestComposer', { propertyId, ownerId })}
+          />
+        )}
       </Row>
-      <Text heading size="heading">{t('properties.rooms')}</Text>
+      <Text heading size="heading">
+        {t('properties.rooms')}
+      </Text>
     </>
   );
 }
@@ -62,14 +88,32 @@ export function PropertyDetailScreen({ route, navigation }) {
     <Screen
       title={property?.name ?? t('properties.title')}
       scroll={false}
-      actions={[editable && { icon: 'pencil-outline', label: t('properties.editProperty'), onPress: () => navigation.navigate('PropertyForm', { propertyId }), testID: 'edit-property' }]}
-      footer={editable && <Button icon="plus" label={t('properties.addRoom')} onPress={() => navigation.navigate('RoomForm', { propertyId })} testID="add-room" />}
+      actions={[
+        editable && {
+          icon: 'pencil-outline',
+          label: t('properties.editProperty'),
+          onPress: () => navigation.navigate('PropertyForm', { propertyId }),
+          testID: 'edit-property',
+        },
+      ]}
+      footer={
+        editable && (
+          <Button
+            icon="plus"
+            label={t('properties.addRoom')}
+            onPress={() => navigation.navigate('RoomForm', { propertyId })}
+            testID="add-room"
+          />
+        )
+      }
     >
       <List
         query={query}
         items={property?.rooms ?? []}
         header={property && <Overview {...{ property, isManager, editable, navigation }} />}
-        renderItem={(room) => <RoomRow room={room} onPress={() => navigation.navigate('RoomDetail', { roomId: room.id })} />}
+        renderItem={(room) => (
+          <RoomRow room={room} onPress={() => navigation.navigate('RoomDetail', { roomId: room.id })} />
+        )}
         empty={{ icon: 'door', title: t('properties.noRooms') }}
       />
     </Screen>

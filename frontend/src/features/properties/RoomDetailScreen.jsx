@@ -24,7 +24,15 @@ function ContractCard({ contract, onEdit }) {
           [t('properties.deposit'), yen(contract.deposit)],
         ]}
       />
-      {onEdit && <Button variant="secondary" icon="pencil-outline" label={t('properties.editContract')} onPress={onEdit} testID="edit-contract" />}
+      {onEdit && (
+        <Button
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('properties.editContract')}
+          onPress={onEdit}
+          testID="edit-contract"
+        />
+      )}
     </Card>
   );
 }
@@ -34,7 +42,14 @@ function RoomFacts({ room }) {
   const status = <Badge status={room.status} label={t(`terms.roomStatus.${room.status}`)} />;
   return (
     <Card testID="room">
-      <Facts items={[[t('properties.status'), status], [t('properties.layout'), room.layout], [t('properties.area'), areaText(room)], [t('properties.askingRent'), yen(room.rent)]]} />
+      <Facts
+        items={[
+          [t('properties.status'), status],
+          [t('properties.layout'), room.layout],
+          [t('properties.area'), areaText(room)],
+          [t('properties.askingRent'), yen(room.rent)],
+        ]}
+      />
     </Card>
   );
 }
@@ -44,27 +59,67 @@ export function RoomDetailScreen({ route, navigation }) {
   const { roomId } = route.params;
   const query = useRoom(roomId);
   const { data: property } = useProperty(query.data?.propertyId);
-  const editable = useUser().role === 'manager' && Boolean(property) && !property.archivedAt && !query.data.archivedAt;
+  const editable =
+    useUser().role === 'manager' && Boolean(property) && !property.archivedAt && !query.data.archivedAt;
   const openContract = (contractId) => navigation.navigate('ContractForm', { roomId, contractId });
-  const contractCard = (contract) => <ContractCard key={contract.id} contract={contract} onEdit={editable && (() => openContract(contract.id))} />;
+  const contractCard = (contract) => (
+    <ContractCard
+      key={contract.id}
+      contract={contract}
+      onEdit={editable && (() => openContract(contract.id))}
+    />
+  );
   const ended = query.data?.contracts?.filter(({ status }) => status === 'ended') ?? [];
 
   return (
     <Screen
       title={query.data?.label ?? t('properties.rooms')}
       subtitle={property?.name}
-      actions={[editable && { icon: 'pencil-outline', label: t('properties.editRoom'), onPress: () => navigation.navigate('RoomForm', { roomId }), testID: 'edit-room' }]}
+      actions={[
+        editable && {
+          icon: 'pencil-outline',
+          label: t('properties.editRoom'),
+          onPress: () => navigation.navigate('RoomForm', { roomId }),
+          testID: 'edit-room',
+        },
+      ]}
     >
       <Loaded query={query} rows={2}>
         {(room) => (
           <>
             <RoomFacts room={room} />
             <Section title={t('properties.currentContract')}>
-              {room.contract ? contractCard(room.contract) : <Text color="secondary">{t('properties.noContract')}</Text>}
-              {editable && !room.contract && <Button icon="plus" label={t('properties.addContract')} onPress={() => openContract()} testID="add-contract" />}
+              {room.contract ? (
+                contractCard(room.contract)
+              ) : (
+                <Text color="secondary">{t('properties.noContract')}</Text>
+              )}
+              {editable && !room.contract && (
+                <Button
+                  icon="plus"
+                  label={t('properties.addContract')}
+                  onPress={() => openContract()}
+                  testID="add-contract"
+                />
+              )}
             </Section>
-            {ended.length > 0 && <Section title={t('properties.pastContracts')}>{ended.map(contractCard)}</Section>}
-            {property && <Button variant="secondary" icon="chart-bar" label={t('properties.seeReports')} onPress={() => navigation.navigate('OwnerReports', { ownerId: property.ownerId, propertyId: property.id, roomId })} />}
+            {ended.length > 0 && (
+              <Section title={t('properties.pastContracts')}>{ended.map(contractCard)}</Section>
+            )}
+            {property && (
+              <Button
+                variant="secondary"
+                icon="chart-bar"
+                label={t('properties.seeReports')}
+                onPress={() =>
+                  navigation.navigate('OwnerReports', {
+                    ownerId: property.ownerId,
+                    propertyId: property.id,
+                    roomId,
+                  })
+                }
+              />
+            )}
           </>
         )}
       </Loaded>

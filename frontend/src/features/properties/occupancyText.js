@@ -8,5 +8,9 @@ export const sumOccupancy = (properties) => ({
 /** The percentage always comes with its fraction. */
 export function occupancyText(t, { occupiedCount, roomCount }) {
   const occupancy = occupancyOf(occupiedCount, roomCount);
-  return t('properties.occupancy', { percent: occupancy === null ? '—' : `${occupancy}%`, occupiedCount, roomCount });
+  return t('properties.occupancy', {
+    percent: occupancy === null ? '—' : `${occupancy}%`,
+    occupiedCount,
+    roomCount,
+  });
 }

@@ -21,8 +21,20 @@ export function LeaveButtons() {
 
   return (
     <>
-      <Button variant="secondary" icon="logout" label={t('app.signOut')} onPress={asking(t('app.signOut'), t('settings.signOutHint'), signOut)} testID="sign-out" />
-      <Button variant="dangerOutline" label={t('settings.deleteSignIn')} busy={deletion.isPending} onPress={asking(t('settings.deleteSignIn'), t('settings.deleteSignInHint'), deletion.mutate)} testID="delete-sign-in" />
+      <Button
+        variant="secondary"
+        icon="logout"
+        label={t('app.signOut')}
+        onPress={asking(t('app.signOut'), t('settings.signOutHint'), signOut)}
+        testID="sign-out"
+      />
+      <Button
+        variant="dangerOutline"
+        label={t('settings.deleteSignIn')}
+        busy={deletion.isPending}
+        onPress={asking(t('settings.deleteSignIn'), t('settings.deleteSignInHint'), deletion.mutate)}
+        testID="delete-sign-in"
+      />
     </>
   );
 }

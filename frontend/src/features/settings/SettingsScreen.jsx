@@ -20,9 +20,17 @@ function Notifications() {
     <Section title={t('settings.notifications')}>
       <Card>
         {['notifyMessages', 'notifyRequests', 'notifyReports'].map((name) => (
-          <Toggle key={name} label={t(`settings.${name}`)} value={shown[name]} onChange={(value) => change.mutate({ [name]: value })} testID={name} />
+          <Toggle
+            key={name}
+            label={t(`settings.${name}`)}
+            value={shown[name]}
+            onChange={(value) => change.mutate({ [name]: value })}
+            testID={name}
+          />
         ))}
-        <Text size="small" color="secondary">{t('settings.notificationsHint')}</Text>
+        <Text size="small" color="secondary">
+          {t('settings.notificationsHint')}
+        </Text>
       </Card>
     </Section>
   );
@@ -35,13 +43,33 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen title={t('settings.title')}>
       <Group>
-        <ListRow icon="account-outline" title={user.displayName} subtitle={`${user.email}\n${user.companyName}`} onPress={() => setRenaming(true)} testID="profile" />
-        {user.role === 'manager' && <ListRow icon="account-tie-outline" tone="blue" title={t('owners.colleagues')} onPress={() => navigation.navigate('Colleagues')} testID="colleagues" />}
+        <ListRow
+          icon="account-outline"
+          title={user.displayName}
+          subtitle={`${user.email}\n${user.companyName}`}
+          onPress={() => setRenaming(true)}
+          testID="profile"
+        />
+        {user.role === 'manager' && (
+          <ListRow
+            icon="account-tie-outline"
+            tone="blue"
+            title={t('owners.colleagues')}
+            onPress={() => navigation.navigate('Colleagues')}
+            testID="colleagues"
+          />
+        )}
       </Group>
       <Notifications />
       <DisplaySettings />
       <LeaveButtons />
-      {renaming && <NameSheet person={user} onSave={(values) => changeMe(values).then(setUser)} onClose={() => setRenaming(false)} />}
+      {renaming && (
+        <NameSheet
+          person={user}
+          onSave={(values) => changeMe(values).then(setUser)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,12 @@
 export default {
-  greeting: '{{name}} 様', empty: '管理会社からの情報はまだありません', emptyHint: '収支報告や確認依頼、書類が届くと、ここに表示されます。',
-  latestNet: '{{month}}の収支（全物件）', partly: '{{expected}}物件中{{reported}}物件が報告済み', missing: '未報告：{{names}}', and: '、',
-  pendingRequests: '回答待ちの依頼', unread: '未読メッセージ', settingsHint: '文字の大きさ・通知・言語',
+  greeting: '{{name}} 様',
+  empty: '管理会社からの情報はまだありません',
+  emptyHint: '収支報告や確認依頼、書類が届くと、ここに表示されます。',
+  latestNet: '{{month}}の収支（全物件）',
+  partly: '{{expected}}物件中{{reported}}物件が報告済み',
+  missing: '未報告：{{names}}',
+  and: '、',
+  pendingRequests: '回答待ちの依頼',
+  unread: '未読メッセージ',
+  settingsHint: '文字の大きさ・通知・言語',
 };

@@ -20,8 +20,23 @@ function AddSheet({ onClose }) {
   const refresh = useRefresh();
   const form = useSchemaForm(newColleague, { email: '', displayName: '' });
   return (
-    <FormSheet title={t('owners.addColleague')} form={form} onSave={(values) => addColleague(values).then(() => refresh('colleagues'))} onClose={onClose}>
-      <Field form={form} name="email" as={TextField} label={t('entry.email')} hint={t('owners.addColleagueHint')} inputMode="email" autoCapitalize="none" autoCorrect={false} autoFocus />
+    <FormSheet
+      title={t('owners.addColleague')}
+      form={form}
+      onSave={(values) => addColleague(values).then(() => refresh('colleagues'))}
+      onClose={onClose}
+    >
+      <Field
+        form={form}
+        name="email"
+        as={TextField}
+        label={t('entry.email')}
+        hint={t('owners.addColleagueHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
       <Field form={form} name="displayName" as={TextField} label={t('settings.name')} optional />
     </FormSheet>
   );
@@ -37,15 +52,55 @@ export function ColleaguesScreen() {
   function removeButton({ id, displayName }) {
     const title = t('owners.removeColleague', { name: displayName });
     async function remove() {
-      if (await confirm({ title, message: t('owners.removeColleagueHint'), confirmLabel: t('app.delete'), danger: true })) removal.mutate(id);
+      if (
+        await confirm({
+          title,
+          message: t('owners.removeColleagueHint'),
+          confirmLabel: t('app.delete'),
+          danger: true,
+        })
+      )
+        removal.mutate(id);
     }
-    return id !== user.id && <IconButton icon="account-remove-outline" color="danger" label={title} onPress={remove} testID="remove-colleague" />;
+    return (
+      id !== user.id && (
+        <IconButton
+          icon="account-remove-outline"
+          color="danger"
+          label={title}
+          onPress={remove}
+          testID="remove-colleague"
+        />
+      )
+    );
   }
 
   return (
-    <Screen title={t('owners.colleagues')} footer={<Button icon="account-plus-outline" label={t('owners.addColleague')} onPress={() => setAdding(true)} testID="add-colleague" />}>
+    <Screen
+      title={t('owners.colleagues')}
+      footer={
+        <Button
+          icon="account-plus-outline"
+          label={t('owners.addColleague')}
+          onPress={() => setAdding(true)}
+          testID="add-colleague"
+        />
+      }
+    >
       <Loaded query={useColleagues()}>
-        {(colleagues) => <Group>{colleagues.map((person) => <ListRow key={person.id} icon="account-tie-outline" title={person.displayName} subtitle={person.email} trailing={removeButton(person)} />)}</Group>}
+        {(colleagues) => (
+          <Group>
+            {colleagues.map((person) => (
+              <ListRow
+                key={person.id}
+                icon="account-tie-outline"
+                title={person.displayName}
+                subtitle={person.email}
+                trailing={removeButton(person)}
+              />
+            ))}
+          </Group>
+        )}
       </Loaded>
       {adding && <AddSheet onClose={() => setAdding(false)} />}
     </Screen>

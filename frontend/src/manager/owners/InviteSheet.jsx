@@ -17,8 +17,21 @@ export function InviteSheet({ onInvited, onClose }) {
     onInvited(ownerId);
   }
   return (
-    <FormSheet title={t('owners.invite')} submitLabel={t('owners.makeCode')} form={form} onSave={invite} onClose={onClose}>
-      <Field form={form} name="ownerName" as={TextField} label={t('owners.name')} hint={t('owners.inviteHint')} autoFocus />
+    <FormSheet
+      title={t('owners.invite')}
+      submitLabel={t('owners.makeCode')}
+      form={form}
+      onSave={invite}
+      onClose={onClose}
+    >
+      <Field
+        form={form}
+        name="ownerName"
+        as={TextField}
+        label={t('owners.name')}
+        hint={t('owners.inviteHint')}
+        autoFocus
+      />
     </FormSheet>
   );
 }

@@ -13,9 +13,20 @@ export function InvitationCard({ invitation: { code, expiresAt } }) {
   const { t, instant } = useText();
   return (
     <Card>
-      <Text bold color="secondary" align="center">{t('owners.code')}</Text>
-      <Text selectable size="figure" bold color="brandText" align="center" testID="invitation-code">{`${code.slice(0, 4)} ${code.slice(4)}`}</Text>
-      <Text selectable size="small" color="secondary" align="center">{t('owners.codeHint', { address: absoluteUrl('/app/'), time: instant(expiresAt) })}</Text>
+      <Text bold color="secondary" align="center">
+        {t('owners.code')}
+      </Text>
+      <Text
+        selectable
+        size="figure"
+        bold
+        color="brandText"
+        align="center"
+        testID="invitation-code"
+      >{`${code.slice(0, 4)} ${code.slice(4)}`}</Text>
+      <Text selectable size="small" color="secondary" align="center">
+        {t('owners.codeHint', { address: absoluteUrl('/app/'), time: instant(expiresAt) })}
+      </Text>
     </Card>
   );
 }
@@ -24,11 +35,25 @@ export function InvitationCard({ invitation: { code, expiresAt } }) {
 export function OwnerAccess({ owner }) {
   const { t } = useText();
   const confirm = useConfirm();
-  const reissue = useAction(() => inviteOwner({ ownerId: owner.id }), { refresh: ['owners'], success: t('owners.reissued') });
-  const unlink = useAction(() => unlinkOwner(owner.id), { refresh: ['owners'], success: t('owners.unlinked') });
+  const reissue = useAction(() => inviteOwner({ ownerId: owner.id }), {
+    refresh: ['owners'],
+    success: t('owners.reissued'),
+  });
+  const unlink = useAction(() => unlinkOwner(owner.id), {
+    refresh: ['owners'],
+    success: t('owners.unlinked'),
+  });
 
   const asking = (name, action, danger) => async () => {
-    if (await confirm({ title: t(`owners.${name}`), message: t(`owners.${name}Hint`), confirmLabel: t(`owners.${name}`), danger })) action.mutate();
+    if (
+      await confirm({
+        title: t(`owners.${name}`),
+        message: t(`owners.${name}Hint`),
+        confirmLabel: t(`owners.${name}`),
+        danger,
+      })
+    )
+      action.mutate();
   };
 
   return (
@@ -36,8 +61,24 @@ export function OwnerAccess({ owner }) {
       <Card>
         <Facts items={[[t('entry.email'), owner.email ?? t('owners.notJoined')]]} />
         <Row wrap>
-          <Button grow variant="secondary" label={t('owners.reissue')} busy={reissue.isPending} onPress={asking('reissue', reissue)} testID="reissue" />
-          {owner.authId && <Button grow variant="dangerOutline" label={t('owners.unlink')} busy={unlink.isPending} onPress={asking('unlink', unlink, true)} testID="unlink" />}
+          <Button
+            grow
+            variant="secondary"
+            label={t('owners.reissue')}
+            busy={reissue.isPending}
+            onPress={asking('reissue', reissue)}
+            testID="reissue"
+          />
+          {owner.authId && (
+            <Button
+              grow
+              variant="dangerOutline"
+              label={t('owners.unlink')}
+              busy={unlink.isPending}
+              onPress={asking('unlink', unlink, true)}
+              testID="unlink"
+            />
+          )}
         </Row>
       </Card>
     </Section>

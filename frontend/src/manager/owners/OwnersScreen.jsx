@@ -18,15 +18,32 @@ import { InviteSheet } from './InviteSheet';
 function OwnerList({ search, onOpen, onInvite }) {
   const { t } = useText();
   const query = useOwners();
-  const items = useMemo(() => query.data?.filter(({ displayName, email }) => matchesSearch(searchTextOf(displayName, email), search)), [query.data, search]);
+  const items = useMemo(
+    () =>
+      query.data?.filter(({ displayName, email }) => matchesSearch(searchTextOf(displayName, email), search)),
+    [query.data, search],
+  );
   return (
     <List
       {...{ query, items }}
-      header={<Button icon="account-plus-outline" label={t('owners.invite')} onPress={onInvite} testID="invite" />}
-      empty={search ? { icon: 'magnify', title: t('app.noMatches') } : { icon: 'account-group-outline', title: t('owners.none'), hint: t('owners.noneHint') }}
+      header={
+        <Button icon="account-plus-outline" label={t('owners.invite')} onPress={onInvite} testID="invite" />
+      }
+      empty={
+        search
+          ? { icon: 'magnify', title: t('app.noMatches') }
+          : { icon: 'account-group-outline', title: t('owners.none'), hint: t('owners.noneHint') }
+      }
       renderItem={(owner) => (
         <Group>
-          <ListRow icon="account-outline" title={owner.displayName} subtitle={t('properties.count', { count: owner.propertyCount })} trailing={!owner.authId && <Badge tone="amber" label={t('owners.notJoined')} />} onPress={() => onOpen(owner.id)} testID="owner" />
+          <ListRow
+            icon="account-outline"
+            title={owner.displayName}
+            subtitle={t('properties.count', { count: owner.propertyCount })}
+            trailing={!owner.authId && <Badge tone="amber" label={t('owners.notJoined')} />}
+            onPress={() => onOpen(owner.id)}
+            testID="owner"
+          />
         </Group>
       )}
     />
@@ -39,7 +56,15 @@ function CompanyProperties({ search }) {
   return (
     <List
       query={usePropertySearch(q)}
-      empty={q ? { icon: 'magnify', title: t('app.noMatches') } : { icon: 'office-building-outline', title: t('properties.none'), hint: t('owners.noPropertiesHint') }}
+      empty={
+        q
+          ? { icon: 'magnify', title: t('app.noMatches') }
+          : {
+              icon: 'office-building-outline',
+              title: t('properties.none'),
+              hint: t('owners.noPropertiesHint'),
+            }
+      }
       renderItem={(property) => <PropertyCard property={property} subtitle={property.ownerName} />}
     />
   );
@@ -51,22 +76,43 @@ export function OwnersScreen({ navigation }) {
   const [search, setSearch] = useState('');
   const [inviting, setInviting] = useState(false);
   const open = (ownerId) => navigation.navigate('OwnerDetail', { ownerId });
-  const views = [{ value: 'owners', label: t('app.tabs.owners') }, { value: 'properties', label: t('properties.title') }];
+  const views = [
+    { value: 'owners', label: t('app.tabs.owners') },
+    { value: 'properties', label: t('properties.title') },
+  ];
 
   return (
     <Screen
       title={t('app.tabs.owners')}
       subtitle={useUser().companyName}
       scroll={false}
-      actions={[{ icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings'), testID: 'open-settings' }]}
+      actions={[
+        {
+          icon: 'cog-outline',
+          label: t('settings.title'),
+          onPress: () => navigation.navigate('Settings'),
+          testID: 'open-settings',
+        },
+      ]}
       toolbar={
         <>
-          <Segmented bare label={t('owners.view')} options={views} value={view} onChange={setView} testID="view" />
+          <Segmented
+            bare
+            label={t('owners.view')}
+            options={views}
+            value={view}
+            onChange={setView}
+            testID="view"
+          />
           <SearchField label={t(`owners.search.${view}`)} value={search} onChange={setSearch} />
         </>
       }
     >
-      {view === 'owners' ? <OwnerList search={search} onOpen={open} onInvite={() => setInviting(true)} /> : <CompanyProperties search={search} />}
+      {view === 'owners' ? (
+        <OwnerList search={search} onOpen={open} onInvite={() => setInviting(true)} />
+      ) : (
+        <CompanyProperties search={search} />
+      )}
       {inviting && <InviteSheet onInvited={open} onClose={() => setInviting(false)} />}
     </Screen>
   );

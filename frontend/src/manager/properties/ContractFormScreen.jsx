@@ -14,17 +14,51 @@ const schema = withContractTerm(contractFields);
 function ContractForm({ room, id, title, navigation }) {
   const { t } = useText();
   const contract = (room.contracts ?? [room.contract]).find((candidate) => id && candidate?.id === id) ?? {};
-  const { tenantLabel = '', startDate = '', endDate, rent = room.rent, deposit = 0, status = 'active' } = contract;
-  const form = useSchemaForm(schema, { tenantLabel, startDate, endDate: endDate ?? '', rent, deposit, status });
+  const {
+    tenantLabel = '',
+    startDate = '',
+    endDate,
+    rent = room.rent,
+    deposit = 0,
+    status = 'active',
+  } = contract;
+  const form = useSchemaForm(schema, {
+    tenantLabel,
+    startDate,
+    endDate: endDate ?? '',
+    rent,
+    deposit,
+    status,
+  });
   const back = () => navigation.popTo('RoomDetail', { roomId: room.id });
   return (
-    <RecordForm kind="contracts" {...{ id, form, title }} parent={{ roomId: room.id }} subtitle={room.label} onSaved={back} onDeleted={back}>
-      <Field form={form} name="tenantLabel" as={TextField} label={t('properties.tenant')} hint={t('properties.tenantHint')} />
+    <RecordForm
+      kind="contracts"
+      {...{ id, form, title }}
+      parent={{ roomId: room.id }}
+      subtitle={room.label}
+      onSaved={back}
+      onDeleted={back}
+    >
+      <Field
+        form={form}
+        name="tenantLabel"
+        as={TextField}
+        label={t('properties.tenant')}
+        hint={t('properties.tenantHint')}
+      />
       <Field form={form} name="startDate" as={DateField} label={t('properties.startDate')} />
       <Field form={form} name="endDate" as={DateField} label={t('properties.endDate')} optional />
       <Field form={form} name="rent" as={YenField} label={t('properties.contractRent')} />
       <Field form={form} name="deposit" as={YenField} label={t('properties.deposit')} />
-      <Field form={form} name="status" as={Segmented} label={t('properties.status')} hint={t('properties.contractStatusHint')} options={CONTRACT_STATUSES.map((value) => ({ value, label: t(`terms.contractStatus.${value}`) }))} />
+      <Field
+        form={form}
+        name="status"
+        as={Segmented}
+        label={t('properties.status')}
+        hint={t('properties.contractStatusHint')}
+        options={CONTRACT_STATUSES.map((value) => ({ value, label: t(`terms.contractStatus.${value}`) }))}
+      />
     </RecordForm>
   );
 }
@@ -32,5 +66,9 @@ function ContractForm({ room, id, title, navigation }) {
 export function ContractFormScreen({ route: { params = {} }, navigation }) {
   const { t } = useText();
   const title = t(params.contractId ? 'properties.editContract' : 'properties.addContract');
-  return <RecordLoader title={title} query={useRoom(params.roomId)}>{(room) => <ContractForm id={params.contractId} {...{ room, title, navigation }} />}</RecordLoader>;
+  return (
+    <RecordLoader title={title} query={useRoom(params.roomId)}>
+      {(room) => <ContractForm id={params.contractId} {...{ room, title, navigation }} />}
+    </RecordLoader>
+  );
 }

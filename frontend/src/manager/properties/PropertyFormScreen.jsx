@@ -18,13 +18,29 @@ function PropertyForm({ property, navigation }) {
       {...{ id, form }}
       parent={{ ownerId }}
       title={t(id ? 'properties.editProperty' : 'properties.addProperty')}
-      onSaved={(saved) => (id ? navigation.popTo : navigation.replace)('PropertyDetail', { propertyId: saved.id })}
+      onSaved={(saved) =>
+        (id ? navigation.popTo : navigation.replace)('PropertyDetail', { propertyId: saved.id })
+      }
       onDeleted={() => navigation.pop(2)}
     >
       <Field form={form} name="name" as={TextField} label={t('properties.name')} />
       <Field form={form} name="addressText" as={TextField} label={t('properties.address')} optional />
-      <Field form={form} name="buildingType" as={SelectField} label={t('properties.buildingType')} options={BUILDING_TYPES.map((value) => ({ value, label: t(`terms.buildingType.${value}`) }))} />
-      <Field form={form} name="code" as={TextField} label={t('properties.code')} hint={t('properties.codeHint')} autoCapitalize="characters" optional />
+      <Field
+        form={form}
+        name="buildingType"
+        as={SelectField}
+        label={t('properties.buildingType')}
+        options={BUILDING_TYPES.map((value) => ({ value, label: t(`terms.buildingType.${value}`) }))}
+      />
+      <Field
+        form={form}
+        name="code"
+        as={TextField}
+        label={t('properties.code')}
+        hint={t('properties.codeHint')}
+        autoCapitalize="characters"
+        optional
+      />
     </RecordForm>
   );
 }
@@ -33,5 +49,11 @@ export function PropertyFormScreen({ route: { params = {} }, navigation }) {
   const { t } = useText();
   const query = useProperty(params.propertyId);
   const formFor = (property) => <PropertyForm {...{ property, navigation }} />;
-  return params.propertyId ? <RecordLoader title={t('properties.editProperty')} query={query}>{formFor}</RecordLoader> : formFor({ ownerId: params.ownerId });
+  return params.propertyId ? (
+    <RecordLoader title={t('properties.editProperty')} query={query}>
+      {formFor}
+    </RecordLoader>
+  ) : (
+    formFor({ ownerId: params.ownerId })
+  );
 }

@@ -11,13 +11,30 @@ import { deleteRecord, saveRecord } from '../../services/properties';
 
 /** A form starts from its record, so until that is here the screen shows the query's state. */
 export const RecordLoader = ({ title, query, children }) =>
-  query.data ? children(query.data) : <Screen title={title}><Loaded query={query} /></Screen>;
+  query.data ? (
+    children(query.data)
+  ) : (
+    <Screen title={title}>
+      <Loaded query={query} />
+    </Screen>
+  );
 
 /**
  * Saves or deletes a property, room or contract. `kind` is its route, `parent` the id that a new one hangs from.
  * With `onSavedMore`, a second button saves and stays for the next one.
  */
-export function RecordForm({ kind, id, parent, form, title, subtitle, onSaved, onSavedMore, onDeleted, children }) {
+export function RecordForm({
+  kind,
+  id,
+  parent,
+  form,
+  title,
+  subtitle,
+  onSaved,
+  onSavedMore,
+  onDeleted,
+  children,
+}) {
   const { t } = useText();
   const confirm = useConfirm();
   const refresh = useRefresh();
@@ -44,7 +61,12 @@ export function RecordForm({ kind, id, parent, form, title, subtitle, onSaved, o
   });
 
   async function remove() {
-    const question = { title: t(`properties.remove.${kind}`), message: t(`properties.removeHint.${kind}`), confirmLabel: t('app.delete'), danger: true };
+    const question = {
+      title: t(`properties.remove.${kind}`),
+      message: t(`properties.removeHint.${kind}`),
+      confirmLabel: t('app.delete'),
+      danger: true,
+    };
     if (await confirm(question)) removal.mutate();
   }
 
@@ -52,8 +74,23 @@ export function RecordForm({ kind, id, parent, form, title, subtitle, onSaved, o
     <>
       <Notice tone="red" message={form.failure} />
       <Row wrap>
-        {onSavedMore && <Button grow variant="secondary" label={t('properties.saveAndAdd')} disabled={form.busy} onPress={saveThen(onSavedMore)} testID="save-more" />}
-        <Button grow label={t('app.save')} busy={form.busy} onPress={saveThen(leaving(onSaved))} testID="save" />
+        {onSavedMore && (
+          <Button
+            grow
+            variant="secondary"
+            label={t('properties.saveAndAdd')}
+            disabled={form.busy}
+            onPress={saveThen(onSavedMore)}
+            testID="save-more"
+          />
+        )}
+        <Button
+          grow
+          label={t('app.save')}
+          busy={form.busy}
+          onPress={saveThen(leaving(onSaved))}
+          testID="save"
+        />
       </Row>
     </>
   );
@@ -61,7 +98,16 @@ export function RecordForm({ kind, id, parent, form, title, subtitle, onSaved, o
   return (
     <Screen {...{ title, subtitle, footer }}>
       {children}
-      {id && <Button variant="dangerOutline" icon="trash-can-outline" label={t('app.delete')} busy={removal.isPending} onPress={remove} testID="delete" />}
+      {id && (
+        <Button
+          variant="dangerOutline"
+          icon="trash-can-outline"
+          label={t('app.delete')}
+          busy={removal.isPending}
+          onPress={remove}
+          testID="delete"
+        />
+      )}
     </Screen>
   );
 }

@@ -9,7 +9,10 @@ import { useText } from '../../hooks/useText';
 import { RecordForm, RecordLoader } from './RecordForm';
 
 /** 101 is followed by 102. A name with no number suggests nothing. */
-const nextLabel = (label) => (/\d/.test(label) ? label.replace(/\d+(?=\D*$)/, (digits) => String(Number(digits) + 1).padStart(digits.length, '0')) : '');
+const nextLabel = (label) =>
+  /\d/.test(label)
+    ? label.replace(/\d+(?=\D*$)/, (digits) => String(Number(digits) + 1).padStart(digits.length, '0'))
+    : '';
 
 function RoomForm({ room, navigation }) {
   const { t } = useText();
@@ -21,15 +24,42 @@ function RoomForm({ room, navigation }) {
       {...{ id, form }}
       parent={{ propertyId }}
       title={t(id ? 'properties.editRoom' : 'properties.addRoom')}
-      onSaved={() => (id ? navigation.popTo('RoomDetail', { roomId: id }) : navigation.popTo('PropertyDetail', { propertyId }))}
+      onSaved={() =>
+        id
+          ? navigation.popTo('RoomDetail', { roomId: id })
+          : navigation.popTo('PropertyDetail', { propertyId })
+      }
       onSavedMore={!id && ((saved) => form.reset({ ...form.getValues(), label: nextLabel(saved.label) }))}
       onDeleted={() => navigation.popTo('PropertyDetail', { propertyId })}
     >
       <Field form={form} name="label" as={TextField} label={t('properties.roomLabel')} />
-      <Field form={form} name="layout" as={TextField} label={t('properties.layout')} hint={t('properties.layoutHint')} autoCapitalize="characters" optional />
-      <Field form={form} name="areaM2" as={TextField} label={t('properties.areaM2')} inputMode="decimal" optional />
+      <Field
+        form={form}
+        name="layout"
+        as={TextField}
+        label={t('properties.layout')}
+        hint={t('properties.layoutHint')}
+        autoCapitalize="characters"
+        optional
+      />
+      <Field
+        form={form}
+        name="areaM2"
+        as={TextField}
+        label={t('properties.areaM2')}
+        inputMode="decimal"
+        optional
+      />
       <Field form={form} name="rent" as={YenField} label={t('properties.askingRent')} />
-      {!room.contract && <Field form={form} name="status" as={Segmented} label={t('properties.status')} options={ROOM_STATUSES.map((value) => ({ value, label: t(`terms.roomStatus.${value}`) }))} />}
+      {!room.contract && (
+        <Field
+          form={form}
+          name="status"
+          as={Segmented}
+          label={t('properties.status')}
+          options={ROOM_STATUSES.map((value) => ({ value, label: t(`terms.roomStatus.${value}`) }))}
+        />
+      )}
     </RecordForm>
   );
 }
@@ -38,5 +68,11 @@ export function RoomFormScreen({ route: { params = {} }, navigation }) {
   const { t } = useText();
   const query = useRoom(params.roomId);
   const formFor = (room) => <RoomForm {...{ room, navigation }} />;
-  return params.roomId ? <RecordLoader title={t('properties.editRoom')} query={query}>{formFor}</RecordLoader> : formFor({ propertyId: params.propertyId });
+  return params.roomId ? (
+    <RecordLoader title={t('properties.editRoom')} query={query}>
+      {formFor}
+    </RecordLoader>
+  ) : (
+    formFor({ propertyId: params.propertyId })
+  );
 }
