@@ -10,11 +10,9 @@ z.config({ jitless: true });
 export const i18n = i18next.createInstance();
 
 // React escapes text itself.
-i18n
-  .use(initReactI18next)
-  .init({
-    lng: 'en',
-    resources: { en: { translation: en }, ja: { translation: ja } },
-    interpolation: { escapeValue: false },
-    initAsync: false,
-  });
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en }, ja: { translation: ja } },
+  interpolation: { escapeValue: false },
+  initAsync: false,
+});

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../contexts/PreferencesContext';
 import { useUser } from '../contexts/SessionContext';
+import { useDocumentSync } from '../hooks/useDocuments';
 import { useLayout } from '../hooks/useLayout';
 import { useText } from '../hooks/useText';
 import { SCREENS } from './screens';
@@ -63,6 +64,7 @@ export function AppNavigator() {
   const { role } = useUser();
   const { dark, colors } = useTheme();
   const { t } = useText();
+  useDocumentSync();
   const linking = useMemo(() => linkingOf(role), [role]);
   const base = dark ? DarkTheme : DefaultTheme;
   return (
