@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MB } from '#common/limits.js';
+import { freeChunks } from '../support/freeChunks.js';
 
 async function syncToDisk(target) {
   const handle = await fs.open(target);
@@ -30,6 +31,7 @@ export async function openFileStore(dataDir) {
         for await (const chunk of chunks) {
           hash.update(chunk);
           file.sizeBytes += chunk.length;
+          freeChunks(chunk.length);
           yield chunk;
         }
       }

@@ -7,13 +7,13 @@ import { CAN_SHARE, saveDownload, shareDownload } from '../../services/device/sa
 
 /**
  * Save and Share for a file called `name`: the reply to a GET of `path` with `params`, or a `file` on the device.
- * With `signed`, the reply is the `{url}` of the file.
+ * With `signed`, the reply is the `{url, name?}` of the file.
  */
 export function ExportButtons({ path, params, signed, file, name, disabled, testID = 'export' }) {
   const { t } = useText();
   const deliverBy = (deliver) => async () => {
     const source = signed ? await api.get(path, { params }) : { path, params, file };
-    return deliver({ ...source, name }).catch((error) =>
+    return deliver({ name, ...source }).catch((error) =>
       Promise.reject(error instanceof ApiError ? error : new Error(t('files.saveFailed'))),
     );
   };

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { savedName } from '#common/files.js';
 
 /**
  * Holds picked files until they are sent, since the system clears the picker's cache. `keep` resolves to a
@@ -8,7 +9,8 @@ export function keptFiles(userId) {
   // iOS moves the app's folder on an update, so paths are made afresh and never stored.
   const root = new Directory(Paths.document, 'outbox', userId);
   const folderOf = ({ id }) => new Directory(root, id);
-  const fileOf = (kept) => new File(folderOf(kept), 'content');
+  // iOS plays a video only if its name ends as its type does.
+  const fileOf = (kept) => new File(folderOf(kept), savedName('content', kept.mime));
   const remove = async (folder) => folder.exists && folder.delete();
 
   return {

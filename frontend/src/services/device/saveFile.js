@@ -12,7 +12,8 @@ async function stage(source) {
   const folder = new Directory(Paths.cache, 'outgoing');
   if (folder.exists) folder.delete();
   folder.create();
-  const staged = new File(folder, savedName(source.name));
+  // The library leaves these characters unescaped, and Android then refuses the address.
+  const staged = new File(folder, savedName(source.name).replace(/[[\]^]/g, '_'));
   if (source.file) await new File(source.file.uri).copy(staged);
   else await downloadTo(staged, pathOf(source));
   return staged;

@@ -22,6 +22,8 @@ export async function uploadFile(path, file, fields, { onProgress, signal } = {}
       mimeType: file.mime,
       parameters: { ...fields, fileName: file.name },
       headers,
+      // In the background iOS waits for a connection and never fails, which suits only a long video.
+      sessionType: file.purpose === 'video' ? 'background' : 'foreground',
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
     })
