@@ -25,6 +25,8 @@ const SAME_KANJI = {
   け: 'が',
 };
 const VARIANTS = new RegExp(`[${Object.keys(SAME_KANJI).join('')}]`, 'g');
+const NUMERALS = '一二三四五六七八九';
+const ORDINALS = new RegExp(`第([${NUMERALS}])`, 'g');
 const SEPARATORS = /[\s!-/:-@[-`{-~\u200B-\u206F\u2212\u3001-\u3004\u3008-\u3020・ー]/g;
 
 /** Brackets, and what follows "for", qualify a name: 見積書（契約書添付）, Quote for lease agreement. */
@@ -34,6 +36,7 @@ const ASIDES = /\([^)]*\)|[\s_-]for[\s_-].*/gi;
 const plainOf = (text) =>
   foldText(text.normalize('NFKC').replace(/([a-z])(?=[A-Z])/g, '$1 '))
     .replace(VARIANTS, (character) => SAME_KANJI[character])
+    .replace(ORDINALS, (_, numeral) => `第${NUMERALS.indexOf(numeral) + 1}`)
     .replace(SEPARATORS, ' ');
 
 const edgeOf = (character) => (/[a-z]/.test(character) ? '[a-z]' : /\d/.test(character) && '\\d');
@@ -71,7 +74,7 @@ const KEYWORDS = Object.entries(FILING_WORDS).flatMap(([docType, kinds]) =>
 );
 
 // 第2さくらハイツ and さくらハイツII are other buildings than さくらハイツ, and さくらハイツ2月分 is not about さくらハイツ2.
-const NOT_AFTER = '(?<!第[\\d一二三四五] ?)';
+const NOT_AFTER = '(?<!第\\d ?)';
 const NOT_BEFORE =
   '(?! ?(?:ii+(?![a-z])|別館|あねっくす|[\\d一二三]号館))(?!(?<=\\d)(?:[年月日階]|号室|f(?![a-z])))';
 

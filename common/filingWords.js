@@ -9,7 +9,7 @@ export const FILING_WORDS = {
       レントロール, オーナーレポート, PMレポート, マンスリーレポート,
       statement, stmt, rent roll, remittance advice, monthly report, owner report, income report, financial report,
       income and expenditure, income and expense, profit and loss, p&l, cash flow`,
-    topics: `収支, 送金, 月次, 月報, 入金, 精算, 清算, 明細, 決算, 家賃台帳, 賃料台帳,
+    topics: `収支, 送金, 月次, 月報, 入金, 集金, 精算, 清算, 明細, 決算, 家賃台帳, 賃料台帳,
       remittance, ledger, payout, income, shushi, shuushi, syushi, soukin, sokin, meisai`,
   },
   quotation: {
@@ -20,14 +20,14 @@ export const FILING_WORDS = {
     names: `点検報告, 点検結果, 点検記録, 点検表, 点検票, 点検簿, 検査報告, 検査結果, 検査済証, 検査成績, 調査報告, 調査結果,
       診断報告, 診断結果, 診断書, 巡回報告, 清掃報告, 作業報告, 完了報告, 立会報告, 立会い報告, 定期報告,
       inspection report, inspection result, condition report, survey report, safety certificate`,
-    topics: `点検, 検査, 調査, 診断, 巡回, 立会, 立ち会い, 現況確認, 現地確認, 貯水槽清掃, 受水槽清掃, チェックリスト,
+    topics: `点検, 検査, 調査, 診断, 巡回, 立会, 立ち会い, 現況確認, 建物状況, 現地確認, 貯水槽清掃, 受水槽清掃, チェックリスト,
       チェックシート, インスペクション,
       inspection, checklist, survey, walkthrough, safety check, maintenance report, tenken, kensa`,
   },
   contract: {
     names: `契約書, 覚書, 合意書, 協定書, 念書, 約款, 重要事項説明, 重説, 保険証券,
       agreement, addendum, amendment, keiyakusho, keiyakusyo`,
-    topics: `契約, けいやく, 賃貸借, 定期借家, 管理委託, 管理受託, サブリース, マスターリース, 特約, 更新, 解約,
+    topics: `契約, けいやく, 賃貸借, 定期借家, 管理委託, 管理受託, サブリース, マスターリース, 特約, 更新通知, 更新案内, 更新のご案内, 更新書類, 解約,
       contract, lease, sublease, tenancy, renewal, keiyaku`,
   },
   application: {
@@ -36,7 +36,7 @@ export const FILING_WORDS = {
     topics: `申請, 審査, 入居希望, 入居者情報, applicant, screening`,
   },
   other: {
-    names: `請求書, 領収書, 領収証, 納品書, 注文書, 発注書, 提案書, 納税通知, 課税明細, 議事録, 説明書, 保証書, 図面, 間取, チラシ,
+    names: `請求書, 領収書, 領収証, 納品書, 注文書, 発注書, 提案書, 納税通知, 課税明細, 議事録, 取扱説明書, 保証書, 図面, 間取, チラシ,
       invoice, receipt, proposal, floor plan, manual, warranty, minutes, seikyusho, seikyuusho`,
     topics: `請求, 領収, 提案`,
   },

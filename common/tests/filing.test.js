@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import { test } from 'node:test';
+import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { suggestFiling, titleOf } from '../filing.js';
 import { MAX_TITLE } from '../limits.js';
@@ -67,6 +69,24 @@ test('what a document is outranks what it is about', () =>
     ['Quote for service agreement.pdf', null, 'quotation'],
     ['Lease application.pdf', null, 'application'],
   ]));
+
+// The names are invented and model-labelled.
+test('files the names that offices use', () =>
+  assertSuggests(
+    parse(fs.readFileSync(new URL('./officeNames.csv', import.meta.url)), { from: 2 }).map(
+      ([name, property, docType]) => [name, property || null, docType],
+    ),
+    propertiesOf(
+      ...[
+        'グランメール青葉台',
+        'グランメール青葉台弐番館',
+        'ヴィラ・ソレイユ',
+        '第一山﨑ビル',
+        '第二山﨑ビル',
+      ],
+      ...['ひまわり荘', 'Maple Court', 'Maple Court West', 'サンライズ21', '自由が丘テラス'],
+    ),
+  ));
 
 test('an archived property is never suggested, and gives way to a current one of its name', () => {
   const archived = (name) => ({ id: 'old', name, archivedAt: '2025-01-01T00:00:00.000Z' });
