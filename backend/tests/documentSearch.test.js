@@ -50,6 +50,13 @@ test('text is searched within one owner’s documents only', async () => {
   assert.deepEqual(await titlesFor('見積', manager), ['給湯器交換見積書']);
 });
 
+test('a new title is searched together with the text', async () => {
+  const [{ id }] = await owner.all('/documents', { q: '満室' });
+  await owner.patch(`/documents/${id}`, { title: '近況' });
+  assert.deepEqual(await titlesFor('近況 満室'), ['近況']);
+  assert.deepEqual(await titlesFor('稼働率 満室'), []);
+});
+
 test('a broken PDF is still found by its title', async () =>
   assert.deepEqual(await titlesFor('壊れた'), ['壊れたファイル']));
 

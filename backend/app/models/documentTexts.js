@@ -18,10 +18,10 @@ function tokensOf(ownerId, grams) {
     .join(' ');
 }
 
-/** `text` must be in NFKC. */
-export async function insertText(tx, { id, ownerId }, text) {
+/** `text` must be in NFKC. The title is indexed with it, so that one look-up finds words spread over the two. */
+export async function insertText(tx, { id, ownerId, searchText: title }, text) {
   const searchText = foldText(text);
-  const characters = [...searchText];
+  const characters = [...`${title} ${searchText}`];
   const { number } = await tx.db
     .insertInto('documentTexts')
     .values({
@@ -48,16 +48,29 @@ export const deleteTexts = (tx, documentIds) =>
     )
     .execute();
 
+/** Indexes a renamed document's text again, under its new title. */
+export async function reindexText(tx, document) {
+  const stored = await tx.db
+    .deleteFrom('documentTexts')
+    .where('number', '=', document.textNumber)
+    .returning('text')
+    .executeTakeFirst();
+  if (stored) await insertText(tx, document, stored.text);
+}
+
 const ownText = (columns) =>
   sql`select ${columns} from "documentTexts" where number = documents."textNumber"`;
 
-/** A condition on `documents`: its text may hold `word`, going by the index. */
-export function mayHoldWord(ctx, ownerId, word) {
-  const characters = [...word];
-  const tokens = tokensOf(ownerId, characters.length > 1 ? pairsOf(characters) : characters);
+/** A condition on `documents`: going by the index, its title and text may hold all `words` between them. */
+export function mayHoldWords(ctx, ownerId, words) {
+  const grams = words
+    .map((word) => [...word])
+    .flatMap((characters) => (characters.length > 1 ? pairsOf(characters) : characters));
+  const tokens = tokensOf(ownerId, grams);
+  // Shown a common word, PostgreSQL would split every row's grams instead of using the index. A subquery hides it.
   const candidates =
     ctx.engine === 'postgres'
-      ? sql`select number from "documentTexts" where string_to_array(grams, ' ') @> string_to_array(${tokens}, ' ')`
+      ? sql`select number from "documentTexts" where string_to_array(grams, ' ') @> (select string_to_array(${tokens}, ' '))`
       : sql`select rowid from "documentGrams" where "documentGrams" match ${tokens}`;
   return sql`documents."textNumber" in (${candidates})`;
 }

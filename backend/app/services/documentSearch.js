@@ -1,7 +1,7 @@
 import { unique } from '#common/collections.js';
 import { searchWords } from '#common/text.js';
 import { NEWEST_FIRST, selectDocuments } from '../models/documents.js';
-import { excerptAround, holdsWord, mayHoldWord } from '../models/documentTexts.js';
+import { excerptAround, holdsWord, mayHoldWords } from '../models/documentTexts.js';
 import { readPage } from '../models/pages.js';
 import { contains, searching } from '../models/rows.js';
 import { documentResourceFor } from '../resources/document.js';
@@ -12,15 +12,10 @@ const IN_TEXT = 'text.';
 /** Documents that have every word, but only if their text is counted. */
 function matchingByText(ctx, documents, ownerId, words) {
   const inTitle = (word) => contains(ctx, 'documents.searchText', word);
-  const mayHold = (word) => mayHoldWord(ctx, ownerId, word);
-  const inText = (eb, word) => eb.and([mayHold(word), holdsWord(ctx, word)]);
   return documents
-    .where((eb) =>
-      words.length === 1
-        ? inText(eb, words[0])
-        : eb.and(words.map((word) => eb.or([inTitle(word), inText(eb, word)]))),
-    )
+    .where(mayHoldWords(ctx, ownerId, words))
     .where((eb) => eb.not(eb.and(words.map(inTitle))))
+    .where((eb) => eb.and(words.map((word) => eb.or([inTitle(word), holdsWord(ctx, word)]))))
     .select(excerptAround(ctx, words).as('excerpt'));
 }
 

@@ -3,6 +3,7 @@ import { pick } from '#common/collections.js';
 import { searchTextOf } from '#common/text.js';
 import { announceChange } from '../events/announce.js';
 import { FOLDER_KEY, recountFolders, selectDocuments, selectFolders } from '../models/documents.js';
+import { reindexText } from '../models/documentTexts.js';
 import { readPage } from '../models/pages.js';
 import { insertRow, updateRow } from '../models/rows.js';
 import { lockThreadOf } from '../models/threads.js';
@@ -53,12 +54,13 @@ export const changeDocument = (ctx, actor, id, { title, propertyId, docType }) =
     const { ownerId } = await lockThreadOf(tx, await findDocument(tx, actor, id));
     if (propertyId) await findVisible(tx, actor, 'properties', propertyId, { ownerId, lock: true });
     const before = await findDocument(tx, actor, id);
-    await updateRow(tx, 'documents', id, {
+    const row = await updateRow(tx, 'documents', id, {
       title,
       searchText: title && searchTextOf(title),
       propertyId,
       docType: docType === null ? 'other' : docType,
     });
+    if (row.title !== before.title) await reindexText(tx, row);
     const after = await findDocument(tx, actor, id);
 
     if (FILING.some((field) => before[field] !== after[field])) {

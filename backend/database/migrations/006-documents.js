@@ -44,10 +44,11 @@ export async function up({ db, table, index }) {
     supersededAt: 'text?',
     recalledAt: 'text?',
   });
-  // A search reads only the first two of these until it finds a match.
+  // The first two hold the titles, so a search reads no row until one matches.
   await index('documents', ['companyId', 'ownerId', 'createdAt', 'id', 'textNumber', 'searchText'], FILED);
   await index('documents', ['companyId', 'createdAt', 'id', 'searchText'], FILED);
-  await index('documents', ['propertyId', 'docType', 'companyId', 'ownerId', 'createdAt', 'id']);
+  await index('documents', ['companyId', 'ownerId', 'propertyId', 'docType', 'createdAt', 'id'], FILED);
+  await index('documents', ['propertyId']);
   await index('documents', ['sha256', 'companyId', 'ownerId', 'createdAt', 'id']);
   await index('documents', ['companyId', 'recalledAt', 'id'], sql`"recalledAt" is not null`);
   await index('documents', ['requestId'], sql`"requestId" is not null`);

@@ -8,7 +8,7 @@ const LIMITS = { maxPages: 200, maxLength: 100_000, timeout: 30 * SECOND };
 const selectUnread = (ctx, id) =>
   ctx.db
     .selectFrom('documents')
-    .select(['id', 'ownerId', 'storageKey'])
+    .select(['id', 'ownerId', 'searchText', 'storageKey'])
     .where('id', '=', id)
     .where('textNumber', 'is', null)
     .where('recalledAt', 'is', null);
@@ -18,7 +18,8 @@ export async function run(ctx, { id }) {
   const text = document && (await readPdfText(ctx, document, LIMITS));
   if (!text) return;
   await transact(ctx, async (tx) => {
-    // It may have been recalled while it was being read.
-    if (await locking(tx, selectUnread(tx, id)).executeTakeFirst()) await insertText(tx, document, text);
+    // It may have been renamed or recalled while it was being read.
+    const current = await locking(tx, selectUnread(tx, id)).executeTakeFirst();
+    if (current) await insertText(tx, current, text);
   });
 }

@@ -7,6 +7,7 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
+import { space } from '../../styles/theme';
 import { folderPath, TYPE_LOOKS } from './folders';
 import { Highlighted } from './Highlighted';
 
@@ -38,20 +39,18 @@ export function DocumentRow({ document, showFolder, ownerName, q }) {
           {Boolean(document.excerpt) && <Highlighted size="small" text={`…${document.excerpt}…`} q={q} />}
           {showFolder && (
             <Text size="small" color="brandText">
-              {[ownerName, folderPath(t, document)].filter(Boolean).join(' › ')}
+              {folderPath(t, document, ownerName)}
             </Text>
           )}
-          <Row wrap gap="xs">
+          <Row wrap gap="xs" style={{ columnGap: space.md }}>
             <DocumentBadges document={document} />
-            {[
-              `${instantDay(document.createdAt)} ·`,
-              `${formatBytes(document.sizeBytes)} ·`,
-              document.senderName,
-            ].map((fact, index) => (
-              <Text key={index} size="small" color="secondary" style={{ flexShrink: 1 }}>
-                {fact}
-              </Text>
-            ))}
+            {[instantDay(document.createdAt), formatBytes(document.sizeBytes), document.senderName].map(
+              (fact, index) => (
+                <Text key={index} size="small" color="secondary" style={{ flexShrink: 1 }}>
+                  {fact}
+                </Text>
+              ),
+            )}
           </Row>
         </Column>
         <Icon name="chevron-right" color="muted" />

@@ -5,16 +5,19 @@ import { SearchField } from '../../components/fields/TextField';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { useDocumentSearch } from '../../hooks/useDocuments';
+import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { DocumentRow } from './DocumentRow';
 
 /** `field` for a screen's toolbar, and `q`, what it holds once typing pauses; empty at once when it is cleared. */
 export function useSearchField(label) {
+  const { t } = useText();
+  const placeholder = useLayout().cramped ? t('app.search') : label;
   const [typed, setTyped] = useState('');
   const [settled] = useDebounce(typed.trim(), 250);
   return {
     q: isBlank(typed) ? '' : settled,
-    field: <SearchField label={label} value={typed} onChange={setTyped} />,
+    field: <SearchField label={label} placeholder={placeholder} value={typed} onChange={setTyped} />,
   };
 }
 

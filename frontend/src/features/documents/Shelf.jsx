@@ -23,7 +23,7 @@ export function Shelf({ shelf, unopened }) {
     <Section
       title={placeName(t, shelf)}
       action={shelf.propertyArchived && <Badge label={t('documents.archived')} />}
-      style={{ marginBottom: space.xs }}
+      style={{ marginBottom: space.sm }}
     >
       <Group>
         {shelf.folders.map((folder) => (

@@ -12,8 +12,9 @@ export const TYPE_LOOKS = {
 
 export const placeName = (t, { propertyName }) => propertyName ?? t('terms.general');
 
-/** Such as "さくらハイツ › Quotation". */
-export const folderPath = (t, filed) => `${placeName(t, filed)} › ${t(`terms.docType.${filed.docType}`)}`;
+/** Such as "さくらハイツ › Quotation", after `ownerName` where several owners are shown. */
+export const folderPath = (t, filed, ownerName) =>
+  [ownerName, placeName(t, filed), t(`terms.docType.${filed.docType}`)].filter(Boolean).join(' › ');
 
 /** The Folder screen's params for a folder, or for a document in it. */
 export const folderParams = (filed) => ({

@@ -9,7 +9,7 @@ export default {
   count_other: '{{count, number}}件',
   total_other: '全{{count, number}}件',
   new: '新着',
-  newCount: '新着{{number}}',
+  newCount: '新着 {{number}}',
   newDocuments: '新着の書類',
   byOwner: 'オーナー別フォルダ',
   archived: '管理終了',
