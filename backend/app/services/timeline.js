@@ -78,7 +78,7 @@ export async function eraseMessages(tx, thread, ids) {
       media: null,
       documentId: null,
       requestId: null,
-      erasedFileIds: JSON.stringify(documentId ? [documentId] : mediaIds),
+      erasedFileIds: JSON.stringify([...mediaIds, documentId].filter(Boolean)),
       changedAt,
       deletedAt: changedAt,
     });

@@ -30,7 +30,7 @@ export function Root() {
       <StatusBar style={theme.dark ? 'dark' : 'light'} />
       {user === null && <SignInScreen />}
       {user && (
-        <SyncProvider key={user.id} userId={user.id}>
+        <SyncProvider key={user.id}>
           <SignedIn user={user} />
         </SyncProvider>
       )}

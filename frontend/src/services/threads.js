@@ -6,5 +6,6 @@ export const markThreadRead = (id, upTo) => api.post(`/threads/${id}/read`, { up
 
 /** `{items, next, clock}`. `params` may hold `before` or `since`. */
 export const fetchMessages = (threadId, params) => api.get(`/threads/${threadId}/messages`, { params });
-export const postMessage = ({ threadId, ...body }) => api.post(`/threads/${threadId}/messages`, body);
+export const postMessage = ({ threadId, ...body }, options) =>
+  api.post(`/threads/${threadId}/messages`, body, options);
 export const deleteMessage = (id) => api.delete(`/messages/${id}`);

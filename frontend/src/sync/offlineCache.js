@@ -5,6 +5,9 @@ const BUDGET_BYTES = 4_000_000;
 const ROW_BYTES = 1_500_000;
 const WRITE_DELAY = 200;
 
+/** Raise this when a query's data changes shape, so that an updated app drops what the old one kept. */
+const FORMAT = 1;
+
 const bytesOf = (text) => new TextEncoder().encode(text).length;
 
 /**
@@ -25,17 +28,22 @@ export async function openOfflineCache(queryClient, storage) {
     bytes: bytesOf(text),
     ...JSON.parse(text),
   }));
-  for (const { hash, bytes, queryKey, data, updatedAt } of saved.sort((a, b) => a.updatedAt - b.updatedAt)) {
+  for (const { hash, bytes, format, queryKey, data, updatedAt } of saved.sort(
+    (a, b) => a.updatedAt - b.updatedAt,
+  )) {
     rows.set(hash, bytes);
-    queryClient.setQueryData(queryKey, data, { updatedAt });
+    if (format === FORMAT) queryClient.setQueryData(queryKey, data, { updatedAt });
+    else rows.delete(hash);
   }
   await queryClient.invalidateQueries();
 
   const changed = new Set();
   let timer = null;
+  let writing = null;
 
   function save({ queryHash, queryKey, state, meta }) {
     const text = JSON.stringify({
+      format: FORMAT,
       queryKey,
       data: meta?.persist?.(state.data) ?? state.data,
       updatedAt: state.dataUpdatedAt,
@@ -49,9 +57,9 @@ export async function openOfflineCache(queryClient, storage) {
   function flush() {
     clearTimeout(timer);
     timer = null;
-    const writes = [...changed].map(save);
+    writing = Promise.all([writing, ...[...changed].map(save)]).then(() => null);
     changed.clear();
-    return Promise.all(writes);
+    return writing;
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
@@ -67,6 +75,7 @@ export async function openOfflineCache(queryClient, storage) {
   return {
     /** Frees all the room that the cache takes. */
     async evict() {
+      changed.clear();
       rows.clear();
       await storage.clear();
     },

@@ -9,15 +9,35 @@ const STALE_AFTER = {
 
 const GATHER_FOR = 100;
 
+/** Refetches the matching queries that are on screen, and marks the others stale. */
+export async function refetchWhere(queryClient, matches) {
+  const predicate = ({ queryKey }) => matches(queryKey[0]);
+  // The library joins a first fetch instead of restarting it, and that reply may be older than the change.
+  const loading = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await Promise.all([
+    queryClient.invalidateQueries({ predicate }),
+    ...loading.map(({ promise, queryKey }) =>
+      promise.then(
+        () => queryClient.invalidateQueries({ queryKey, exact: true }),
+        () => {},
+      ),
+    ),
+  ]);
+}
+
 /** Refetches what frames make stale. A burst, such as 600 published reports, makes one refetch. */
 export function createRefresher(queryClient) {
-  const stale = new Set();
+  let stale = new Set();
   let timer = null;
 
   function refetch() {
+    const resources = stale;
+    stale = new Set();
     timer = null;
-    for (const resource of stale) queryClient.invalidateQueries({ queryKey: [resource] });
-    stale.clear();
+    refetchWhere(queryClient, (resource) => resources.has(resource));
   }
 
   return {

@@ -3,11 +3,15 @@ import { backoff } from './backoff';
 const PING_EVERY = 25_000;
 const ANSWER_WITHIN = 10_000;
 
-/** Keeps one socket open, reconnecting with backoff. `address()` resolves to a fresh URL each time. */
-export function openSocket({ address, onOpen, onClose, onFrame }) {
+/**
+ * Keeps one socket open, reconnecting with backoff. `address()` resolves to a fresh URL each time, and
+ * `onUnreachable` hears when it does not. `onBlocked` hears when the server answers but no socket opens, as
+ * behind some office proxies.
+ */
+export function openSocket({ address, onOpen, onUnreachable, onBlocked, onFrame }) {
+  const unanswered = new Map();
   let socket = null;
-  let connecting = false;
-  let stopped = false;
+  let latestTry = 0;
   let failures = 0;
   let timer = null;
 
@@ -17,63 +21,75 @@ export function openSocket({ address, onOpen, onClose, onFrame }) {
   }
 
   function drop() {
+    latestTry += 1;
     clearTimeout(timer);
-    if (!socket) return;
-    Object.assign(socket, { onopen: null, onclose: null, onmessage: null }).close();
+    if (socket) Object.assign(socket, { onopen: null, onclose: null, onmessage: null }).close();
     socket = null;
+    for (const answer of unanswered.values()) answer(null);
   }
 
-  function lost() {
+  function retry() {
     drop();
-    if (stopped) return;
-    onClose();
     after(backoff(failures++), connect);
   }
 
-  function send(type, data) {
-    if (socket?.readyState !== WebSocket.OPEN) return false;
-    socket.send(JSON.stringify({ type, data }));
-    return true;
+  function blocked() {
+    retry();
+    onBlocked();
   }
 
   // A socket can die without closing, so silence after a ping counts as a loss.
   function ping() {
-    send('ping');
-    after(ANSWER_WITHIN, lost);
+    socket.send(JSON.stringify({ type: 'ping' }));
+    after(ANSWER_WITHIN, retry);
+  }
+
+  function receive(frame) {
+    if (frame.type === 'pong') {
+      failures = 0;
+      after(PING_EVERY, ping);
+    }
+    if (frame.type === 'message.ack') unanswered.get(frame.data.clientId)?.(frame.data);
+    if (frame.type === 'message.refused') unanswered.get(frame.data.clientId)?.(null);
+    onFrame(frame);
   }
 
   async function connect() {
-    if (connecting || stopped) return;
-    connecting = true;
-    clearTimeout(timer);
+    drop();
+    const thisTry = latestTry;
     const url = await address().catch(() => null);
-    connecting = false;
-    if (!url || stopped) return lost();
+    if (thisTry !== latestTry) return;
+    if (!url) {
+      retry();
+      return onUnreachable();
+    }
     socket = new WebSocket(url);
-    after(ANSWER_WITHIN, lost);
-    socket.onclose = lost;
+    after(ANSWER_WITHIN, blocked);
+    socket.onerror = () => {};
+    socket.onclose = blocked;
+    socket.onmessage = ({ data }) => receive(JSON.parse(data));
     socket.onopen = () => {
-      failures = 0;
-      after(PING_EVERY, ping);
+      socket.onclose = retry;
+      ping();
       onOpen();
-    };
-    socket.onmessage = ({ data }) => {
-      after(PING_EVERY, ping);
-      onFrame(JSON.parse(data));
     };
   }
 
   return {
-    /** False if the socket is not open. */
-    send,
+    /** Resolves to the stored message, or to null unless it is acknowledged in time. */
+    async sendMessage(data) {
+      if (socket?.readyState !== WebSocket.OPEN) return null;
+      const limit = setTimeout(retry, ANSWER_WITHIN);
+      const message = await new Promise((resolve) => {
+        unanswered.set(data.clientId, resolve);
+        socket.send(JSON.stringify({ type: 'message.send', data }));
+      });
+      clearTimeout(limit);
+      unanswered.delete(data.clientId);
+      return message;
+    },
     /** Starts afresh now: on return to the foreground, or when the network changes. */
-    reconnect() {
-      drop();
-      connect();
-    },
-    stop() {
-      stopped = true;
-      drop();
-    },
+    connect,
+    close: drop,
   };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { watchOtherTabs } from './tabs';
 
 /** The part of the device's storage whose keys begin with `prefix`. */
 export function storageArea(prefix) {
@@ -12,6 +13,7 @@ export function storageArea(prefix) {
     entries: async () =>
       (await AsyncStorage.multiGet(await keys())).map(([key, text]) => [key.slice(prefix.length), text]),
     clear: async () => AsyncStorage.multiRemove(await keys()),
+    watch: (listener) => watchOtherTabs(prefix, listener),
   };
 }
 

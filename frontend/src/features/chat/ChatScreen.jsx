@@ -1,0 +1,24 @@
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { useUser } from '../../contexts/SessionContext';
+import { useLayout } from '../../hooks/useLayout';
+import { useText } from '../../hooks/useText';
+import { useThreadOf } from '../../hooks/useThreads';
+import { Conversation } from './Conversation';
+import { Inbox } from './Inbox';
+
+function OwnersChat() {
+  const { t } = useText();
+  const { companyName } = useUser();
+  const { desk } = useLayout();
+  return (
+    <Screen title={t('app.tabs.chat')} subtitle={companyName} scroll={false}>
+      <Loaded query={useThreadOf()}>
+        {(thread) => thread && <Conversation thread={thread} aboveTabs={!desk} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** An owner has one thread, so the tab opens straight into it. */
+export const ChatScreen = (props) => (useUser().role === 'owner' ? <OwnersChat /> : <Inbox {...props} />);
