@@ -1,15 +1,24 @@
 import fs from 'node:fs/promises';
+import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
-import { filesIn, fingerprint, run, whenChanged } from './steps.js';
+import { filesIn, fingerprint, ROOT, run, whenChanged } from './steps.js';
 
 const INPUTS = [
   'package-lock.json',
   'common',
   'scripts/webBuild.js',
-  ...['App.jsx', 'app.json', 'metro.config.js', 'assets', 'generators', 'public', 'src', 'viewer'].map(
-    (name) => `frontend/${name}`,
-  ),
+  ...[
+    'App.jsx',
+    'app.json',
+    'metro.config.js',
+    'assets',
+    'generators',
+    'public',
+    'serviceWorker.js',
+    'src',
+    'viewer',
+  ].map((name) => `frontend/${name}`),
 ];
 
 export function exportApp(args) {
@@ -27,10 +36,29 @@ async function precompress(file) {
   await fs.writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
 }
 
+/** The worker installs the page, its code and its icons. A name with a hash in it needs no revision. */
+async function buildServiceWorker() {
+  // Imported here, since this script also runs before anything is installed.
+  const { build } = await import('esbuild');
+  const dist = path.join(ROOT, 'frontend/dist');
+  const hashed = [...filesIn('frontend/dist/_expo'), ...filesIn('frontend/dist/assets/generated')]
+    .filter((file) => /\.(js|css|ttf)$/.test(file))
+    .map((file) => ({ url: path.relative(dist, file).replaceAll(path.sep, '/'), revision: null }));
+  const page = { url: 'index.html', revision: fingerprint(['frontend/dist/index.html']) };
+  await build({
+    entryPoints: [path.join(ROOT, 'frontend/serviceWorker.js')],
+    outdir: dist,
+    bundle: true,
+    minify: true,
+    define: { FIRST_SCREEN_FILES: JSON.stringify([page, ...hashed]) },
+  });
+}
+
 export const ensureWebBuild = () =>
   whenChanged('frontend/dist/.built', fingerprint(INPUTS), async () => {
     console.log('Building the web app.');
     exportApp(['--platform', 'web']);
+    await buildServiceWorker();
     await Promise.all(
       filesIn('frontend/dist')
         .filter((file) => /\.(js|html|css|ttf)$/.test(file))

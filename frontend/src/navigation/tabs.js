@@ -1,15 +1,22 @@
 import { useUser } from '../contexts/SessionContext';
-import { useHome } from '../hooks/useHome';
+import { useBadges } from '../hooks/useBadges';
 import { useText } from '../hooks/useText';
 
-const CHAT = { name: 'Chat', id: 'chat', icon: 'forum-outline', activeIcon: 'forum', badge: 'unread' };
-const REPORTS = { name: 'Reports', id: 'reports', icon: 'chart-bar', activeIcon: 'chart-bar', raised: true };
+const CHAT = { name: 'Chat', id: 'chat', icon: 'forum-outline', activeIcon: 'forum', topic: 'messages' };
+const REPORTS = {
+  name: 'Reports',
+  id: 'reports',
+  icon: 'chart-bar',
+  activeIcon: 'chart-bar',
+  raised: true,
+  topic: 'reports',
+};
 const REQUESTS = {
   name: 'Requests',
   id: 'requests',
   icon: 'clipboard-check-outline',
   activeIcon: 'clipboard-check',
-  badge: 'pendingRequests',
+  topic: 'requests',
 };
 const DOCUMENTS = { name: 'Documents', id: 'documents', icon: 'folder-outline', activeIcon: 'folder' };
 
@@ -33,9 +40,10 @@ export const TABS = {
 /** The user's tabs, each with its label, count and the props of its button. */
 export function useTabs(currentName, open) {
   const { t } = useText();
-  const { data: home } = useHome();
-  return TABS[useUser().role].map((tab) => {
-    const [label, count, active] = [t(`app.tabs.${tab.id}`), home?.[tab.badge], tab.name === currentName];
+  const tabs = TABS[useUser().role];
+  const badgeOf = useBadges(tabs.find(({ name }) => name === currentName)?.topic);
+  return tabs.map((tab) => {
+    const [label, count, active] = [t(`app.tabs.${tab.id}`), badgeOf(tab.topic), tab.name === currentName];
     const button = {
       role: 'tab',
       'aria-selected': active,
