@@ -6,7 +6,7 @@ import { absoluteUrl } from '../services/api';
 import { isInForeground, watchAppState } from '../services/device/foreground';
 import { keptFiles } from '../services/device/keptFiles';
 import { watchNetwork } from '../services/device/network';
-import { userStorage } from '../services/device/storage';
+import { closeUserStorage, openUserStorage, userStorage } from '../services/device/storage';
 import { clearFileCache, forgetFile } from '../services/fileCache';
 import { uploadMedia } from '../services/media';
 import { createCatchUp } from './catchUp';
@@ -25,6 +25,7 @@ const socketAddress = async () => absoluteUrl(`/ws?token=${await fetchSocketToke
 
 /** Starts the cache, outbox and socket of one signed-in user. `status` holds `{offline, syncedAt}`. */
 export async function startUserSync(userId) {
+  openUserStorage(userId);
   const queryClient = createQueryClient();
   const state = userStorage(userId, 'state');
   const outboxStorage = userStorage(userId, 'outbox');
@@ -94,7 +95,6 @@ export async function startUserSync(userId) {
       frameListeners.add(listener);
       return () => frameListeners.delete(listener);
     },
-    /** Once this resolves, nothing here writes to the device again. */
     async stop() {
       watchers.forEach((stopWatching) => stopWatching());
       outbox.stop();
@@ -109,6 +109,7 @@ export async function startUserSync(userId) {
 
 /** Removes a user's data from the device. After an expiry, what they have not yet sent stays for their return. */
 export async function wipeUser(userId, { keepUnsent }) {
+  closeUserStorage(userId);
   await clearFileCache(userId);
   for (const part of keepUnsent ? ['cache', 'state'] : [null]) await userStorage(userId, part).clear();
   if (!keepUnsent) await keptFiles(userId).clear();
