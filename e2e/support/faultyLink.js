@@ -5,7 +5,12 @@ import net from 'node:net';
 export async function openFaultyLink(origin) {
   const { hostname, port } = new URL(origin);
   const connections = new Set();
-  const link = { down: false, repliesToLose: 0, cut: () => connections.forEach((close) => close()) };
+  const link = {
+    down: false,
+    repliesToLose: 0,
+    bytesReceived: 0,
+    cut: () => connections.forEach((close) => close()),
+  };
 
   const relay = net.createServer((device) => {
     if (link.down) return device.destroy();
@@ -20,6 +25,7 @@ export async function openFaultyLink(origin) {
     server.on('error', close).on('end', () => device.end());
     // The server has acted by now, and the device never hears of it.
     server.on('data', (bytes) => {
+      link.bytesReceived += bytes.length;
       if (link.repliesToLose === 0) return device.write(bytes);
       link.repliesToLose -= 1;
       close();

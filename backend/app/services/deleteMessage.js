@@ -12,7 +12,7 @@ const readMessage = async (tx, id) =>
     await tx.db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound),
   );
 
-/** Ends everyone's access to photos and videos, unless another message or a request in the thread still shows them. */
+/** Makes photos and videos unused uploads again, to be swept away, unless another message or a request shows them. */
 async function unshareMedia(tx, thread, ids) {
   const holders = (table) =>
     tx.db
@@ -24,7 +24,7 @@ async function unshareMedia(tx, thread, ids) {
   const unused = ids.filter((id) => !held.some(({ media }) => media.includes(id)));
   await tx.db
     .updateTable('media')
-    .set({ ownerId: null })
+    .set({ ownerId: null, usedAt: null })
     .where(among(tx, 'id', unused))
     .execute();
 }
