@@ -7,6 +7,7 @@ export const MEDIA_PURPOSES = ['photo', 'video', 'document'];
 export const REQUEST_TYPES = ['repair_quote', 'occupancy_application', 'other'];
 export const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'];
 
+export const BOARD_STATUSES = ['not_started', 'draft', 'published'];
 export const INCOME_CATEGORIES = ['rent', 'common_fee', 'parking', 'other_income'];
 export const EXPENSE_CATEGORIES = ['management_fee', 'repair', 'utilities', 'tax', 'other_expense'];
 export const CATEGORIES = [...INCOME_CATEGORIES, ...EXPENSE_CATEGORIES];

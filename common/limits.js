@@ -16,6 +16,7 @@ export const MAX_NOTE = 2000;
 export const MAX_BODY = 10_000;
 
 export const MAX_REPORT_LINES = 5000;
+export const MAX_BULK_PUBLISH = 10_000;
 export const MAX_PAGE = 200;
 
 export const INVITE_CODE_LENGTH = 8;

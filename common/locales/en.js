@@ -70,6 +70,7 @@ export default {
     endDate: 'The end date must be later than the start date',
 
     direction: 'This category belongs on the other side of the report',
+    approvedRequest: 'Only an approved request for this property can be billed',
     roomOfProperty: 'Choose a room of this property',
 
     rejectComment: 'Please write why you are rejecting this request',

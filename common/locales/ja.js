@@ -71,6 +71,7 @@ export default {
     endDate: '終了日は開始日より後の日付にしてください',
 
     direction: '科目と収入・支出の区分が一致しません',
+    approvedRequest: 'この物件の承認済みの確認依頼のみ計上できます',
     roomOfProperty: 'この物件の部屋を選んでください',
 
     rejectComment: '否認する理由を入力してください',

@@ -3,7 +3,9 @@ import { OWNED } from '../schemaBuilder.js';
 
 export async function up({ table, index, unique }) {
   // A row describes the report's latest revision, with its totals. `categories` is JSON from `categoriesOf`.
-  // `status` is draft, published or retracted. `version` rises with every change. `draftPdf` is a JSON attachment.
+  // `status` is draft, published or retracted; a retracted row stays as history, and its month can have a new one.
+  // `version` rises with every change by a manager. `draftPdf` is JSON: an attachment with its stored `file`.
+  // `statementDue` is set while the latest revision waits for a generated statement.
   await table('reports', {
     ...OWNED,
     propertyId: 'properties.id',
@@ -19,11 +21,14 @@ export async function up({ table, index, unique }) {
     remittanceDate: 'text?',
     draftPdf: 'text?',
     pdfDocumentId: 'text?',
+    statementDue: 'int=0',
     correctionReason: 'text?',
     publishedAt: 'text?',
     updatedAt: 'text',
+    editorName: 'text?',
   });
-  await unique('reports', ['propertyId', 'month']);
+  await unique('reports', ['month', 'propertyId'], sql`status <> 'retracted'`);
+  await index('reports', ['propertyId', 'month']);
   await index('reports', ['companyId', 'ownerId', 'status', 'month', 'propertyId', 'income', 'expense']);
   await index('reports', ['companyId', 'month']);
 
@@ -45,7 +50,7 @@ export async function up({ table, index, unique }) {
     },
     ['reportId', 'revision'],
   );
-  await unique('reportRevisions', ['publisherId', 'clientId']);
+  await unique('reportRevisions', ['publisherId', 'clientId'], sql`"clientId" is not null`);
 
   // Lines of every revision stay. Those that count have the revision of a published report.
   await table(

@@ -1,0 +1,136 @@
+import { nowInstant } from '#common/calendar.js';
+import { indexBy, unique } from '#common/collections.js';
+import { announceChange } from '../events/announce.js';
+import { upsertBulk } from '../models/bulkRows.js';
+import { contentColumns, insertLines, NOT_RETRACTED } from '../models/reportWrites.js';
+import { among, deleteRows, hasRows } from '../models/rows.js';
+import { locking, transact } from '../models/transaction.js';
+import { findVisible, ownershipOf, visible } from '../models/visibility.js';
+import { newId } from '../support/ids.js';
+import { notFound, Refusal } from '../support/refusal.js';
+import { lockOpenProperty } from './properties.js';
+import { checkReferences, claimStatement, expectState, readReport } from './reportRules.js';
+
+const placeOf = ({ propertyId, month }) => `${propertyId} ${month}`;
+
+/** Leaves out the owner, who must not learn that a draft exists. */
+const announceDrafts = (tx, { companyId }) => announceChange(tx, { companyId }, 'reports');
+
+/** Locks the properties, and then the reports that they have for these months. Both go in order of id. */
+async function lockReportsAt(tx, actor, places) {
+  const propertyIds = unique(places.map(({ propertyId }) => propertyId));
+  const lock = (query) => locking(tx, query.orderBy('id')).execute();
+  const properties = await lock(
+    visible(tx, actor, 'properties')
+      .select('id')
+      .where(among(tx, 'id', propertyIds)),
+  );
+  if (properties.length < propertyIds.length) throw notFound();
+  const reports = await lock(
+    tx.db
+      .selectFrom('reports')
+      .selectAll()
+      .where(among(tx, 'month', unique(places.map(({ month }) => month))))
+      .where(among(tx, 'propertyId', propertyIds))
+      .where(NOT_RETRACTED),
+  );
+  return indexBy(reports, placeOf);
+}
+
+async function draftPdfOf(tx, actor, pdf, kept = null) {
+  if (pdf === undefined) return kept;
+  if (pdf === null) return null;
+  // The PDF that is there may be a colleague's upload, which only they could claim.
+  const current = JSON.parse(kept);
+  return JSON.stringify(
+    current?.mediaId === pdf.mediaId
+      ? { ...current, title: pdf.title }
+      : await claimStatement(tx, actor, pdf),
+  );
+}
+
+/**
+ * Creates or replaces any number of drafts, each `{property, month, lines, note?, remittedAmount?,
+ * remittanceDate?, pdf?}`. What is absent stays as it was. Resolves to their rows, in order.
+ */
+export async function saveDrafts(tx, actor, drafts) {
+  const entries = drafts.map((draft) => ({ ...draft, propertyId: draft.property.id }));
+  const existing = await lockReportsAt(tx, actor, entries);
+  await checkReferences(tx, actor, entries);
+
+  const updatedAt = nowInstant();
+  for (const entry of entries) {
+    const before = existing.get(placeOf(entry));
+    if (before) expectState(before, 'draft');
+    entry.report = {
+      id: before?.id ?? newId(),
+      ...ownershipOf(entry.property),
+      propertyId: entry.propertyId,
+      month: entry.month,
+      status: 'draft',
+      revision: 1,
+      version: (before?.version ?? 0) + 1,
+      ...contentColumns(entry, before),
+      draftPdf: await draftPdfOf(tx, actor, entry.pdf, before?.draftPdf),
+      updatedAt,
+      editorName: actor.displayName,
+    };
+  }
+
+  const reports = entries.map(({ report }) => report);
+  await tx.db
+    .deleteFrom('reportLines')
+    .where(
+      among(
+        tx,
+        'reportId',
+        reports.map(({ id }) => id),
+      ),
+    )
+    .execute();
+  await upsertBulk(tx, 'reports', reports);
+  await insertLines(tx, entries);
+  announceDrafts(tx, actor);
+  return reports;
+}
+
+export const createDraft = (ctx, actor, { propertyId, month, ...content }) =>
+  transact(ctx, async (tx) => {
+    const property = await lockOpenProperty(tx, actor, propertyId);
+    for (const status of ['draft', 'published'])
+      if (await hasRows(tx, 'reports', { propertyId, month, status }))
+        throw new Refusal(409, 'report_exists');
+    const [{ id }] = await saveDrafts(tx, actor, [{ property, month, ...content }]);
+    return readReport(tx, actor, id);
+  });
+
+/** Locks the draft's property, then reads the draft as it stands under that lock. */
+async function lockDraft(tx, actor, id, version) {
+  const { propertyId } = await findVisible(tx, actor, 'reports', id);
+  const property = await findVisible(tx, actor, 'properties', propertyId, { lock: true });
+  const draft = await findVisible(tx, actor, 'reports', id, { lock: true });
+  expectState(draft, 'draft', version);
+  return { property, month: draft.month };
+}
+
+export const changeDraft = (ctx, actor, id, { version, ...content }) =>
+  transact(ctx, async (tx) => {
+    await saveDrafts(tx, actor, [{ ...(await lockDraft(tx, actor, id, version)), ...content }]);
+    return readReport(tx, actor, id);
+  });
+
+export const deleteDraft = (ctx, actor, id, { version }) =>
+  transact(ctx, async (tx) => {
+    await lockDraft(tx, actor, id, version);
+    await deleteRows(tx, 'reportLines', 'reportId', id);
+    await deleteRows(tx, 'reports', 'id', id);
+    announceDrafts(tx, actor);
+    return { id };
+  });
+
+/** The stored file of a draft's PDF. */
+export async function findDraftPdf(ctx, actor, id) {
+  const { draftPdf } = await findVisible(ctx, actor, 'reports', id);
+  if (!draftPdf) throw notFound();
+  return JSON.parse(draftPdf).file;
+}

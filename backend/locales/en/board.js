@@ -1,0 +1,28 @@
+export default {
+  errors: {
+    report_exists: 'This property already has a report for that month.',
+    report_draft: 'This report is still a draft.',
+    report_published: 'This report has already been published. To change it, publish a correction.',
+    report_retracted: 'This report was retracted.',
+    report_changed: '{{name}} changed this report after you opened it. Please check the latest version.',
+  },
+  statement: {
+    title: '{{month}} statement, {{property}}',
+    correctedTitle: '{{month}} statement, {{property}} (correction {{number}})',
+    owner: 'Owner',
+    addressee: '{{name}}',
+    property: 'Property',
+    address: 'Address',
+    company: 'Management company',
+    issued: 'Issued',
+    remittedAmount: 'Amount remitted',
+    remittanceDate: 'Remittance date',
+    reason: 'Reason for the correction',
+    note: 'Note',
+    category: 'Category',
+    room: 'Room',
+    details: 'Details',
+    amount: 'Amount',
+    total: 'Total',
+  },
+};

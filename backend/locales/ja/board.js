@@ -1,0 +1,28 @@
+export default {
+  errors: {
+    report_exists: 'この物件には、その月の収支報告がすでにあります。',
+    report_draft: 'この収支報告はまだ下書きです。',
+    report_published: 'この収支報告はすでに公開されています。変更する場合は訂正してください。',
+    report_retracted: 'この収支報告は取り消されています。',
+    report_changed: '{{name}}さんがこの収支報告を更新しました。最新の内容をご確認ください。',
+  },
+  statement: {
+    title: '{{month}} 収支報告書 {{property}}',
+    correctedTitle: '{{month}} 収支報告書 {{property}}（訂正{{number}}）',
+    owner: 'オーナー',
+    addressee: '{{name}} 様',
+    property: '物件名',
+    address: '所在地',
+    company: '管理会社',
+    issued: '発行日',
+    remittedAmount: '送金額',
+    remittanceDate: '送金日',
+    reason: '訂正の理由',
+    note: 'ご連絡事項',
+    category: '科目',
+    room: '部屋',
+    details: '摘要',
+    amount: '金額',
+    total: '合計',
+  },
+};
