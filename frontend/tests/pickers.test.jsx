@@ -1,0 +1,75 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { MB } from '#common/limits.js';
+import { AttachSheet } from '../src/features/viewer/AttachSheet';
+import { showError } from '../src/hooks/useAction';
+import { writeFile } from './support/disk';
+import { show } from './support/show';
+
+jest.mock('../src/hooks/useAction');
+
+/** The files that the sheet hands on when `source` is tapped. */
+async function attachFrom(source) {
+  const onFiles = jest.fn();
+  await show(<AttachSheet onFiles={onFiles} onClose={() => {}} />);
+  await act(() => fireEvent.press(screen.getByTestId(`attach-${source}`)));
+  return onFiles.mock.lastCall?.[0];
+}
+
+const refusals = () => showError.mock.lastCall[0].message.split('\n');
+const asset = (name, content, more) => ({ uri: writeFile(name, content), name, fileName: name, ...more });
+
+test('documents are judged by their size and first bytes', async () => {
+  const assets = [
+    asset('か\u3099す.pdf', '%PDF-1.7', { mimeType: 'application/octet-stream' }),
+    asset('large.pdf', new Uint8Array(40 * MB)),
+    asset('empty.pdf', ''),
+    asset('page.pdf', '<p', { mimeType: 'application/pdf' }),
+  ];
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+  expect(await attachFrom('files')).toMatchObject([
+    { name: 'がす.pdf', mime: 'application/pdf', size: 8, purpose: 'document' },
+  ]);
+  expect(refusals()).toEqual([
+    'large.pdf was not attached. A document can be at most 30 MB.',
+    'empty.pdf was not attached. This file is empty.',
+    'page.pdf was not attached. A document must be a PDF, JPEG or PNG file.',
+  ]);
+});
+
+test('a HEIC photo becomes a small JPEG, and a video’s length is read in milliseconds', async () => {
+  const video = (name, duration) => asset(name, 'video', { type: 'video', mimeType: 'video/mp4', duration });
+  const photo = asset('IMG_1.HEIC', 'a large photo', { type: 'image', mimeType: 'image/heic' });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [photo, video('short.mp4', 300_000), video('long.mp4', 301_000)],
+  });
+  expect(await attachFrom('gallery')).toMatchObject([
+    { purpose: 'photo', mime: 'image/jpeg', width: 1536, height: 2048, size: 5 },
+    { purpose: 'video', durationSec: 300 },
+  ]);
+  expect(refusals()).toEqual(['long.mp4 was not attached. A video can be at most 5 minutes long.']);
+});
+
+test('the camera’s photo has no name of its own, and cancelling attaches nothing', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [asset('1.jpg', 'photo', { fileName: null })] });
+  expect(await attachFrom('camera')).toMatchObject([{ name: '1.jpg', purpose: 'photo' }]);
+  ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await attachFrom('camera')).toBeUndefined();
+  expect(showError).not.toHaveBeenCalled();
+});
+
+test('a source that is refused is hidden, with a link to the settings', async () => {
+  const denied = { granted: false, canAskAgain: false };
+  ImagePicker.requestCameraPermissionsAsync.mockImplementation(async () => {
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValue(denied);
+    return denied;
+  });
+  await attachFrom('camera');
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  expect(screen.queryByTestId('attach-camera')).toBeNull();
+  expect(screen.getByTestId('attach-gallery')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Open settings'));
+  expect(Linking.openSettings).toHaveBeenCalled();
+});

@@ -1,0 +1,99 @@
+// Stand-ins for what jest-expo does not provide. Each has the shape of its library's source, and no more of it
+// than the app calls. expo-file-system brings an in-memory disk of its own.
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://server.test';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: async (algorithm, bytes) => Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
+  };
+});
+
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
+  const keychain = new Map();
+  const read = (key) => keychain.get(key) ?? null;
+  const write = (value, key) => void keychain.set(key, value);
+  return {
+    getValueWithKeySync: read,
+    setValueWithKeySync: write,
+    getValueWithKeyAsync: async (key) => read(key),
+    setValueWithKeyAsync: async (value, key) => write(value, key),
+    deleteValueWithKeyAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+
+jest.mock('expo-image-picker', () => {
+  const unasked = async () => ({ granted: false, canAskAgain: true });
+  return {
+    ...jest.requireActual('expo-image-picker'),
+    getCameraPermissionsAsync: jest.fn(unasked),
+    getMediaLibraryPermissionsAsync: jest.fn(unasked),
+    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+  };
+});
+
+// Every photo is 3000 × 4000 once upright.
+jest.mock('expo-image-manipulator', () => {
+  const contextOf = (size) => ({
+    resize: contextOf,
+    renderAsync: async () => ({
+      ...size,
+      release() {},
+      saveAsync: async ({ format }) => ({
+        ...size,
+        uri: require('./disk').writeFile(`shrunk.${format}`, 'small'),
+      }),
+    }),
+  });
+  return {
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+    ImageManipulator: { manipulate: () => contextOf({ width: 3000, height: 4000 }) },
+  };
+});
+
+jest.mock('expo-video', () => {
+  function createVideoPlayer(first) {
+    let source = first;
+    return {
+      replaceAsync: async (next) => void (source = next),
+      generateThumbnailsAsync: async () => (source ? [{ frameOf: source }] : []),
+      addListener: () => ({ remove() {} }),
+      play: jest.fn(),
+      release: jest.fn(),
+    };
+  }
+  return {
+    createVideoPlayer: jest.fn(createVideoPlayer),
+    useVideoPlayer: (source) => require('react').useState(() => createVideoPlayer(source))[0],
+    VideoView: 'VideoView',
+  };
+});
+
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  const postMessage = jest.fn();
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ postMessage }));
+    return createElement('WebView', props);
+  }
+  return { WebView, postMessage };
+});

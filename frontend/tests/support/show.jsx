@@ -1,0 +1,24 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogProvider } from '../../src/contexts/DialogContext';
+import { PreferencesProvider } from '../../src/contexts/PreferencesContext';
+
+export const ON_IOS = Platform.OS === 'ios';
+
+/** Renders a part of the app inside its providers. */
+export async function show(element) {
+  const forever = { gcTime: Infinity, retry: false };
+  const queryClient = new QueryClient({ defaultOptions: { queries: forever, mutations: forever } });
+  render(
+    <GestureHandlerRootView>
+      <PreferencesProvider>
+        <DialogProvider>
+          <QueryClientProvider client={queryClient}>{element}</QueryClientProvider>
+        </DialogProvider>
+      </PreferencesProvider>
+    </GestureHandlerRootView>,
+  );
+  await act(async () => {});
+}
