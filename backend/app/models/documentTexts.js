@@ -72,7 +72,8 @@ export function mayHoldWords(ctx, ownerId, words) {
     ctx.engine === 'postgres'
       ? sql`select number from "documentTexts" where string_to_array(grams, ' ') @> (select string_to_array(${tokens}, ' '))`
       : sql`select rowid from "documentGrams" where "documentGrams" match ${tokens}`;
-  return sql`documents."textNumber" in (${candidates})`;
+  // `is true` keeps this a set that is built once. As a join, PostgreSQL would walk the documents for each candidate.
+  return sql`(documents."textNumber" in (${candidates})) is true`;
 }
 
 /** A condition on `documents`: its text holds `word`. */

@@ -6,6 +6,7 @@ import { tokyoDay } from '#common/calendar.js';
 import { savedName } from '#common/files.js';
 import { selectDocuments } from '../models/documents.js';
 import { findOwner } from '../models/users.js';
+import { freeChunks } from '../support/freeChunks.js';
 import { Refusal } from '../support/refusal.js';
 import { readLink, signLink } from '../support/signedLinks.js';
 import { translator } from '../support/translate.js';
@@ -110,6 +111,7 @@ function streamZip(ctx, t, entries) {
       (give) => {
         reading = createReadStream(ctx.files.pathOf(storageKey)).on('error', fail);
         give(null, reading);
+        reading.on('data', ({ length }) => freeChunks(length));
       },
     );
   zip.end();

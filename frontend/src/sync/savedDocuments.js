@@ -25,7 +25,7 @@ export const findSavedDocument = (queryClient, matches) =>
     .flatMap(documentsIn)
     .find(matches);
 
-/** What is on screen is fetched again anyway. This reaches what is only saved. */
+/** Lists that are not on screen are not fetched again, so they are edited. */
 async function forgetDocuments(queryClient, userId, ids) {
   const kept = ({ id }) => !ids.has(id);
   for (const list of listsOf(queryClient).filter((each) => !documentsIn(each).every(kept))) {
@@ -36,6 +36,7 @@ async function forgetDocuments(queryClient, userId, ids) {
   }
   for (const id of ids) {
     queryClient.removeQueries({ queryKey: detailKey(id), type: 'inactive' });
+    queryClient.resetQueries({ queryKey: detailKey(id), predicate: ({ state }) => Boolean(state.data) });
     await forgetFile(userId, id);
   }
 }

@@ -18,11 +18,6 @@ export function ArchiveSheet({ ownerId, folder, folders = [folder], initialYear,
   const [propertyId, setPropertyId] = useState(folder ? shelves[0].id : null);
   const chosen = folders.filter((each) => isInFolder(each, { propertyId }));
   const empty = !chosen.some(({ years }) => !year || years.includes(year));
-  const name = [
-    folder ? t(`terms.docType.${folder.docType}`) : t('app.tabs.documents'),
-    chosen[0] && propertyId && placeName(t, chosen[0]),
-    year,
-  ];
 
   return (
     <Sheet
@@ -34,7 +29,6 @@ export function ArchiveSheet({ ownerId, folder, folders = [folder], initialYear,
           signed
           path="/documents/archive"
           params={{ ownerId, propertyId, docType: folder?.docType, year }}
-          name={`${name.filter(Boolean).join('_')}.zip`}
           disabled={empty}
           testID="archive"
         />
