@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { File } from 'expo-file-system';
-import NativeFileSystem from 'expo-file-system/src/ExpoFileSystem';
 import { loadAsync } from 'expo-font';
 import { setCredentials } from '../src/services/api';
 import { sha256Of } from '../src/services/device/digest';
@@ -65,7 +64,8 @@ test('both weights of the Japanese font are loaded under the names that styles u
 });
 
 describe('an upload', () => {
-  const start = jest.spyOn(NativeFileSystem.FileSystemUploadTask.prototype, 'start');
+  const { FileSystemUploadTask } = jest.requireActual('../../node_modules/expo-file-system/mocks/FileSystem');
+  const start = jest.spyOn(FileSystemUploadTask.prototype, 'start');
   const onExpired = jest.fn();
   beforeEach(() => setCredentials({ token: 'abc', onExpired }));
 

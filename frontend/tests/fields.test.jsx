@@ -1,5 +1,5 @@
-import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { DateField } from '../src/components/fields/DateField';
 import { Segmented } from '../src/components/fields/Segmented';
 import { SelectField } from '../src/components/fields/SelectField';
@@ -13,7 +13,10 @@ const nativeView = (name) =>
 test('a date comes back from the system’s picker as the day that was chosen', async () => {
   const chosen = new Date(2025, 2, 31, 23, 30);
   await show(<DateField label="Due" value="2025-03-10" onChange={onChange} />);
-  if (!ON_IOS) mockAndroidDialogDateChange(chosen);
+  NativeModules.RNCDatePicker.open.mockResolvedValue({
+    action: 'dateSetAction',
+    timestamp: chosen.getTime(),
+  });
   await act(() => fireEvent.press(screen.getByLabelText('Due: 10 Mar 2025')));
   if (ON_IOS) {
     const picker = nativeView(/DateTimePicker/);

@@ -1,7 +1,7 @@
 import { MB } from '#common/limits.js';
 import { api } from './api';
 import { cachedFiles } from './device/cachedFiles';
-import { userStorage } from './device/storage';
+import { isUserStorageClosed, userStorage } from './device/storage';
 
 export const CACHE_BUDGET = 300 * MB;
 
@@ -44,6 +44,8 @@ export async function openFile(userId, id, linkPath) {
   const { files, uses } = cacheOf(userId);
   const cached = await files.open(id);
   const file = cached ?? (await files.download(id, (await api.get(linkPath)).url));
+  // The user may have signed out during the download.
+  if (isUserStorageClosed(userId)) await files.drop(id);
   await uses.write(id, { size: file.size, usedAt: Date.now() });
   if (!cached) await keepWithinBudget(userId);
   return file;

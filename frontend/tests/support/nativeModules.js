@@ -97,3 +97,6 @@ jest.mock('react-native-webview', () => {
   }
   return { WebView, postMessage };
 });
+
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'])
+  require('react-native').NativeModules[name] = { open: jest.fn() };
