@@ -29,6 +29,16 @@ export default {
       other: 'その他',
     },
     requestType: { repair_quote: '修繕見積', occupancy_application: '入居申込', other: 'ご提案・その他' },
+    requestAmount: { repair_quote: '見積金額', occupancy_application: '申込家賃', other: '金額' },
+    requestEvent: {
+      sent: '{{name}}が依頼',
+      reminded: '{{name}}がリマインド',
+      approved: '{{name}}様が承認',
+      rejected: '{{name}}様が否認',
+      withdrawn: '{{name}}が取り下げ',
+      reissued: '{{name}}が再依頼',
+      recalled: '{{name}}が書類の送信を取り消し',
+    },
     requestStatus: { pending: '回答待ち', approved: '承認済み', rejected: '否認', withdrawn: '取り下げ' },
     buildingType: {
       apartment: 'アパート・マンション',

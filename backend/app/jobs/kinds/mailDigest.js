@@ -1,0 +1,1 @@
+export { mailDigest as run } from '../../services/noticeMail.js';

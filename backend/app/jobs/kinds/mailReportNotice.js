@@ -1,0 +1,1 @@
+export { mailReportNotice as run } from '../../services/noticeMail.js';

@@ -1,0 +1,1 @@
+export { mailRequestNotice as run } from '../../services/noticeMail.js';

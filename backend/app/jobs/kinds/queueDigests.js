@@ -1,0 +1,5 @@
+import { MINUTE } from '#common/calendar.js';
+
+export const every = 10 * MINUTE;
+
+export { queueDigests as run } from '../../services/digests.js';
