@@ -9,9 +9,7 @@ export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => (
     borderColor: colors.border,
   },
   tab: {
-    flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: 56,
+    flex: 1,
     height: 60,
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -31,7 +29,17 @@ export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => (
     marginBottom: -4,
     boxShadow: shadow,
   },
-  label: { ...font.regular, flexShrink: 0, fontSize: fontSize.caption, lineHeight: 18, color: colors.muted },
+  // Wider than its tab, so that a long word is not cut short on a small phone.
+  label: {
+    ...font.regular,
+    width: 80,
+    maxWidth: 80,
+    textAlign: 'center',
+    flexShrink: 0,
+    fontSize: fontSize.caption,
+    lineHeight: 18,
+    color: colors.muted,
+  },
   activeLabel: { ...font.bold, color: colors.brandText },
   count: { position: 'absolute', bottom: 36, left: '54%' },
   rail: {

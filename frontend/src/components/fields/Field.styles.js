@@ -37,6 +37,7 @@ export const useStyles = themedStyles(({ colors, font, textScale }) => ({
     opacity: 0,
     cursor: 'pointer',
   },
+  dateInput: { boxSizing: 'border-box', borderWidth: 0, backgroundColor: 'transparent' },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card, Facts, Group, ListRow } from '../../components/Card';
+import { Card, Facts } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
@@ -14,23 +15,22 @@ import { contractSummary, roomSummary } from './roomText';
 
 function RoomRow({ room, onPress }) {
   const text = useText();
-  const badge = <Badge status={room.status} label={text.t(`terms.roomStatus.${room.status}`)} />;
   return (
-    <Group>
-      <ListRow
-        title={room.label}
-        subtitle={roomSummary(room)}
-        trailing={badge}
-        onPress={onPress}
-        testID={`room-${room.label}`}
-      >
-        {room.contract && (
-          <Text size="small" color="secondary">
-            {contractSummary(text, room.contract)}
-          </Text>
-        )}
-      </ListRow>
-    </Group>
+    <Card onPress={onPress} testID={`room-${room.label}`}>
+      <Row>
+        <Text bold size="heading" style={{ flex: 1 }}>
+          {room.label}
+        </Text>
+        <Badge status={room.status} label={text.t(`terms.roomStatus.${room.status}`)} />
+        <Icon name="chevron-right" color="muted" />
+      </Row>
+      <Text color="secondary">{roomSummary(room)}</Text>
+      {room.contract && (
+        <Text size="small" color="secondary">
+          {contractSummary(text, room.contract)}
+        </Text>
+      )}
+    </Card>
   );
 }
 
