@@ -25,7 +25,7 @@ const PHOTO = {
 };
 
 const storedIn = (owner) => manager.all(`/threads/${owner.threadId}/messages`);
-const localText = ({ page }) => page.evaluate(() => JSON.stringify(localStorage));
+const localText = ({ page }) => page.evaluate(() => Object.entries(localStorage).join());
 
 /** Waits until the app could start offline, with each of `texts` on the device. */
 async function untilKept(device, texts) {

@@ -10,9 +10,9 @@ import { Inbox } from './Inbox';
 function OwnersChat() {
   const { t } = useText();
   const { companyName } = useUser();
-  const { desk } = useLayout();
+  const { desk, cramped } = useLayout();
   return (
-    <Screen title={t('app.tabs.chat')} subtitle={companyName} scroll={false}>
+    <Screen title={t('app.tabs.chat')} subtitle={!cramped && companyName} scroll={false}>
       <Loaded query={useThreadOf()}>
         {(thread) => thread && <Conversation thread={thread} aboveTabs={!desk} />}
       </Loaded>

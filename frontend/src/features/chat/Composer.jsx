@@ -74,7 +74,6 @@ export function Composer({ thread, quoteRequestId, onQuoteDone, aboveTabs }) {
         <TextField
           bare
           multiline
-          rows={enterSends ? 2 : undefined}
           label={t('chat.message')}
           placeholder={t(cramped ? 'chat.shortPlaceholder' : 'chat.placeholder')}
           value={draft.text}

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { themedStyles } from '../../hooks/useStyles';
-import { radius, space, TOUCH } from '../../styles/theme';
+import { fontSize, radius, space, TOUCH } from '../../styles/theme';
 
-export const useStyles = themedStyles(({ colors }) => ({
+export const useStyles = themedStyles(({ colors, textScale }) => ({
   composer: {
     gap: space.sm,
     padding: space.sm,
@@ -16,7 +16,12 @@ export const useStyles = themedStyles(({ colors }) => ({
   quoted: { paddingLeft: space.xs },
   field: { flex: 1, marginRight: space.xs },
   // A phone's field grows with its text unasked.
-  input: { minHeight: TOUCH - 2, maxHeight: 160, ...Platform.select({ web: { fieldSizing: 'content' } }) },
+  input: {
+    minHeight: TOUCH - 2,
+    maxHeight: 160,
+    lineHeight: Math.round(fontSize.body * textScale * 1.4),
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   send: { borderRadius: radius.pill, backgroundColor: colors.brand },
   tray: { gap: space.sm, paddingHorizontal: space.xs },
   picked: { gap: 0, borderRadius: radius.md, backgroundColor: colors.pressed },
