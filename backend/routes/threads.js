@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { byId, instant, listQuery, search } from '#common/schemas/fields.js';
 import { newMessage } from '#common/schemas/messages.js';
+import { deleteMessage } from '../app/services/deleteMessage.js';
 import { findThread, listMessages, listThreads, markRead } from '../app/services/threads.js';
 
 const history = listQuery.extend({ since: instant.optional(), before: instant.optional() });
@@ -26,5 +27,8 @@ export default async function threadRoutes(app, { ctx }) {
     '/threads/:id/read',
     { schema: { params: byId, body: z.object({ upTo: instant }) } },
     ({ actor, params, body }) => markRead(ctx, actor, params.id, body),
+  );
+  app.delete('/messages/:id', { schema: { params: byId } }, ({ actor, params }) =>
+    deleteMessage(ctx, actor, params.id),
   );
 }
