@@ -19,11 +19,13 @@ export const HEAD = [
 
 export const reportHead = (row) => Object.assign(pick(row, HEAD), { net: row.income - row.expense });
 
+const draftPdfOf = ({ mediaId, title, file }) => ({ mediaId, title, fileName: file.fileName });
+
 /** `pdf` is a draft's attachment. Once published it is the document `pdfDocumentId`. */
 export const reportRecord = (row, lines) => ({
   ...reportHead(row),
   ...pick(row, [...DETAILS, 'correctionReason', 'updatedAt', 'editorName']),
   statementDue: Boolean(row.statementDue),
-  pdf: row.draftPdf && pick(JSON.parse(row.draftPdf), ['mediaId', 'title']),
+  pdf: row.draftPdf && draftPdfOf(JSON.parse(row.draftPdf)),
   lines: lines.map((line) => ({ ...line, direction: directionOf(line.category) })),
 });
