@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { DOC_TYPES } from '#common/enums.js';
 import { documentChanges } from '#common/schemas/documents.js';
-import { byId, id, listQuery, optional, requiredText, search } from '#common/schemas/fields.js';
+import { byId, id, instant, listQuery, optional, requiredText, search } from '#common/schemas/fields.js';
 import { languageOf, PUBLIC } from '../app/http/access.js';
 import { asDownload } from '../app/http/download.js';
 import { ARCHIVE_PATH, linkToArchive, openArchive } from '../app/services/documentArchive.js';
 import { changeDocument, listFolders, markOpened, readDocument } from '../app/services/documents.js';
 import { listDocuments } from '../app/services/documentSearch.js';
 import { suggestFolder } from '../app/services/filingSuggestions.js';
+import { listRecalls, recallDocument } from '../app/services/recall.js';
 
 const folder = z.object({
   ownerId: id.optional(),
@@ -19,6 +20,7 @@ const folder = z.object({
     .optional(),
 });
 const documentsQuery = listQuery.extend({ ...folder.shape, q: search, sha256: z.hash('sha256').optional() });
+const recallsQuery = listQuery.extend({ since: instant.optional() });
 const pickedFile = z.object({ threadId: id, fileName: requiredText(2000), mediaId: optional(id) });
 
 export default async function documentRoutes(app, { ctx }) {
@@ -27,6 +29,9 @@ export default async function documentRoutes(app, { ctx }) {
   );
   app.get('/documents/folders', { schema: { querystring: listQuery } }, ({ actor, query }) =>
     listFolders(ctx, actor, query),
+  );
+  app.get('/documents/recalls', { schema: { querystring: recallsQuery } }, ({ actor, query }) =>
+    listRecalls(ctx, actor, query),
   );
   app.post('/documents/suggestions', { schema: { body: pickedFile } }, ({ actor, body }) =>
     suggestFolder(ctx, actor, body),
@@ -54,5 +59,8 @@ export default async function documentRoutes(app, { ctx }) {
   );
   app.post('/documents/:id/opened', { schema: { params: byId } }, ({ actor, params }) =>
     markOpened(ctx, actor, params.id),
+  );
+  app.post('/documents/:id/recall', { schema: { params: byId } }, ({ actor, params }) =>
+    recallDocument(ctx, actor, params.id),
   );
 }

@@ -10,7 +10,9 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useConfirm } from '../../contexts/DialogContext';
 import { showError } from '../../hooks/useAction';
+import { discardQuestion } from '../../hooks/useDiscardGuard';
 import { useText } from '../../hooks/useText';
 import { FolderFields } from './FolderFields';
 import { folderPath } from './folders';
@@ -72,9 +74,10 @@ function Draft({ file, document, twin, reading, change, properties, onRemove }) 
 /** Shows where each picked file will be filed before it is sent. `onSend` gets `[{file, document}]`, and closes the sheet. */
 export function FilingSheet({ ownerId, threadId, files, onSend, onClose }) {
   const { t } = useText();
+  const confirm = useConfirm();
   const [kept, setKept] = useState(files);
   const [sending, setSending] = useState(false);
-  const { drafts, properties, checking } = useFilingDrafts({ ownerId, threadId, files: kept });
+  const { drafts, properties, typed, checking } = useFilingDrafts({ ownerId, threadId, files: kept });
   const checked = drafts.map(({ document }) => filing.safeParse(document));
 
   async function send() {
@@ -90,7 +93,7 @@ export function FilingSheet({ ownerId, threadId, files, onSend, onClose }) {
   return (
     <Sheet
       title={t('documents.sendTitle', { count: kept.length })}
-      onClose={onClose}
+      onClose={async () => (!typed || (await confirm(discardQuestion(t)))) && onClose()}
       testID="filing-sheet"
       footer={
         <Button

@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useConfirm } from '../../contexts/DialogContext';
 import { showSuccess, useRefresh } from '../../hooks/useAction';
+import { discardQuestion } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
 import { changeDocument } from '../../services/documents';
@@ -32,12 +33,7 @@ export function RefileSheet({ document, onClose }) {
   });
 
   async function close() {
-    const question = {
-      title: t('app.discardTitle'),
-      message: t('app.discardHint'),
-      confirmLabel: t('app.discard'),
-    };
-    if (!dirtyFields.title || (await confirm({ ...question, danger: true }))) onClose();
+    if (!dirtyFields.title || (await confirm(discardQuestion(t)))) onClose();
   }
 
   return (

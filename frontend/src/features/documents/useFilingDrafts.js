@@ -78,5 +78,6 @@ export function useFilingDrafts({ ownerId, threadId, files }) {
     reading: byText[index].isLoading,
     change: (changes) => setChosen((all) => ({ ...all, [file.id]: { ...all[file.id], ...changes } })),
   }));
-  return { drafts, properties, checking: isLoading || twins.some((twin) => twin.isLoading) };
+  const typed = Object.values(chosen).some(({ title }) => title);
+  return { drafts, properties, typed, checking: isLoading || twins.some((twin) => twin.isLoading) };
 }

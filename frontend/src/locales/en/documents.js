@@ -35,7 +35,7 @@ export default {
   sendTitle_other: 'Send {{count}} documents',
   send: 'Send',
   sendAgain: 'Send again anyway',
-  willFileIn: 'Files in {{folder}}',
+  willFileIn: 'Will be filed in {{folder}}',
   filedIn: 'Filed in {{folder}}',
   reading: 'Reading the PDF to find its folder…',
   leaveOut: 'Leave out {{name}}',
