@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Card';
+import { TextField } from '../../components/fields/TextField';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useText } from '../../hooks/useText';
+
+export function DecisionButtons({ decide }) {
+  const { t } = useText();
+  return (
+    <Row wrap gap="md">
+      <Button
+        grow
+        variant="dangerOutline"
+        icon="close"
+        label={t('requests.decide.rejected')}
+        onPress={() => decide('rejected')}
+        testID="request-reject"
+      />
+      <Button
+        grow
+        icon="check"
+        label={t('requests.decide.approved')}
+        onPress={() => decide('approved')}
+        testID="request-approve"
+      />
+    </Row>
+  );
+}
+
+/** Opens the chat with the request quoted. It decides nothing. */
+export function AskButton({ request: { id, threadId }, label }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="secondary"
+      icon="chat-question-outline"
+      label={label}
+      onPress={() => navigation.navigate('Thread', { threadId, quoteRequestId: id })}
+      testID="request-ask"
+    />
+  );
+}
+
+/** The comment, and a way out for an owner who is not ready to decide. */
+export function Answer({ request, field }) {
+  const { t } = useText();
+  return (
+    <Section title={t('requests.yourAnswer')}>
+      <Card>
+        <TextField multiline label={t('requests.commentLabel')} {...field} testID="decision-comment" />
+        <Text size="small" color="secondary">
+          {t('requests.askHint')}
+        </Text>
+        <AskButton request={request} label={t('requests.ask')} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useUser } from '../../contexts/SessionContext';
+import { useQueuedDecision, useRequest } from '../../hooks/useRequests';
+import { useText } from '../../hooks/useText';
+import { RequestRow } from './RequestRow';
+
+function Prompt({ request }) {
+  const { t } = useText();
+  const { role } = useUser();
+  const queued = useQueuedDecision(request);
+  if (role !== 'owner' || request.status !== 'pending' || queued) return null;
+  return (
+    <Text bold color="brandText" align="center">
+      {t('requests.review')}
+    </Text>
+  );
+}
+
+/** A request in chat. It holds only the id and reads the live record. */
+export function RequestCard({ requestId }) {
+  const { t } = useText();
+  const { data: request, isPaused, isError } = useRequest(requestId);
+  if (request)
+    return (
+      <RequestRow request={request} testID="request-card">
+        <Prompt request={request} />
+      </RequestRow>
+    );
+  const absence = isError ? 'app.loadFailed' : 'app.loading';
+  return (
+    <Card testID="request-card">
+      <Text bold>{t('requests.request')}</Text>
+      <Text color="secondary">{t(isPaused ? 'app.availableOnline' : absence)}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { Button } from '../../components/Button';
+import { SearchField } from '../../components/fields/TextField';
+import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useUser } from '../../contexts/SessionContext';
+import { useOwners } from '../../hooks/useOwners';
+import { useRequestCounts, useRequests, useUnsentDecisions } from '../../hooks/useRequests';
+import { useText } from '../../hooks/useText';
+import { EVENT_LOOKS } from './looks';
+import { RefusedDecision } from './RefusedDecision';
+import { RequestRow } from './RequestRow';
+import { StatusFilter } from './StatusFilter';
+
+function OwnerFilter({ ownerId, onClear }) {
+  const { t } = useText();
+  const name = useOwners().data?.find(({ id }) => id === ownerId)?.displayName ?? '';
+  return (
+    <Notice icon="filter-outline" message={t('requests.onlyOwner', { name })}>
+      <Button variant="secondary" label={t('requests.allOwners')} onPress={onClear} testID="all-owners" />
+    </Notice>
+  );
+}
+
+/** The status is a route parameter, so that Home, which sends none, always opens on Pending. */
+export function RequestsScreen({ route, navigation }) {
+  const { t } = useText();
+  const { role } = useUser();
+  const { ownerId, status = 'pending' } = route.params ?? {};
+  const [typed, setTyped] = useState('');
+  const [q] = useDebounce(typed.trim(), 250);
+  const query = useRequests({ status, ownerId, q });
+  const { data: counts } = useRequestCounts({ ownerId, q });
+  const { refused } = useUnsentDecisions();
+
+  const manager = role === 'manager';
+  const compose = {
+    label: t('requests.new'),
+    onPress: () => navigation.navigate('RequestComposer', { ownerId }),
+  };
+  const empty = q
+    ? { icon: 'magnify', tone: 'grey', title: t('app.noMatches') }
+    : {
+        icon: status === 'pending' ? 'clipboard-check-outline' : EVENT_LOOKS[status].icon,
+        title: t(`requests.empty.${status}`),
+        hint: status === 'pending' && t(`requests.emptyHint.${role}`),
+      };
+
+  return (
+    <Screen title={t('app.tabs.requests')} scroll={false}>
+      <List
+        query={query}
+        empty={empty}
+        renderItem={(request) => <RequestRow request={request} showOwner={manager} />}
+        header={
+          <>
+            {refused.map((item) => (
+              <RefusedDecision key={item.id} item={item} named />
+            ))}
+            {manager && <Button icon="plus" {...compose} testID="request-new" />}
+            {manager && <SearchField label={t('requests.search')} value={typed} onChange={setTyped} />}
+            {manager && ownerId && (
+              <OwnerFilter ownerId={ownerId} onClear={() => navigation.setParams({ ownerId: undefined })} />
+            )}
+            <StatusFilter
+              value={status}
+              counts={counts}
+              onChange={(chosen) => navigation.setParams({ status: chosen })}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
