@@ -18,6 +18,7 @@ export default async function socketRoutes(app, { ctx }) {
   app.get('/ws', options, (socket, request) => {
     const client = {
       socket,
+      connection: request.raw.socket,
       actor: request.actor,
       language: request.headers['accept-language'] && languageOf(request),
     };

@@ -70,7 +70,7 @@ export const byId = z.object({ id });
 
 export const listQuery = z.object({
   limit: z.coerce.number().int().min(1).max(MAX_PAGE).default(50),
-  cursor: z.string().max(8000).optional(),
+  cursor: text(8000).optional(),
   ownerId: id.optional(),
 });
 

@@ -8,12 +8,17 @@ const channelsOf = ({ id, authId, role, companyId }) => [
   role === 'manager' ? `company:${companyId}` : `owner:${id}`,
 ];
 
-export function sendFrame(socket, frame) {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(frame);
+/** Frames sent to one client in the same turn of the event loop leave in one write. */
+export function sendFrame({ socket, connection }, frame) {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+  if (!connection.writableCorked) {
+    connection.cork();
+    process.nextTick(() => connection.uncork());
+  }
+  socket.send(frame);
 }
 
-/** This server's open sockets. A client is `{socket, actor}`. */
+/** This server's open sockets. A client is `{socket, connection, actor}`. */
 export function createHub(bus) {
   const channels = new Map();
   const clientsOf = (channel) => channels.get(channel) ?? [];
@@ -41,8 +46,8 @@ export function createHub(bus) {
 
   function deliver({ companyId, ownerId, type, data }) {
     const frame = JSON.stringify({ type, data });
-    for (const { socket } of clientsOf(`owner:${ownerId}`)) sendFrame(socket, frame);
-    for (const { socket } of clientsOf(`company:${companyId}`)) sendFrame(socket, frame);
+    for (const client of clientsOf(`owner:${ownerId}`)) sendFrame(client, frame);
+    for (const client of clientsOf(`company:${companyId}`)) sendFrame(client, frame);
   }
 
   bus.on('events', (events) =>

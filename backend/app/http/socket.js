@@ -50,7 +50,7 @@ export function attendSocket(client, services) {
     const frame = readFrame(bytes);
     if (!frame) return socket.close(BAD_FRAME, 'Unknown frame');
     if (++inFlight === MAX_IN_FLIGHT) socket.pause();
-    sendFrame(socket, JSON.stringify(await FRAME_HANDLERS[frame.type](client, frame.data, services)));
+    sendFrame(client, JSON.stringify(await FRAME_HANDLERS[frame.type](client, frame.data, services)));
     if (--inFlight === 0 && socket.isPaused) socket.resume();
   });
 }

@@ -2,14 +2,46 @@ import { sql } from 'kysely';
 import { chunks } from '#common/collections.js';
 import { searchWords } from '#common/text.js';
 
-/** Below the parameter limit of both engines. */
-const MAX_PARAMETERS = 8000;
+const ROWS_AT_ONCE = 2000;
 
-/** Inserts any number of rows that have the same keys. `adjust` may add a conflict clause. */
+const SOURCES = {
+  postgres: (table, columns, rows) =>
+    sql`select ${sql.raw(columns.map((column) => `"${column}"`).join())} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`,
+  // Without a WHERE, SQLite reads a conflict clause as the start of a join.
+  sqlite: (table, columns, rows) =>
+    sql`select ${sql.raw(columns.map((column, index) => `value ->> ${index}`).join())} from jsonb_each(${JSON.stringify(rows.map((row) => columns.map((column) => row[column])))}) where true`,
+};
+
+/**
+ * Inserts any number of rows that have the same keys. They travel as JSON, which spares a parameter for each
+ * value. `adjust` may add a conflict or returning clause.
+ */
 export async function insertRows(ctx, table, rows, adjust = (query) => query) {
-  if (rows.length === 0) return;
-  for (const chunk of chunks(rows, Math.floor(MAX_PARAMETERS / Object.keys(rows[0]).length)))
-    await adjust(ctx.db.insertInto(table).values(chunk)).execute();
+  const columns = Object.keys(rows[0] ?? {});
+  const results = [];
+  for (const chunk of chunks(rows, ROWS_AT_ONCE))
+    results.push(
+      await adjust(
+        ctx.db
+          .insertInto(table)
+          .columns(columns)
+          .expression(SOURCES[ctx.engine](table, columns, chunk)),
+      ).execute(),
+    );
+  return results.flat();
+}
+
+/** Inserts rows, or overwrites the `changing` columns of those whose id is already there. */
+export function upsertRows(
+  ctx,
+  table,
+  rows,
+  changing = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id'),
+) {
+  const changes = Object.fromEntries(changing.map((column) => [column, sql.ref(`excluded.${column}`)]));
+  return insertRows(ctx, table, rows, (query) =>
+    query.onConflict((conflict) => conflict.column('id').doUpdateSet(changes)),
+  );
 }
 
 export const insertRow = (ctx, table, row) =>

@@ -1,6 +1,6 @@
 import { nowInstant } from '#common/calendar.js';
 import { newId } from '../support/ids.js';
-import { among, insertRow, insertRows } from './rows.js';
+import { among, insertRow, upsertRows } from './rows.js';
 import { locking } from './transaction.js';
 import { ownershipOf } from './visibility.js';
 
@@ -45,21 +45,10 @@ export function nextStamp(thread) {
   return thread.clock;
 }
 
+const MOVING_COLUMNS = ['clock', 'lastMessageAt', 'readOwner', 'readManager', 'unreadOwner', 'unreadManager'];
+
 /** Writes back locked threads in one statement. */
-export const saveThreads = (tx, threads) =>
-  insertRows(tx, 'threads', threads, (query) =>
-    query.onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet(({ ref }) =>
-          Object.fromEntries(
-            ['clock', 'lastMessageAt', 'readOwner', 'readManager', 'unreadOwner', 'unreadManager'].map(
-              (column) => [column, ref(`excluded.${column}`)],
-            ),
-          ),
-        ),
-    ),
-  );
+export const saveThreads = (tx, threads) => upsertRows(tx, 'threads', threads, MOVING_COLUMNS);
 
 /** Counts what the other side sent after this side's marker, in a locked thread. */
 export async function recountUnread(tx, thread, role) {

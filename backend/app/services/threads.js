@@ -35,8 +35,29 @@ export const listThreads = (ctx, actor, { ownerId, q, ...page }) =>
     direction: 'desc',
   });
 
-const readChanges = (messages, since, page) =>
-  readPage(messages.where('changedAt', '>', since), page, { by: ['changedAt'], toItem: messageResource });
+/** A message last changed when it was sent or when it was deleted, and each of those has an index. The cursor is a stamp. */
+async function readChanges(ctx, messages, since, { cursor, limit }) {
+  const firstBy = (column, deleted) =>
+    ctx.db
+      .selectFrom(
+        messages
+          .where('deletedAt', deleted, null)
+          .where(column, '>', cursor ?? since)
+          .orderBy(column)
+          .limit(limit + 1)
+          .as('part'),
+      )
+      .selectAll();
+  const rows = await firstBy('sentAt', 'is')
+    .unionAll(firstBy('changedAt', 'is not'))
+    .orderBy('changedAt')
+    .limit(limit + 1)
+    .execute();
+  return {
+    items: rows.slice(0, limit).map(messageResource),
+    next: rows.length > limit ? rows[limit - 1].changedAt : null,
+  };
+}
 
 async function readHistory(messages, before, page) {
   const { items, next } = await readPage(before ? messages.where('sentAt', '<', before) : messages, page, {
@@ -55,7 +76,7 @@ export async function listMessages(ctx, actor, threadId, { since, before, ...pag
   const { clock } = await findVisible(ctx, actor, 'threads', threadId);
   const messages = ctx.db.selectFrom('messages').selectAll().where('threadId', '=', threadId);
   return {
-    ...(await (since ? readChanges(messages, since, page) : readHistory(messages, before, page))),
+    ...(await (since ? readChanges(ctx, messages, since, page) : readHistory(messages, before, page))),
     clock,
   };
 }

@@ -1,6 +1,6 @@
 import { unique } from '#common/collections.js';
 import { announce } from '../events/announce.js';
-import { among, updateRow } from '../models/rows.js';
+import { among, insertRows, updateRow } from '../models/rows.js';
 import { nextStamp, recountUnread, saveThreads, SIDES } from '../models/threads.js';
 import { messageResource } from '../resources/message.js';
 import { newId } from '../support/ids.js';
@@ -41,12 +41,9 @@ function stampedRow({
  */
 export async function appendMessages(tx, drafts) {
   const rows = drafts.map(stampedRow);
-  const inserted = await tx.db
-    .insertInto('messages')
-    .values(rows)
-    .onConflict((conflict) => conflict.columns(['senderId', 'clientId']).doNothing())
-    .returning('id')
-    .execute();
+  const inserted = await insertRows(tx, 'messages', rows, (query) =>
+    query.onConflict((conflict) => conflict.columns(['senderId', 'clientId']).doNothing()).returning('id'),
+  );
   const insertedIds = new Set(inserted.map(({ id }) => id));
 
   const messages = rows.map((row, index) => {

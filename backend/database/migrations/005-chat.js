@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { OWNED } from '../schemaBuilder.js';
 
 export async function up({ table, unique }) {
@@ -34,5 +35,6 @@ export async function up({ table, unique }) {
   });
   await unique('messages', ['senderId', 'clientId']);
   await unique('messages', ['threadId', 'sentAt']);
-  await unique('messages', ['threadId', 'changedAt']);
+  // Only a deletion moves `changedAt` past `sentAt`, so a send need not write to this index.
+  await unique('messages', ['threadId', 'changedAt'], sql`"deletedAt" is not null`);
 }

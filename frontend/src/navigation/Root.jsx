@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { usePreferences } from '../contexts/PreferencesContext';
 import { useSession } from '../contexts/SessionContext';
 import { SyncProvider } from '../contexts/SyncContext';
+import { ServerGate } from '../core/ServerGate';
 import { SignInScreen } from '../core/SignInScreen';
 import { WaitingScreen } from '../core/WaitingScreen';
 import { useAccountSync } from '../hooks/useAccountSync';
@@ -28,7 +29,11 @@ export function Root() {
   return (
     <>
       <StatusBar style={theme.dark ? 'dark' : 'light'} />
-      {user === null && <SignInScreen />}
+      {user === null && (
+        <ServerGate>
+          <SignInScreen />
+        </ServerGate>
+      )}
       {user && (
         <SyncProvider key={user.id}>
           <SignedIn user={user} />

@@ -26,7 +26,12 @@ export const useStyles = themedStyles(({ colors, font, textScale }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 104,
+    lineHeight: fontSize.body * textScale * 1.45,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
   value: { flex: 1, paddingVertical: space.sm },
   overlay: {
     position: 'absolute',

@@ -30,11 +30,13 @@ export function Chip({ label, chosen, style, ...props }) {
  */
 export function Segmented({ options, value, onChange, testID, ...frame }) {
   const styles = useStyles();
-  const { colors, font, dark } = useTheme();
+  const { colors, font, dark, textScale } = useTheme();
   const { width, scale } = useLayout();
   const longest = Math.max(...options.map(({ label }) => label.length));
   const fits = longest * fontSize.small * scale < (width * 0.8) / options.length;
-  const lettering = (color) => ({ ...font.bold, fontSize: fontSize.small * scale, color });
+  // On Android the control applies the system's font scale itself.
+  const size = fontSize.small * (Platform.OS === 'ios' ? scale : textScale);
+  const lettering = (color) => ({ ...font.bold, fontSize: size, color });
 
   return (
     <FieldFrame {...frame}>
