@@ -12,6 +12,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { useDeleteMessage } from '../../hooks/useMessages';
 import { useText } from '../../hooks/useText';
 import { DocumentCard } from '../documents/DocumentCard';
+import { DecisionNote } from '../requests/DecisionNote';
+import { RequestCard } from '../requests/RequestCard';
 import { useStyles } from './Message.styles';
 import { Bubble, Quote, Thumbs } from './MessageParts';
 import { startsDay } from './rows';
@@ -21,7 +23,7 @@ const QUOTED_LENGTH = 80;
 function Content({ message, mine }) {
   const styles = useStyles();
   const { t } = useText();
-  const { requestId, documentId } = message;
+  const { kind, requestId, documentId } = message;
   const card = (element) => <View style={styles.card}>{element}</View>;
   if (message.deletedAt)
     return (
@@ -31,6 +33,8 @@ function Content({ message, mine }) {
         </Text>
       </View>
     );
+  if (kind === 'request') return card(<RequestCard requestId={requestId} />);
+  if (kind === 'decision') return card(<DecisionNote message={message} />);
   return (
     <>
       {requestId && <Quote requestId={requestId} />}

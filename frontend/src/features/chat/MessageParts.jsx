@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useRequest } from '../../hooks/useRequests';
 import { useText } from '../../hooks/useText';
 import { MediaThumb } from '../viewer/MediaThumb';
 import { useStyles } from './Message.styles';
@@ -39,6 +40,7 @@ export function Quote({ requestId, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { t } = useText();
+  const { data: request } = useRequest(requestId);
   return (
     <Touchable
       role="link"
@@ -48,7 +50,7 @@ export function Quote({ requestId, style }) {
     >
       <Icon name="clipboard-text-outline" color="brandText" size={20} />
       <Text size="small" color="brandText" numberOfLines={2} style={styles.shrink}>
-        {t('chat.kinds.request')}
+        {request ? t('chat.about', { title: request.title }) : t('chat.kinds.request')}
       </Text>
     </Touchable>
   );
