@@ -54,7 +54,7 @@ export const correctReport = (ctx, actor, id, { clientId, reason, version, pdf, 
     const replay = await replayOf(tx, actor, clientId);
     if (replay) return replay;
     expectState(before, 'published', version);
-    await checkReferences(tx, actor, [{ propertyId: before.propertyId, lines: content.lines }]);
+    await checkReferences(tx, [{ propertyId: before.propertyId, lines: content.lines }]);
 
     const now = nowInstant();
     const report = await amend(tx, actor, before, {

@@ -2,10 +2,11 @@ import { nowInstant } from '#common/calendar.js';
 import { indexBy, unique } from '#common/collections.js';
 import { announceChange } from '../events/announce.js';
 import { upsertBulk } from '../models/bulkRows.js';
+import { lockAllVisible } from '../models/lockAll.js';
 import { contentColumns, insertLines, NOT_RETRACTED } from '../models/reportWrites.js';
 import { among, deleteRows, hasRows } from '../models/rows.js';
 import { locking, transact } from '../models/transaction.js';
-import { findVisible, ownershipOf, visible } from '../models/visibility.js';
+import { findVisible, ownershipOf } from '../models/visibility.js';
 import { newId } from '../support/ids.js';
 import { notFound, Refusal } from '../support/refusal.js';
 import { lockOpenProperty } from './properties.js';
@@ -19,22 +20,15 @@ const announceDrafts = (tx, { companyId }) => announceChange(tx, { companyId }, 
 /** Locks the properties, and then the reports that they have for these months. Both go in order of id. */
 async function lockReportsAt(tx, actor, places) {
   const propertyIds = unique(places.map(({ propertyId }) => propertyId));
-  const lock = (query) => locking(tx, query.orderBy('id')).execute();
-  const properties = await lock(
-    visible(tx, actor, 'properties')
-      .select('id')
-      .where(among(tx, 'id', propertyIds)),
-  );
-  if (properties.length < propertyIds.length) throw notFound();
-  const reports = await lock(
-    tx.db
-      .selectFrom('reports')
-      .selectAll()
-      .where(among(tx, 'month', unique(places.map(({ month }) => month))))
-      .where(among(tx, 'propertyId', propertyIds))
-      .where(NOT_RETRACTED),
-  );
-  return indexBy(reports, placeOf);
+  await lockAllVisible(tx, actor, 'properties', propertyIds);
+  const reports = tx.db
+    .selectFrom('reports')
+    .selectAll()
+    .where(among(tx, 'month', unique(places.map(({ month }) => month))))
+    .where(among(tx, 'propertyId', propertyIds))
+    .where(NOT_RETRACTED)
+    .orderBy('id');
+  return indexBy(await locking(tx, reports).execute(), placeOf);
 }
 
 async function draftPdfOf(tx, actor, pdf, kept = null) {
@@ -56,7 +50,7 @@ async function draftPdfOf(tx, actor, pdf, kept = null) {
 export async function saveDrafts(tx, actor, drafts) {
   const entries = drafts.map((draft) => ({ ...draft, propertyId: draft.property.id }));
   const existing = await lockReportsAt(tx, actor, entries);
-  await checkReferences(tx, actor, entries);
+  await checkReferences(tx, entries);
 
   const updatedAt = nowInstant();
   for (const entry of entries) {

@@ -2,12 +2,11 @@ import { sql } from 'kysely';
 import { nowInstant } from '#common/calendar.js';
 import { unique } from '#common/collections.js';
 import { announce } from '../events/announce.js';
+import { lockAllVisible } from '../models/lockAll.js';
 import { insertRevisions } from '../models/reportWrites.js';
 import { among } from '../models/rows.js';
-import { locking, transact } from '../models/transaction.js';
-import { visible } from '../models/visibility.js';
+import { transact } from '../models/transaction.js';
 import { HEAD, reportHead } from '../resources/reportRecord.js';
-import { notFound } from '../support/refusal.js';
 import { noticeOfReports } from './notices.js';
 import { expectState, readReport } from './reportRules.js';
 import { fileStatements, queueStatements } from './statements.js';
@@ -43,14 +42,7 @@ export async function releaseReports(tx, actor, reports, { clientId, corrected =
 export const publishReports = (ctx, actor, { reportIds, versions = {} }) =>
   transact(ctx, async (tx) => {
     const ids = unique(reportIds);
-    const reports = await locking(
-      tx,
-      visible(tx, actor, 'reports')
-        .select([...HEAD, 'companyId', 'editorName', 'draftPdf'])
-        .where(among(tx, 'id', ids))
-        .orderBy('id'),
-    ).execute();
-    if (reports.length < ids.length) throw notFound();
+    const reports = await lockAllVisible(tx, actor, 'reports', ids, [...HEAD, 'editorName', 'draftPdf']);
     for (const report of reports) expectState(report, 'draft', versions[report.id]);
 
     const now = nowInstant();

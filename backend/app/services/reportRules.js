@@ -2,7 +2,7 @@
 import { indexBy, pick, unique } from '#common/collections.js';
 import { readLines } from '../models/reportWrites.js';
 import { among } from '../models/rows.js';
-import { findVisible, visible } from '../models/visibility.js';
+import { findVisible } from '../models/visibility.js';
 import { reportRecord } from '../resources/reportRecord.js';
 import { invalidInput, Refusal } from '../support/refusal.js';
 import { claimUploads } from './attachments.js';
@@ -29,11 +29,12 @@ const REFERENCES = [
 ];
 
 /** For each `{propertyId, lines}`: a line's room, and the approved request that it bills, are that property's. */
-export async function checkReferences(tx, actor, entries) {
+export async function checkReferences(tx, entries) {
   const issues = [];
   for (const { field, table, message, usable } of REFERENCES) {
     const ids = unique(entries.flatMap(({ lines }) => lines.map((line) => line[field]).filter(Boolean)));
-    const found = await visible(tx, actor, table)
+    const found = await tx.db
+      .selectFrom(table)
       .select(['id', 'propertyId', 'status'])
       .where(among(tx, 'id', ids))
       .execute();
