@@ -29,9 +29,8 @@ export function useThread(id) {
 }
 
 /** The thread of one owner. An owner leaves out `ownerId`. */
-export const useThreadOf = (ownerId, options) =>
+export const useThreadOf = (ownerId) =>
   useQuery({
     queryKey: ['threads', 'owner', ownerId ?? null],
     queryFn: async () => (await fetchThreads({ ownerId, limit: 1 })).items[0] ?? null,
-    ...options,
   });

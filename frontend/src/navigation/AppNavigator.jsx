@@ -5,9 +5,9 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../contexts/PreferencesContext';
 import { useUser } from '../contexts/SessionContext';
-import { useDocumentSync } from '../hooks/useDocuments';
 import { useLayout } from '../hooks/useLayout';
 import { useText } from '../hooks/useText';
+import { OfflineReserve } from './OfflineReserve';
 import { SCREENS } from './screens';
 import { SideRail, TabBar } from './TabBar';
 import { useStyles } from './TabBar.styles';
@@ -64,7 +64,6 @@ export function AppNavigator() {
   const { role } = useUser();
   const { dark, colors } = useTheme();
   const { t } = useText();
-  useDocumentSync();
   const linking = useMemo(() => linkingOf(role), [role]);
   const base = dark ? DarkTheme : DefaultTheme;
   return (
@@ -79,6 +78,7 @@ export function AppNavigator() {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <OfflineReserve />
     </NavigationContainer>
   );
 }

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { FilingSheet } from '../documents/FilingSheet';
+import { useFilingProperties } from '../documents/useFilingDrafts';
 import { AttachSheet } from '../viewer/AttachSheet';
 import { MediaThumb } from '../viewer/MediaThumb';
 import { useStyles } from './Composer.styles';
@@ -48,6 +49,8 @@ export function Composer({ thread, quoteRequestId, onQuoteDone, aboveTabs }) {
   const [attaching, setAttaching] = useState(false);
   const draft = useComposer({ threadId: thread.id, requestId: quoteRequestId, onQuoteDone });
   const enterSends = desk && Platform.OS === 'web';
+  // Fetched now, so that a folder can be suggested even if the network drops before a file is picked.
+  useFilingProperties(thread.ownerId);
 
   function onKeyPress(event) {
     if (!enterSends || !isSendKey(event.nativeEvent)) return;

@@ -1,0 +1,33 @@
+import { useUser } from '../contexts/SessionContext';
+import { useDocumentSync } from '../hooks/useDocuments';
+import { useOwners } from '../hooks/useOwners';
+import { useProperties, useProperty } from '../hooks/useProperties';
+import { useRequests, useRequestSync } from '../hooks/useRequests';
+import { useThreadOf, useThreads } from '../hooks/useThreads';
+
+const PROPERTIES_KEPT = 50;
+
+function PropertyReserve({ id }) {
+  useProperty(id);
+  return null;
+}
+
+function OwnerReserve() {
+  useThreadOf();
+  useRequestSync();
+  const { data: properties = [] } = useProperties();
+  return properties.slice(0, PROPERTIES_KEPT).map(({ id }) => <PropertyReserve key={id} id={id} />);
+}
+
+function ManagerReserve() {
+  useOwners();
+  useThreads();
+  useRequests({ status: 'pending' });
+  return null;
+}
+
+/** Shows nothing. It watches the queries of the main screens, so they stay synced for offline use without being opened. */
+export function OfflineReserve() {
+  useDocumentSync();
+  return useUser().role === 'owner' ? <OwnerReserve /> : <ManagerReserve />;
+}
