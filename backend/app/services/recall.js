@@ -1,12 +1,11 @@
 import { groupBy } from '#common/collections.js';
 import { compareText } from '#common/text.js';
 import { announceChange } from '../events/announce.js';
-import { selectDocuments } from '../models/documents.js';
 import { readPage } from '../models/pages.js';
 import { among } from '../models/rows.js';
 import { lockThreadOf } from '../models/threads.js';
 import { transact } from '../models/transaction.js';
-import { visible } from '../models/visibility.js';
+import { canSee, visible } from '../models/visibility.js';
 import { Refusal } from '../support/refusal.js';
 import { findDocument } from './documents.js';
 import { unfileDocuments } from './filing.js';
@@ -61,9 +60,13 @@ async function recallFromOwner(tx, actor, documents) {
  * came with. Those already recalled are passed over. A thread read before this call is stale after it.
  */
 export async function recallDocuments(tx, actor, ids) {
-  const documents = await selectDocuments(tx, actor)
-    .where(among(tx, 'documents.id', ids))
+  const found = await tx.db
+    .selectFrom('documents')
+    .select(['id', 'companyId', 'ownerId', 'senderRole'])
+    .where(among(tx, 'id', ids))
+    .where('recalledAt', 'is', null)
     .execute();
+  const documents = found.filter((document) => canSee(actor, document));
   if (documents.some(({ senderRole }) => senderRole !== actor.role))
     throw new Refusal(403, 'recall_not_sender');
   const byOwner = [...groupBy(documents, ({ ownerId }) => ownerId)].sort(([a], [b]) => compareText(a, b));
