@@ -65,7 +65,7 @@ export default async function generateViewer(output) {
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>${style}</style>
-<main tabindex="0"><div class="pdfViewer"></div></main>
+<div id="pages" role="main" tabindex="0"><div class="pdfViewer"></div></div>
 <script type="module">${script}</script>
 </html>`,
   );

@@ -9,7 +9,7 @@ body {
   margin: 0;
 }
 
-main {
+#pages {
   position: absolute;
   inset: 0;
   overflow: auto;

@@ -11,7 +11,7 @@ import { makeZoomable } from './zoom.js';
 /** Phones draw nothing on a much larger canvas. Zoomed in, pdf.js adds a sharp one for the part in view. */
 const MAX_CANVAS_PIXELS = 5_000_000;
 
-const container = document.querySelector('main');
+const container = document.querySelector('#pages');
 const eventBus = new EventBus();
 const linkService = Object.assign(new PDFLinkService({ eventBus }), { externalLinkEnabled: false });
 const viewer = new PDFViewer({
