@@ -1,0 +1,57 @@
+// Reads one part of a line. Each gives its value, SKIP if the manager left it out, or undefined after asking.
+import { CATEGORIES } from '#common/enums.js';
+import { directionOf } from '#common/reportTotals.js';
+import { month as monthRule } from '#common/schemas/fields.js';
+import { parseYen } from '#common/yen.js';
+import { SKIP } from './findings.js';
+import { directionIn, isDash, itemKeyOf, meaningOf } from './words.js';
+
+export const NEITHER = 'neither';
+
+export const askForMonth = (findings, at, question) =>
+  findings.ask(at, { input: 'month', accept: (answer) => monthRule.safeParse(answer).success, ...question });
+
+/** True where 80,000 was written without quotes, so that its comma split it over two cells. */
+function isSplit({ cells }, { index }, { header, layout }) {
+  const next = cells[index + 1] ?? '';
+  if (!/^\D?\d{1,3}$/.test(cells[index]) || !/^\d{3}円?$/.test(next)) return false;
+  return next.startsWith('0') || cells.length > header.headings.length || layout.memos.includes(index + 1);
+}
+
+/** Gives null for a cell with no amount. */
+export function readAmount(row, column, table, findings) {
+  const text = row.cells[column.index];
+  if (!text || isDash(text)) return null;
+  const split = isSplit(row, column, table);
+  const amount = split ? null : parseYen(text);
+  if (amount !== null) return amount;
+  const answer = findings.ask(row.at, {
+    code: split ? 'splitAmount' : 'amount',
+    subject: split ? `${text},${row.cells[column.index + 1]}` : text,
+    about: [row.at, column.index],
+    values: { column: column.heading },
+    // Every later cell of a split row is in the wrong column, so only the file can put it right.
+    ...(!split && { input: 'amount', options: [SKIP], accept: (typed) => parseYen(typed) !== null }),
+  });
+  return answer === undefined || answer === SKIP ? answer : parseYen(answer);
+}
+
+/** The direction that a row's or its amount's column states, if any. */
+export const statedDirection = (row, column) => column.direction ?? (row.direction ? directionIn(row.direction) : undefined);
+
+/** Gives a category, or NEITHER. */
+export function readCategory(row, text, { direction, inRoom }, findings) {
+  const key = itemKeyOf(text);
+  const meaning = meaningOf(key);
+  const eitherWay = typeof meaning === 'object';
+  if (meaning === NEITHER) return NEITHER;
+  if (eitherWay && direction) return meaning[direction];
+  if (meaning && !eitherWay && (!direction || direction === directionOf(meaning))) return meaning;
+
+  const question = { subject: text, options: [...CATEGORIES, NEITHER], direction, lasting: true };
+  if (!text) return findings.ask(row.at, { ...question, code: 'noItem', about: [row.at, direction], lasting: false });
+  // One office's 管理費 is often income on a room's row and an expense on the building's.
+  if (eitherWay) return findings.ask(row.at, { ...question, code: inRoom ? 'eitherInRoom' : 'eitherInBuilding', about: [key] });
+  const code = meaning ? { income: 'expenseAsIncome', expense: 'incomeAsExpense' }[direction] : 'item';
+  return findings.ask(row.at, { ...question, code, about: [key, direction] });
+}

@@ -1,0 +1,76 @@
+import { DAY, monthOf } from '#common/calendar.js';
+
+const ERAS = { 令和: 2018, 令: 2018, r: 2018, 平成: 1988, 平: 1988, h: 1988 };
+const NAMES = 'january february march april may june july august september october november december'.split(' ');
+const NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
+const [FIRST_YEAR, LAST_YEAR] = [1990, 2099];
+
+const numberOf = (name) => NAMES.findIndex((full) => full.startsWith(name)) + 1;
+const spelling = (pattern, read) => ({ pattern: new RegExp(`^${pattern}$`), read });
+
+/** Each gives `[year, month]`, or nothing where the text could mean two months. The first that matches decides. */
+const SPELLINGS = [
+  // Excel reads 2025.10 as a number and writes back 2025.1.
+  spelling('\\d{4}\\.1', () => []),
+  spelling('(\\d{4}) ?[-/.年] ?(\\d{1,2})(?: ?[-/.月] ?\\d{1,2} ?日?| ?月末?日?)?', (year, month) => [year, month]),
+  spelling('(\\d{4})(\\d\\d)(?:\\d\\d)?', (year, month) => [year, month]),
+  spelling('(\\d\\d)年 ?(\\d{1,2})月', (year, month) => (year > 20 ? [`20${year}`, month] : [])),
+  spelling('(\\d{1,2})[-/.](\\d{4})', (month, year) => [year, month]),
+  spelling('(\\d{1,2})[-/.](\\d{1,2})[-/.](\\d{4})', (first, second, year) =>
+    Math.max(first, second) > 12 || Number(first) === Number(second) ? [year, Math.min(first, second)] : [],
+  ),
+  spelling(`(${NAME})-(\\d\\d)`, (name, year) => [`20${year}`, numberOf(name)]),
+  spelling(`\\d{1,2}-(${NAME})-(\\d\\d)`, (name, year) => [`20${year}`, numberOf(name)]),
+  spelling(`(?:\\d{1,2}[- ])?(${NAME})\\.?(?: \\d{1,2})?,?[-/ ](\\d{4})`, (name, year) => [year, numberOf(name)]),
+  spelling(`(\\d{4})[-/ ](${NAME})`, (year, name) => [year, numberOf(name)]),
+  spelling('([3-6]\\d{4})(?:\\.\\d+)?', (serial) => {
+    const date = new Date(EXCEL_DAY_ZERO + serial * DAY);
+    return [date.getUTCFullYear(), date.getUTCMonth() + 1];
+  }),
+];
+
+/** In one width and case, with era years as western ones. */
+const normalized = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[−‐–—―]/g, '-')
+    .replace(
+      /(令和?|平成?|\b[rh])\.? ?(元|\d{1,2})(?= ?[-/.年])/g,
+      (_, era, year) => ERAS[era] + (year === '元' ? 1 : Number(year)),
+    );
+
+/** The month of a cell, or null if it is not certain. `stated` is the file's month, which gives 3月 its year. */
+export function readMonth(text, stated) {
+  const plain = normalized(text)
+    .replace(/^'|[ t]\d{1,2}:\d\d.*$| ?\(.\)$/g, '')
+    .replace(/ ?度?分?$/, '');
+  if (stated && Number(/^(\d{1,2})月(\d{1,2}日)?$/.exec(plain)?.[1]) === Number(stated.slice(5))) return stated;
+  const { pattern, read } = SPELLINGS.find((candidate) => candidate.pattern.test(plain)) ?? {};
+  const [year, month] = pattern ? read(...pattern.exec(plain).slice(1)).map(Number) : [];
+  return year >= FIRST_YEAR && year <= LAST_YEAR && month >= 1 && month <= 12 ? monthOf(year, month) : null;
+}
+
+const MONTH_IN_TEXT = new RegExp(
+  `(?<![\\d/.-])\\d{4}(?: ?年 ?\\d{1,2} ?月(?! ?\\d{1,2} ?日)|[-/.]\\d{1,2}(?![-/.]?\\d))|(?<!\\d )\\b${NAME} \\d{4}`,
+  'g',
+);
+const ABOUT_THE_FILE = /作成|発行|出力|印刷|送金|振込|created|printed|exported|generated|issued/;
+const MONTH_LABEL = /^(対象|計上)?年?月:?$|^(month|period):?$/;
+
+/** The months that a title row names. A full date is when the file was made, unless it is labelled as the month. */
+export function monthsInTitle(cells) {
+  const texts = cells.filter(Boolean).map(normalized);
+  return texts
+    .flatMap((text, index) => {
+      const before = texts[index - 1] ?? '';
+      if (MONTH_LABEL.test(before)) return text;
+      if (/日:?$|^\D*:$/.test(before) && ABOUT_THE_FILE.test(before)) return [];
+      return [...text.matchAll(MONTH_IN_TEXT)]
+        .filter((match) => !ABOUT_THE_FILE.test(text.slice(Math.max(0, match.index - 12), match.index)))
+        .map(([found]) => found);
+    })
+    .map((text) => readMonth(text))
+    .filter(Boolean);
+}

@@ -1,0 +1,138 @@
+import { unique } from '#common/collections.js';
+import { MAX_NAME, MAX_TITLE } from '#common/limits.js';
+import { directionOf } from '#common/reportTotals.js';
+import { formatYen, parseYen } from '#common/yen.js';
+import { askForMonth, NEITHER, readAmount, readCategory, statedDirection } from './cells.js';
+import { SKIP } from './findings.js';
+import { monthsInTitle, readMonth } from './months.js';
+import { readRows } from './rows.js';
+import { Totals } from './totals.js';
+import { isCategoryName, isDash, keyOf } from './words.js';
+
+/** Reads a table's rows into `entries`, each `{at, property, month, line, refund}`. */
+export class TableReader {
+  entries = [];
+  totals = new Totals();
+  #titleMonths;
+
+  /** `table` is a sheet with its `header`, `layout` and `at`. `month` is the one given with the upload. */
+  constructor(table, { directory, findings, month }) {
+    Object.assign(this, { table, layout: table.layout, directory, findings, givenMonth: month });
+    const titles = [[table.name], ...table.rows.slice(0, table.header.index)];
+    this.#titleMonths = unique(titles.flatMap(monthsInTitle));
+    for (const row of readRows(table, table.layout, directory)) this.#readRow(row);
+  }
+
+  #readRow(row) {
+    if (row.isHeader) return this.findings.putAside(row.at, 'header');
+    if (row.total) return this.#readTotal(row);
+    if (!row.hasAmounts) return this.#readWords(row);
+    const unlabelled = !(row.property || row.code || row.room || row.item);
+    if (unlabelled && this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
+    if (unlabelled && this.#figuresOf(row).length > 0 && this.totals.areSums(this.#figuresOf(row))) return this.#readTotal(row);
+
+    const property = this.#propertyOf(row);
+    const month = this.#monthOf(row);
+    const name = keyOf(row.property || row.code);
+    this.totals.enter([`${name}\n${month}`, name, `\n\n${month}`]);
+    if (property === SKIP || month === SKIP) {
+      for (const { column, amount } of this.#figuresOf(row)) this.totals.add(column, amount);
+      return this.findings.putAside(row.at, 'skippedRow', { subject: row.property || row.code });
+    }
+    const roomId = property && this.directory.findRoom(row.at, property, row.room);
+    for (const column of this.layout.amounts) this.#readCell(row, column, { property, month, roomId });
+  }
+
+  #isUnitRow = ({ at, cells }) => at.row === this.table.header.index + 2 && !/\p{N}/u.test(cells.join(''));
+
+  #figuresOf = ({ cells }) =>
+    this.layout.amounts
+      .map((column) => ({ column, amount: parseYen(cells[column.index] ?? '') }))
+      .filter(({ amount }) => amount !== null);
+
+  #readTotal(row) {
+    this.totals.state(row, this.#figuresOf(row));
+    this.findings.putAside(row.at, 'total');
+  }
+
+  /** A row with no amount is a vacant room, a title for the rows below, a note, or a line that lost its amount. */
+  #readWords(row) {
+    const { at, cells, item, room } = row;
+    const { amounts } = this.layout;
+    if (room && !item) return;
+    const months = item ? [] : monthsInTitle(cells);
+    if (months.length > 0 && !row.month) this.#titleMonths = unique(months);
+    const lost = item && (row.property || row.code || room) && !amounts.some(({ index }) => isDash(cells[index] ?? ''));
+    if (lost && !this.findings.ask(at, { code: 'noAmount', options: [SKIP] })) return;
+    this.findings.putAside(at, 'noAmount', { subject: cells.filter(Boolean).join(' ') });
+  }
+
+  #propertyOf({ at, property, code }) {
+    const { layout, directory, table } = this;
+    if (property || code) return directory.findProperty(at, property, code);
+    return layout.property === undefined && layout.code === undefined
+      ? directory.askForProperty(at, { code: 'noPropertyColumn', about: [table.name] })
+      : directory.askForProperty(at, { code: 'noProperty', about: [at] });
+  }
+
+  #monthOf({ at, month: monthText, date }) {
+    const { findings, layout } = this;
+    const months = this.givenMonth ? unique([...this.#titleMonths, this.givenMonth]) : this.#titleMonths;
+    const stated = months.length === 1 ? months[0] : undefined;
+    const text = monthText || date;
+    if (!text) {
+      if (stated) return stated;
+      if (layout.month !== undefined) return askForMonth(findings, at, { code: 'blankMonth', options: [SKIP] });
+      const code = months.length > 1 ? 'manyMonths' : 'noMonth';
+      return askForMonth(findings, at, { code, subject: months.join(', '), about: [at.sheet, months] });
+    }
+    const month = readMonth(text, stated);
+    if (!month) return askForMonth(findings, at, { code: 'month', subject: text, about: [text], options: [SKIP] });
+    // Rent for March is often paid in February.
+    if (date && stated && month !== stated)
+      return askForMonth(findings, at, { code: 'otherMonth', subject: month, about: [month], values: { stated }, options: [SKIP] });
+    return month;
+  }
+
+  /** Where names are written once, a blank room beside income may be the room above or the whole building. */
+  #roomFor(row, category, { property, roomId }) {
+    if (!row.roomAbove || row.item === '' || directionOf(category) === 'expense') return roomId;
+    const answer = this.findings.ask(row.at, { code: 'blankRoom', options: ['roomAbove', 'whole'] });
+    if (answer === 'roomAbove') return this.directory.findRoom(row.at, property, row.roomAbove);
+    return answer && null;
+  }
+
+  #readCell(row, column, place) {
+    const { findings, totals } = this;
+    const amount = readAmount(row, column, this.table, findings);
+    if (amount === null || (amount === 0 && this.layout.amounts.length > 1)) return;
+    if (amount === SKIP) return findings.putAside(row.at, 'skippedRow', { subject: row.cells[column.index] });
+
+    const item = column.role === 'items' ? column.heading : row.item;
+    const direction = statedDirection(row, column);
+    const inRoom = Boolean(row.room) && place.roomId !== null;
+    const category = column.category ?? readCategory(row, item, { direction, inRoom }, findings);
+    if ([amount, category, place.property, place.month].includes(undefined)) return;
+
+    const roomId = category === NEITHER ? null : this.#roomFor(row, category, place);
+    if (category === NEITHER || roomId === SKIP) {
+      totals.add(column, amount);
+      const code = category === NEITHER ? 'neither' : 'skippedAmount';
+      return findings.putAside(row.at, code, { subject: item, amount: formatYen(amount) });
+    }
+    if (roomId === undefined) return;
+
+    // Rent in the expense column is rent paid back.
+    const refund = Boolean(direction) && direction !== directionOf(category);
+    totals.add(column, amount, direction ?? directionOf(category));
+    const label = isCategoryName(item) ? null : this.#shortened(row, item.replace(/\s+/g, ' '), MAX_NAME);
+    const line = { roomId, category, amount: refund ? -amount : amount, label, memo: this.#shortened(row, row.memo, MAX_TITLE) };
+    this.entries.push({ at: row.at, property: place.property, month: place.month, line, refund });
+  }
+
+  #shortened({ at }, text, limit) {
+    if (text.length <= limit) return text || null;
+    this.findings.putAside(at, 'longText', { limit });
+    return text.slice(0, limit).toWellFormed();
+  }
+}
