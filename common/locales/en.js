@@ -50,6 +50,7 @@ export default {
   },
   errors: {
     document_too_large: 'A document can be at most {{limit}} MB.',
+    spreadsheet_too_large: 'A file to import can be at most {{limit}} MB. Please split it.',
     photo_too_large: 'A photo can be at most {{limit}} MB.',
     video_too_large: 'A video can be at most {{limit}} MB.',
     document_type: 'A document must be a PDF, JPEG or PNG file.',

@@ -51,6 +51,7 @@ export default {
   },
   errors: {
     document_too_large: '書類は{{limit}}MBまで送信できます。',
+    spreadsheet_too_large: '取り込めるファイルは{{limit}}MBまでです。ファイルを分けてください。',
     photo_too_large: '写真は{{limit}}MBまで送信できます。',
     video_too_large: '動画は{{limit}}MBまで送信できます。',
     document_type: '書類はPDF・JPEG・PNG形式のみ送信できます。',

@@ -36,7 +36,7 @@ const findUpload = (ctx, uploaderId, clientId) =>
     .executeTakeFirst();
 
 /** The size that a client states proves nothing. */
-async function* limited(stream, purpose) {
+export async function* limited(stream, purpose) {
   let size = 0;
   try {
     for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
