@@ -37,7 +37,8 @@ export function readAmount(row, column, table, findings) {
 }
 
 /** The direction that a row's or its amount's column states, if any. */
-export const statedDirection = (row, column) => column.direction ?? (row.direction ? directionIn(row.direction) : undefined);
+export const statedDirection = (row, column) =>
+  column.direction ?? (row.direction ? directionIn(row.direction) : undefined);
 
 /** Gives a category, or NEITHER. */
 export function readCategory(row, text, { direction, inRoom }, findings) {
@@ -49,9 +50,15 @@ export function readCategory(row, text, { direction, inRoom }, findings) {
   if (meaning && !eitherWay && (!direction || direction === directionOf(meaning))) return meaning;
 
   const question = { subject: text, options: [...CATEGORIES, NEITHER], direction, lasting: true };
-  if (!text) return findings.ask(row.at, { ...question, code: 'noItem', about: [row.at, direction], lasting: false });
+  if (!text)
+    return findings.ask(row.at, { ...question, code: 'noItem', about: [row.at, direction], lasting: false });
   // One office's 管理費 is often income on a room's row and an expense on the building's.
-  if (eitherWay) return findings.ask(row.at, { ...question, code: inRoom ? 'eitherInRoom' : 'eitherInBuilding', about: [key] });
+  if (eitherWay)
+    return findings.ask(row.at, {
+      ...question,
+      code: inRoom ? 'eitherInRoom' : 'eitherInBuilding',
+      about: [key],
+    });
   const code = meaning ? { income: 'expenseAsIncome', expense: 'incomeAsExpense' }[direction] : 'item';
   return findings.ask(row.at, { ...question, code, about: [key, direction] });
 }

@@ -49,12 +49,23 @@ export function readColumns({ rows, header, at }, findings) {
       const repeat = keys.filter(
         (other, position) => position < index && other === key && header.directions[position] === direction,
       ).length;
-      return { index, heading, key, repeat, direction, letter: utils.encode_col(index), role: roleOf(heading) };
+      return {
+        index,
+        heading,
+        key,
+        repeat,
+        direction,
+        letter: utils.encode_col(index),
+        role: roleOf(heading),
+      };
     })
     .filter(({ index }) => body.some((cells) => cells[index]));
 
   // Figures in thousands are rounded, so no answer can turn them into yen.
-  const largeUnit = rows.slice(0, header.index + 2).flat().find(isLargeUnit);
+  const largeUnit = rows
+    .slice(0, header.index + 2)
+    .flat()
+    .find(isLargeUnit);
   if (largeUnit) return findings.ask(at, { code: 'largeUnit', subject: largeUnit }) ?? null;
 
   const columns = found.map((column) => settle(column, found, { at, findings }));
@@ -64,7 +75,10 @@ export function readColumns({ rows, header, at }, findings) {
     memos: columns.filter(({ role }) => role === 'memo').map(({ index }) => index),
     amounts: columns
       .filter(holdsAmounts)
-      .map((column) => ({ ...column, direction: ['income', 'expense'].includes(column.role) ? column.role : column.direction })),
+      .map((column) => ({
+        ...column,
+        direction: ['income', 'expense'].includes(column.role) ? column.role : column.direction,
+      })),
   };
   for (const role of SINGLE_ROLES) {
     const ofRole = columns.filter((column) => column.role === role);

@@ -54,7 +54,14 @@ export class Findings {
 
     if (!questions.has(key) && questions.size < (accepted ? MAX_LISTED : MAX_QUESTIONS))
       questions.set(key, {
-        key, code, subject: quoted(subject), message: describe(), options, input, lasting, ...more,
+        key,
+        code,
+        subject: quoted(subject),
+        message: describe(),
+        options,
+        input,
+        lasting,
+        ...more,
         ...(accepted && { answer, answerName: accepted.name }),
         places: [],
         count: 0,

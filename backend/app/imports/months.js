@@ -1,7 +1,9 @@
 import { DAY, monthOf } from '#common/calendar.js';
 
 const ERAS = { 令和: 2018, 令: 2018, r: 2018, 平成: 1988, 平: 1988, h: 1988 };
-const NAMES = 'january february march april may june july august september october november december'.split(' ');
+const NAMES = 'january february march april may june july august september october november december'.split(
+  ' ',
+);
 const NAME = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
 const [FIRST_YEAR, LAST_YEAR] = [1990, 2099];
@@ -13,7 +15,10 @@ const spelling = (pattern, read) => ({ pattern: new RegExp(`^${pattern}$`), read
 const SPELLINGS = [
   // Excel reads 2025.10 as a number and writes back 2025.1.
   spelling('\\d{4}\\.1', () => []),
-  spelling('(\\d{4}) ?[-/.年] ?(\\d{1,2})(?: ?[-/.月] ?\\d{1,2} ?日?| ?月末?日?)?', (year, month) => [year, month]),
+  spelling('(\\d{4}) ?[-/.年] ?(\\d{1,2})(?: ?[-/.月] ?\\d{1,2} ?日?| ?月末?日?)?', (year, month) => [
+    year,
+    month,
+  ]),
   spelling('(\\d{4})(\\d\\d)(?:\\d\\d)?', (year, month) => [year, month]),
   spelling('(\\d\\d)年 ?(\\d{1,2})月', (year, month) => (year > 20 ? [`20${year}`, month] : [])),
   spelling('(\\d{1,2})[-/.](\\d{4})', (month, year) => [year, month]),
@@ -22,7 +27,10 @@ const SPELLINGS = [
   ),
   spelling(`(${NAME})-(\\d\\d)`, (name, year) => [`20${year}`, numberOf(name)]),
   spelling(`\\d{1,2}-(${NAME})-(\\d\\d)`, (name, year) => [`20${year}`, numberOf(name)]),
-  spelling(`(?:\\d{1,2}[- ])?(${NAME})\\.?(?: \\d{1,2})?,?[-/ ](\\d{4})`, (name, year) => [year, numberOf(name)]),
+  spelling(`(?:\\d{1,2}[- ])?(${NAME})\\.?(?: \\d{1,2})?,?[-/ ](\\d{4})`, (name, year) => [
+    year,
+    numberOf(name),
+  ]),
   spelling(`(\\d{4})[-/ ](${NAME})`, (year, name) => [year, numberOf(name)]),
   spelling('([3-6]\\d{4})(?:\\.\\d+)?', (serial) => {
     const date = new Date(EXCEL_DAY_ZERO + serial * DAY);
@@ -46,7 +54,8 @@ export function readMonth(text, stated) {
   const plain = normalized(text)
     .replace(/^'|[ t]\d{1,2}:\d\d.*$| ?\(.\)$/g, '')
     .replace(/ ?度?分?$/, '');
-  if (stated && Number(/^(\d{1,2})月(\d{1,2}日)?$/.exec(plain)?.[1]) === Number(stated.slice(5))) return stated;
+  if (stated && Number(/^(\d{1,2})月(\d{1,2}日)?$/.exec(plain)?.[1]) === Number(stated.slice(5)))
+    return stated;
   const { pattern, read } = SPELLINGS.find((candidate) => candidate.pattern.test(plain)) ?? {};
   const [year, month] = pattern ? read(...pattern.exec(plain).slice(1)).map(Number) : [];
   return year >= FIRST_YEAR && year <= LAST_YEAR && month >= 1 && month <= 12 ? monthOf(year, month) : null;

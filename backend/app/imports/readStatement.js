@@ -30,7 +30,10 @@ function chooseTables(sheets, findings) {
   if (tables.length === 0) throw new Refusal(422, 'import_no_table');
   if (tables.length > 1) {
     const optionOf = ({ name }) => `sheet:${name}`;
-    const answer = findings.ask(tables[1].at, { code: 'sheets', options: [ALL_SHEETS, ...tables.map(optionOf)] });
+    const answer = findings.ask(tables[1].at, {
+      code: 'sheets',
+      options: [ALL_SHEETS, ...tables.map(optionOf)],
+    });
     if (!answer) return [];
     tables = tables.filter((table) => answer === ALL_SHEETS || answer === optionOf(table));
   }
@@ -78,7 +81,14 @@ function reportsOf(entries, findings) {
         values: { limit: groupDigits(MAX_REPORT_LINES) },
       });
     // As text, the lines cross to the main thread without holding it up.
-    return { at, propertyId: property.id, month, ...totalsOf(lines), lineCount: lines.length, lines: JSON.stringify(lines) };
+    return {
+      at,
+      propertyId: property.id,
+      month,
+      ...totalsOf(lines),
+      lineCount: lines.length,
+      lines: JSON.stringify(lines),
+    };
   });
 }
 

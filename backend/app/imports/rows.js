@@ -18,7 +18,11 @@ function spreadMerges({ rows, merges, header }, layout) {
 function totalLabelOf(row, cells, layout, directory) {
   const others = row.item || row.room ? [] : [...layout.memos, ...layout.unread].map((index) => cells[index]);
   const property = row.property && isTotal(row.property) && !directory.hasName(row.property) && row.property;
-  return [row.item, row.room, row.month, row.date, row.code, row.direction, ...others].find((text) => text && isTotal(text)) ?? property;
+  return (
+    [row.item, row.room, row.month, row.date, row.code, row.direction, ...others].find(
+      (text) => text && isTotal(text),
+    ) ?? property
+  );
 }
 
 /** True if a column is written only where it changes. One stray blank does not show that. */
@@ -58,7 +62,10 @@ export function readRows(table, layout, directory) {
     if (index <= header.index || !cells.some(Boolean)) return [];
     const row = { at: { ...table.at, row: index + 1 }, cells };
     for (const part of PARTS) row[part] = cells[layout[part]] ?? '';
-    row.memo = layout.memos.map((column) => cells[column]).filter(Boolean).join(' ');
+    row.memo = layout.memos
+      .map((column) => cells[column])
+      .filter(Boolean)
+      .join(' ');
     row.hasAmounts = layout.amounts.some(({ index: column }) => cells[column] && !isDash(cells[column]));
     row.isHeader = layout.amounts.every((column) => repeatsHeading(cells, column));
     row.total = totalLabelOf(row, cells, layout, directory);

@@ -29,7 +29,8 @@ export class TableReader {
     if (!row.hasAmounts) return this.#readWords(row);
     const unlabelled = !(row.property || row.code || row.room || row.item);
     if (unlabelled && this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
-    if (unlabelled && this.#figuresOf(row).length > 0 && this.totals.areSums(this.#figuresOf(row))) return this.#readTotal(row);
+    if (unlabelled && this.#figuresOf(row).length > 0 && this.totals.areSums(this.#figuresOf(row)))
+      return this.#readTotal(row);
 
     const property = this.#propertyOf(row);
     const month = this.#monthOf(row);
@@ -62,7 +63,8 @@ export class TableReader {
     if (room && !item) return;
     const months = item ? [] : monthsInTitle(cells);
     if (months.length > 0 && !row.month) this.#titleMonths = unique(months);
-    const lost = item && (row.property || row.code || room) && !amounts.some(({ index }) => isDash(cells[index] ?? ''));
+    const lost =
+      item && (row.property || row.code || room) && !amounts.some(({ index }) => isDash(cells[index] ?? ''));
     if (lost && !this.findings.ask(at, { code: 'noAmount', options: [SKIP] })) return;
     this.findings.putAside(at, 'noAmount', { subject: cells.filter(Boolean).join(' ') });
   }
@@ -82,15 +84,23 @@ export class TableReader {
     const text = monthText || date;
     if (!text) {
       if (stated) return stated;
-      if (layout.month !== undefined) return askForMonth(findings, at, { code: 'blankMonth', options: [SKIP] });
+      if (layout.month !== undefined)
+        return askForMonth(findings, at, { code: 'blankMonth', options: [SKIP] });
       const code = months.length > 1 ? 'manyMonths' : 'noMonth';
       return askForMonth(findings, at, { code, subject: months.join(', '), about: [at.sheet, months] });
     }
     const month = readMonth(text, stated);
-    if (!month) return askForMonth(findings, at, { code: 'month', subject: text, about: [text], options: [SKIP] });
+    if (!month)
+      return askForMonth(findings, at, { code: 'month', subject: text, about: [text], options: [SKIP] });
     // Rent for March is often paid in February.
     if (date && stated && month !== stated)
-      return askForMonth(findings, at, { code: 'otherMonth', subject: month, about: [month], values: { stated }, options: [SKIP] });
+      return askForMonth(findings, at, {
+        code: 'otherMonth',
+        subject: month,
+        about: [month],
+        values: { stated },
+        options: [SKIP],
+      });
     return month;
   }
 
@@ -126,7 +136,13 @@ export class TableReader {
     const refund = Boolean(direction) && direction !== directionOf(category);
     totals.add(column, amount, direction ?? directionOf(category));
     const label = isCategoryName(item) ? null : this.#shortened(row, item.replace(/\s+/g, ' '), MAX_NAME);
-    const line = { roomId, category, amount: refund ? -amount : amount, label, memo: this.#shortened(row, row.memo, MAX_TITLE) };
+    const line = {
+      roomId,
+      category,
+      amount: refund ? -amount : amount,
+      label,
+      memo: this.#shortened(row, row.memo, MAX_TITLE),
+    };
     this.entries.push({ at: row.at, property: place.property, month: place.month, line, refund });
   }
 

@@ -24,8 +24,10 @@ class Tally {
     const { income, expense } = this.overall;
     const aside = this.overall.all - this.overall.counted;
     const net = income - expense;
-    if (direction === 'income') return [income, income + aside, ...(this.columns.size > 1 ? [counted, all] : [])];
-    if (direction === 'expense') return [expense, -expense, expense + aside, ...(this.columns.size > 1 ? [counted, all] : [])];
+    if (direction === 'income')
+      return [income, income + aside, ...(this.columns.size > 1 ? [counted, all] : [])];
+    if (direction === 'expense')
+      return [expense, -expense, expense + aside, ...(this.columns.size > 1 ? [counted, all] : [])];
     return [counted, all, net, net + aside, income, expense];
   }
 }
@@ -53,7 +55,9 @@ export class Totals {
 
   /** True if figures with no label are the sums of the rows above. */
   areSums = (figures) =>
-    this.#current.some(({ columns }) => figures.every(({ column, amount }) => columns.get(column)?.all === amount));
+    this.#current.some(({ columns }) =>
+      figures.every(({ column, amount }) => columns.get(column)?.all === amount),
+    );
 
   /** Notes a total row, whose `figures` are `{column, amount}`. It may come before the rows that it covers. */
   state(row, figures) {
@@ -75,7 +79,11 @@ export class Totals {
           code: 'total',
           subject: column.heading,
           about: [at, column.index, nearest],
-          values: { stated: formatYen(amount), sum: formatYen(nearest), difference: formatYen(Math.abs(amount - nearest)) },
+          values: {
+            stated: formatYen(amount),
+            sum: formatYen(nearest),
+            difference: formatYen(Math.abs(amount - nearest)),
+          },
           options: ['trustLines'],
         });
       }

@@ -19,11 +19,13 @@ const dictionary = (groups) =>
 const termsFor = (term) => LANGUAGES.map((language) => keyOf(translator(language)(`terms.${term}`)));
 
 const ROLES = dictionary({
-  property: '物件 物件名 物件名称 建物 建物名 建物名称 マンション名 property property_name building building_name',
+  property:
+    '物件 物件名 物件名称 建物 建物名 建物名称 マンション名 property property_name building building_name',
   code: '物件コード 物件番号 物件CD 物件No 物件ID 建物コード property_code building_code property_id code',
   room: `号室 部屋 部屋番号 部屋No 部屋名 室番号 号室番号 区画 room room_no room_number room_label unit unit_no
     unit_number`,
-  month: '年月 月 対象月 対象年月 計上月 計上年月 月度 month year_month target_month statement_month posting_month period',
+  month:
+    '年月 月 対象月 対象年月 計上月 計上年月 月度 month year_month target_month statement_month posting_month period',
   date: '日付 年月日 計上日 取引日 入金日 支払日 date',
   item: '項目 項目名 科目 科目名 勘定科目 費目 item item_name category account',
   direction: '区分 収支区分 入出金区分 direction',
@@ -44,7 +46,8 @@ const ITEMS = dictionary({
   repair: '修繕費 修繕 修理費 原状回復 原状回復費 原状回復工事 リフォーム リフォーム費 repairs',
   utilities: '共用電気代 共用部電気代 共用水道代 水道光熱費 光熱費',
   tax: '固定資産税 都市計画税 租税公課 property_tax',
-  other_expense: '清掃費 清掃料 広告費 広告料 振込手数料 消防点検 消防点検費 火災保険 火災保険料 雑費 その他支出 cleaning',
+  other_expense:
+    '清掃費 清掃料 広告費 広告料 振込手数料 消防点検 消防点検費 火災保険 火災保険料 雑費 その他支出 cleaning',
   neither: `敷金 保証金 預り金 預かり金 預り敷金 敷金返還 敷金返金 保証金返還 繰越 繰越金 繰越額 前月繰越 前月繰越金 前期繰越
     次月繰越 翌月繰越 送金 送金額 ご送金額 お振込額 オーナー送金 オーナー送金額 差引送金額 deposit security_deposit
     carry_forward carried_forward brought_forward remittance`,
@@ -85,7 +88,8 @@ export const AMOUNT_ROLES = ['amount', 'income', 'expense'];
 export const itemKeyOf = (text) => keyOf(text).replace(YEN_UNIT, '').replace(MONTH_PART, '');
 
 /** A category, `neither`, `{income, expense}` for a word that goes either way, or undefined. */
-export const meaningOf = (itemKey) => ITEMS.get(itemKey) ?? EITHER_WAY.get(itemKey) ?? CATEGORY_NAMES.get(itemKey);
+export const meaningOf = (itemKey) =>
+  ITEMS.get(itemKey) ?? EITHER_WAY.get(itemKey) ?? CATEGORY_NAMES.get(itemKey);
 
 export const isCategoryName = (text) => CATEGORY_NAMES.has(keyOf(text));
 export const isWholeBuilding = (text) => WHOLE_BUILDING.has(keyOf(text));

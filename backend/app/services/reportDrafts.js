@@ -12,7 +12,7 @@ import { notFound, Refusal } from '../support/refusal.js';
 import { lockOpenProperty } from './properties.js';
 import { checkReferences, claimStatement, expectState, readReport } from './reportRules.js';
 
-export const placeOf = ({ propertyId, month }) => `${propertyId} ${month}`;
+const placeOf = ({ propertyId, month }) => `${propertyId} ${month}`;
 
 /** Leaves out the owner, who must not learn that a draft exists. */
 const announceDrafts = (tx, { companyId }) => announceChange(tx, { companyId }, 'reports');

@@ -1,0 +1,120 @@
+import { DAY } from '#common/calendar.js';
+import { groupBy, indexBy, pick, unique } from '#common/collections.js';
+import { newId } from '../support/ids.js';
+import { inTurns } from '../support/turns.js';
+import { NOT_RETRACTED } from './reportWrites.js';
+import { among, insertRows } from './rows.js';
+import { visible } from './visibility.js';
+
+/** How long a preview can be answered and committed. */
+export const PREVIEW_LIFE = DAY;
+
+const PROPERTIES_A_TURN = 200;
+const LINES_A_TURN = 1000;
+
+/** A report costs about as much as ten of its lines. */
+export const reportsInTurns = (reports) => inTurns(reports, LINES_A_TURN, ({ lineCount }) => lineCount + 10);
+
+/** The properties under management, in order. `rooms` is the JSON of `[{id, label}]`, which crosses to a worker cheaply. */
+export async function readDirectory(ctx, actor) {
+  const properties = await visible(ctx, actor, 'properties')
+    .select(['id', 'name', 'code'])
+    .where('archivedAt', 'is', null)
+    .orderBy('sortKey')
+    .orderBy('id')
+    .execute();
+  for await (const batch of inTurns(properties, PROPERTIES_A_TURN)) {
+    const rooms = await ctx.db
+      .selectFrom('rooms')
+      .select(['id', 'propertyId', 'label'])
+      .where(
+        among(
+          ctx,
+          'propertyId',
+          batch.map(({ id }) => id),
+        ),
+      )
+      .where('archivedAt', 'is', null)
+      .orderBy('sortKey')
+      .execute();
+    const byProperty = groupBy(rooms, ({ propertyId }) => propertyId);
+    for (const property of batch)
+      property.rooms = JSON.stringify(byProperty.get(property.id) ?? [], ['id', 'label']);
+  }
+  return properties;
+}
+
+/** The report with its `lines`, or undefined, for each `{propertyId, month}` that the caller may see. */
+export async function readSavedReports(ctx, places) {
+  const placeOf = ({ propertyId, month }) => `${propertyId} ${month}`;
+  const found = await ctx.db
+    .selectFrom('reports')
+    .select(['id', 'propertyId', 'month', 'status', 'version'])
+    .where(among(ctx, 'propertyId', unique(places.map(({ propertyId }) => propertyId))))
+    .where(among(ctx, 'month', unique(places.map(({ month }) => month))))
+    .where(NOT_RETRACTED)
+    .execute();
+  const byPlace = indexBy(found, placeOf);
+  const reports = places.map((place) => byPlace.get(placeOf(place)));
+  const lines = await ctx.db
+    .selectFrom('reports')
+    .innerJoin('reportLines', (join) =>
+      join.onRef('reportId', '=', 'reports.id').onRef('reportLines.revision', '=', 'reports.revision'),
+    )
+    .select(['reportId', 'roomId', 'category', 'amount', 'label', 'memo', 'requestId'])
+    .where(
+      among(
+        ctx,
+        'reports.id',
+        reports.filter(Boolean).map(({ id }) => id),
+      ),
+    )
+    .orderBy('position')
+    .execute();
+  const byReport = groupBy(lines, ({ reportId }) => reportId);
+  return reports.map((report) => report && { ...report, lines: byReport.get(report.id) ?? [] });
+}
+
+/** An import's reports without their lines. */
+export const listStaged = (ctx, importId) =>
+  ctx.db
+    .selectFrom('importReports')
+    .select(['position', 'lineCount'])
+    .where('importId', '=', importId)
+    .orderBy('position')
+    .execute();
+
+/** Narrows a query on an import's reports to a run of them. */
+export const withinRun = (query, importId, run) =>
+  query
+    .where('importId', '=', importId)
+    .where('position', '>=', run[0].position)
+    .where('position', '<=', run.at(-1).position);
+
+export const readStaged = async (ctx, importId, run) =>
+  (
+    await withinRun(ctx.db.selectFrom('importReports'), importId, run)
+      .selectAll()
+      .orderBy('position')
+      .execute()
+  ).map((row) => ({ ...row, lines: JSON.parse(row.lines) }));
+
+export const rememberAnswers = (ctx, { companyId }, questions) =>
+  insertRows(
+    ctx,
+    'importAnswers',
+    questions.map(({ direction = null, answerName = null, ...question }) => ({
+      id: newId(),
+      companyId,
+      ...pick(question, ['key', 'code', 'subject', 'answer']),
+      direction,
+      answerName,
+    })),
+    (query) =>
+      query.onConflict((conflict) =>
+        conflict.columns(['companyId', 'key']).doUpdateSet((eb) => ({
+          answer: eb.ref('excluded.answer'),
+          answerName: eb.ref('excluded.answerName'),
+        })),
+      ),
+  );
