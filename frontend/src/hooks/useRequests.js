@@ -1,6 +1,5 @@
 import { keepPreviousData, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { TRANSIENT } from '../config/queryClient';
-import { useUser } from '../contexts/SessionContext';
 import { fetchRequest, fetchRequestCounts, fetchRequestFigures, fetchRequests } from '../services/requests';
 import { useOutbox } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
@@ -58,8 +57,9 @@ export function useRequest(id) {
   });
 }
 
+// The figures come from reports and rooms, so they go stale with those and not with the request.
 const figuresQuery = (id) => ({
-  queryKey: ['requests', 'figures', id],
+  queryKey: ['reports', 'request-figures', id],
   queryFn: () => fetchRequestFigures(id),
 });
 
@@ -85,15 +85,11 @@ const nothing = () => null;
 
 /** Keeps an owner's requests on the device, with the figures for the most urgent, without the tab being opened. */
 export function useRequestSync() {
-  const enabled = useUser().role === 'owner';
-  const unseen = { enabled, notifyOnChangeProps: [] };
-  const { data: pending = [] } = useRequests({ status: 'pending' }, { enabled });
+  const unseen = { notifyOnChangeProps: [] };
+  const { data: pending = [] } = useRequests({ status: 'pending' });
   useRequests({ status: 'approved' }, unseen);
   useRequests({ status: 'rejected' }, unseen);
   useRequests({ status: 'withdrawn' }, unseen);
   useRequestCounts({}, unseen);
-  useQueries({
-    queries: pending.slice(0, FIGURES_KEPT).map(({ id }) => ({ ...figuresQuery(id), enabled })),
-    combine: nothing,
-  });
+  useQueries({ queries: pending.slice(0, FIGURES_KEPT).map(({ id }) => figuresQuery(id)), combine: nothing });
 }

@@ -1,3 +1,5 @@
+import { isBlank } from '#common/text.js';
+import { Notice } from '../../components/Notice';
 import { useQueuedDecision } from '../../hooks/useRequests';
 import { useText } from '../../hooks/useText';
 import { Answer, AskButton, DecisionButtons } from './Answer';
@@ -11,11 +13,15 @@ function OwnerView({ request }) {
   const { decide, field } = useDecision(request);
   const queued = useQueuedDecision(request);
   const open = request.status === 'pending' && !queued;
+  const unsent = request.status !== 'pending' && !isBlank(field.value);
+  // The key returns the page to its top when the outcome changes, which is where a refusal is explained.
   return (
     <RequestPage
+      key={`${request.status}:${open}`}
       request={request}
       footer={open ? <DecisionButtons decide={decide} /> : <Outcome request={request} />}
     >
+      {unsent && <Notice tone="grey" title={t('requests.unsentComment')} message={field.value} />}
       {open ? (
         <Answer request={request} field={field} />
       ) : (

@@ -2,16 +2,19 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
+import { Row } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../contexts/SessionContext';
+import { useLayout } from '../../hooks/useLayout';
 import { useOwners } from '../../hooks/useOwners';
 import { useRequestCounts, useRequests, useUnsentDecisions } from '../../hooks/useRequests';
 import { useText } from '../../hooks/useText';
 import { EVENT_LOOKS } from './looks';
 import { RefusedDecision } from './RefusedDecision';
-import { RequestRow } from './RequestRow';
+import { RequestLine, RequestRow } from './RequestRow';
+import { useStyles } from './requests.styles';
 import { StatusFilter } from './StatusFilter';
 
 function OwnerFilter({ ownerId, onClear }) {
@@ -27,6 +30,7 @@ function OwnerFilter({ ownerId, onClear }) {
 /** The status is a route parameter, so that Home, which sends none, always opens on Pending. */
 export function RequestsScreen({ route, navigation }) {
   const { t } = useText();
+  const styles = useStyles();
   const { role } = useUser();
   const { ownerId, status = 'pending' } = route.params ?? {};
   const [typed, setTyped] = useState('');
@@ -36,6 +40,7 @@ export function RequestsScreen({ route, navigation }) {
   const { refused } = useUnsentDecisions();
 
   const manager = role === 'manager';
+  const wide = useLayout().desk && manager;
   const compose = {
     label: t('requests.new'),
     onPress: () => navigation.navigate('RequestComposer', { ownerId }),
@@ -49,18 +54,29 @@ export function RequestsScreen({ route, navigation }) {
       };
 
   return (
-    <Screen title={t('app.tabs.requests')} scroll={false}>
+    <Screen title={t('app.tabs.requests')} scroll={false} wide={wide}>
       <List
         query={query}
         empty={empty}
-        renderItem={(request) => <RequestRow request={request} showOwner={manager} />}
+        renderItem={(request) =>
+          wide ? <RequestLine request={request} /> : <RequestRow request={request} showOwner={manager} />
+        }
         header={
           <>
             {refused.map((item) => (
               <RefusedDecision key={item.id} item={item} named />
             ))}
-            {manager && <Button icon="plus" {...compose} testID="request-new" />}
-            {manager && <SearchField label={t('requests.search')} value={typed} onChange={setTyped} />}
+            {manager && (
+              <Row wrap>
+                <SearchField
+                  label={t('requests.search')}
+                  value={typed}
+                  onChange={setTyped}
+                  style={styles.search}
+                />
+                <Button grow icon="plus" {...compose} testID="request-new" />
+              </Row>
+            )}
             {manager && ownerId && (
               <OwnerFilter ownerId={ownerId} onClear={() => navigation.setParams({ ownerId: undefined })} />
             )}

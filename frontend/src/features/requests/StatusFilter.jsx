@@ -25,7 +25,7 @@ export function StatusFilter({ value, counts, onChange }) {
             onPress={() => onChange(status)}
             style={[
               styles.filter,
-              width / scale < ROOM_FOR_FOUR && styles.filterHalf,
+              width / scale < ROOM_FOR_FOUR && styles.filterWide,
               chosen && styles.filterChosen,
             ]}
             testID={`filter-${status}`}

@@ -32,6 +32,7 @@ export default {
   comment: 'Comment',
   commentLabel: 'Comment (needed only to reject)',
   noComment: 'None',
+  unsentComment: 'Your comment (not sent)',
   yourComment: 'Your comment: {{comment}}',
   ask: 'Ask a question',
   askHint: 'Not sure yet? Asking a question does not approve or reject anything.',
@@ -40,7 +41,7 @@ export default {
   confirm: {
     approved: 'Approve this request?',
     rejected: 'Reject this request?',
-    final: 'Your answer goes to your management company and cannot be changed afterwards.',
+    final: 'You cannot change your answer afterwards.',
   },
   notStored:
     'Your answer could not be saved on this device, and was not sent. Free some space and try again.',

@@ -32,6 +32,7 @@ export default {
   comment: 'コメント',
   commentLabel: 'コメント（否認の場合は必須）',
   noComment: 'なし',
+  unsentComment: '入力途中のコメント（未送信）',
   yourComment: '入力したコメント：{{comment}}',
   ask: '質問する',
   askHint: '迷ったときは担当者にご相談ください。質問しても、承認や否認にはなりません。',
@@ -45,8 +46,8 @@ export default {
   notStored:
     '回答を端末に保存できなかったため、送信していません。空き容量をご確認のうえ、もう一度お試しください。',
   queued: {
-    approved: '承認を送信待ち',
-    rejected: '否認を送信待ち',
+    approved: '承認（送信待ち）',
+    rejected: '否認（送信待ち）',
     hint: '回答はこの端末に保存されています。アプリを開いている間に通信できれば、自動で送信します。',
   },
   outcome: {
