@@ -25,4 +25,14 @@ program
   .requiredOption('--manager <email>', 'the first manager’s email address')
   .action(run('createCompany.js'));
 
+program
+  .command('backup <file>')
+  .description('write the database and files to one archive, while the server runs')
+  .action(run('backup.js'));
+
+program
+  .command('restore <file>')
+  .description('fill an empty DATA_DIR and database from a backup')
+  .action(run('restore.js'));
+
 await program.parseAsync().catch((error) => program.error(error.message));

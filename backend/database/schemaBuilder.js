@@ -26,6 +26,7 @@ export function schemaBuilder(db, engine) {
 
   return {
     db,
+    engine,
     table: (name, columns, primaryKey = ['id']) =>
       Object.entries(columns)
         .reduce(addColumn, db.schema.createTable(name))

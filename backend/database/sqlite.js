@@ -19,9 +19,6 @@ function openFile(file) {
   return {
     prepare: (sql) => statements.memo(sql),
     close: () => database.close(),
-    get inTransaction() {
-      return database.inTransaction;
-    },
   };
 }
 
@@ -29,6 +26,13 @@ function openFile(file) {
 class ImmediateDriver extends SqliteDriver {
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** On a full disk SQLite has rolled back already, and its complaint at a second try would hide the cause. */
+  async rollbackTransaction(connection) {
+    await super.rollbackTransaction(connection).catch((error) => {
+      if (!/no transaction is active/.test(error.message)) throw error;
+    });
   }
 }
 

@@ -2,7 +2,7 @@ import { codeCheck, codeRequest, profileChange } from '#common/schemas/accounts.
 import { languageOf, PUBLIC } from '../app/http/access.js';
 import { accountResource } from '../app/resources/user.js';
 import { changeProfile, deleteSignIn } from '../app/services/profile.js';
-import { issueSocketToken, signOut } from '../app/services/sessions.js';
+import { signOut } from '../app/services/sessions.js';
 import { sendCode, verifyCode } from '../app/services/signIn.js';
 
 const visitorOf = (request) => ({ ip: request.ip, language: languageOf(request) });
@@ -15,7 +15,6 @@ export default async function authRoutes(app, { ctx }) {
     verifyCode(ctx, request.body, visitorOf(request)),
   );
   app.post('/auth/sign-out', ({ actor }) => signOut(ctx, actor));
-  app.post('/auth/socket-token', ({ actor }) => issueSocketToken(ctx, actor));
 
   app.get('/me', async ({ actor }) => accountResource(actor));
   app.patch('/me', { schema: { body: profileChange } }, ({ actor, body }) => changeProfile(ctx, actor, body));

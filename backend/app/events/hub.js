@@ -1,4 +1,5 @@
-const SESSION_ENDED = 4401;
+/** Why the server closes a socket. */
+export const CLOSE = { badFrame: 1008, reconnect: 1012, sessionEnded: 4401 };
 
 /** A client with this much unread is cut off. It catches up over REST when it returns. */
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
@@ -8,9 +9,13 @@ const channelsOf = ({ id, authId, role, companyId }) => [
   role === 'manager' ? `company:${companyId}` : `owner:${id}`,
 ];
 
+export function cutIfStalled(socket) {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+}
+
 /** Frames sent to one client in the same turn of the event loop leave in one write. */
 export function sendFrame({ socket, connection }, frame) {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+  cutIfStalled(socket);
   if (!connection.writableCorked) {
     connection.cork();
     process.nextTick(() => connection.uncork());
@@ -39,7 +44,7 @@ export function createHub(bus) {
     for (const client of [...clientsOf(`auth:${authId}`)]) {
       if (sessionHash && sessionHash !== client.actor.sessionHash) continue;
       leave(client);
-      if (control === 'close') client.socket.close(SESSION_ENDED);
+      if (control === 'close') client.socket.close(CLOSE.sessionEnded);
       else join(Object.assign(client, { actor: { ...client.actor, ...account } }));
     }
   }

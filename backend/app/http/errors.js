@@ -1,6 +1,13 @@
 import { asRefusal, invalidInput, notFound } from '../support/refusal.js';
 import { languageOf } from './access.js';
 
+export const errorAnswerer = (ctx) => (error, request, reply) => {
+  const refusal = asRefusal(error, ctx.log);
+  const body = refusal.describe(languageOf(request));
+  if (body.retryAfterSec) reply.header('retry-after', body.retryAfterSec);
+  return reply.code(refusal.status).type('application/json').send(body);
+};
+
 /** Validates with each route's Zod schemas, and gives every failure the same shape. */
 export function answerErrors(app, ctx) {
   app.setValidatorCompiler(({ schema }) => (input) => {
@@ -14,13 +21,7 @@ export function answerErrors(app, ctx) {
     parseJson(request, body || '{}', done),
   );
 
-  app.setErrorHandler((error, request, reply) => {
-    const refusal = asRefusal(error, ctx.log);
-    const body = refusal.describe(languageOf(request));
-    if (body.retryAfterSec) reply.header('retry-after', body.retryAfterSec);
-    return reply.code(refusal.status).type('application/json').send(body);
-  });
-
+  app.setErrorHandler(errorAnswerer(ctx));
   app.setNotFoundHandler(async () => {
     throw notFound();
   });

@@ -1,56 +1,81 @@
-import { z } from 'zod';
-import { messageFrame } from '#common/schemas/messages.js';
-import { sendFrame } from '../events/hub.js';
-import { asRefusal, parseInput } from '../support/refusal.js';
+import { SECOND } from '#common/calendar.js';
+import { CLOSE, createHub, cutIfStalled, sendFrame } from '../events/hub.js';
+import { actorOfSession } from '../services/sessions.js';
+import { FRAME_HANDLERS, readFrame } from './frames.js';
 
 /** With this many frames unanswered, the socket is not read until they are. */
 const MAX_IN_FLIGHT = 100;
-const BAD_FRAME = 1008;
 
-/** What a client may send, and the frame that answers it. */
-export const FRAME_HANDLERS = {
-  ping: async () => ({ type: 'pong' }),
+/** A socket that has not answered one ping by the next is dead. */
+export const PING_EVERY = 30 * SECOND;
 
-  async 'message.send'({ actor, language }, data, { sendMessage, log }) {
-    try {
-      return { type: 'message.ack', data: await sendMessage(actor, parseInput(messageFrame, data)) };
-    } catch (error) {
-      const refusal = asRefusal(error, log);
-      return {
-        type: 'message.refused',
-        data: {
-          clientId: data.clientId,
-          status: refusal.status,
-          ...refusal.describe(language ?? actor.language),
-        },
-      };
+/** `attend(client)` serves an open socket, given as `{socket, connection, actor, language}`. */
+export function createSockets(ctx, sendMessage) {
+  const hub = createHub(ctx.bus);
+  const services = { sendMessage, log: ctx.log };
+  const clients = new Set();
+  const answers = new Set();
+  let closing = false;
+
+  const closeAll = (code) => clients.forEach(({ socket }) => socket.close(code));
+
+  // An app catches up over REST each time its socket opens.
+  ctx.bus.on('eventsMissed', () => closeAll(CLOSE.reconnect));
+
+  const pinging = setInterval(() => {
+    for (const client of clients) {
+      if (client.silent) client.socket.terminate();
+      else client.socket.ping();
+      client.silent = true;
     }
-  },
-};
+  }, PING_EVERY).unref();
 
-const frameShape = z.object({
-  type: z.enum(Object.keys(FRAME_HANDLERS)),
-  data: z.looseObject({}).default({}),
-});
-
-function readFrame(bytes) {
-  try {
-    return frameShape.parse(JSON.parse(bytes));
-  } catch {
-    return null;
+  async function answer(client, { type, data }) {
+    const { socket } = client;
+    if (++client.inFlight === MAX_IN_FLIGHT) socket.pause();
+    sendFrame(client, JSON.stringify(await FRAME_HANDLERS[type](client, data, services)));
+    if (--client.inFlight === 0 && socket.isPaused) socket.resume();
   }
-}
 
-export function attendSocket(client, services) {
-  const { socket } = client;
-  let inFlight = 0;
-
-  socket.on('message', async (bytes) => {
-    if (socket.readyState !== socket.OPEN) return;
+  function receive(client, bytes) {
+    if (closing || client.socket.readyState !== client.socket.OPEN) return;
     const frame = readFrame(bytes);
-    if (!frame) return socket.close(BAD_FRAME, 'Unknown frame');
-    if (++inFlight === MAX_IN_FLIGHT) socket.pause();
-    sendFrame(client, JSON.stringify(await FRAME_HANDLERS[frame.type](client, frame.data, services)));
-    if (--inFlight === 0 && socket.isPaused) socket.resume();
-  });
+    if (!frame) return client.socket.close(CLOSE.badFrame, 'Unknown frame');
+    client.silent = false;
+    const answered = answer(client, frame).finally(() => answers.delete(answered));
+    answers.add(answered);
+  }
+
+  /** The session may have ended or changed after it was read, and before the hub knew of this socket. */
+  const confirmSession = ({ socket, actor }) =>
+    actorOfSession(ctx, actor.sessionHash).then(
+      ({ id }) => id === actor.id || socket.close(CLOSE.reconnect),
+      ({ status }) => socket.close(status === 401 ? CLOSE.sessionEnded : CLOSE.reconnect),
+    );
+
+  function attend(opened) {
+    const client = { ...opened, inFlight: 0, silent: false };
+    const { socket } = client;
+    if (closing) return socket.close(CLOSE.reconnect);
+    clients.add(client);
+    hub.join(client);
+    socket.on('close', () => {
+      clients.delete(client);
+      hub.leave(client);
+    });
+    socket.on('message', (bytes) => receive(client, bytes));
+    socket.on('pong', () => (client.silent = false));
+    // The library answers each ping itself, read or not.
+    socket.on('ping', () => cutIfStalled(socket));
+    confirmSession(client);
+  }
+
+  /** Answers the frames in hand first. */
+  async function close() {
+    closing = true;
+    clearInterval(pinging);
+    await Promise.all(answers);
+    closeAll(CLOSE.reconnect);
+  }
+  return { attend, close };
 }

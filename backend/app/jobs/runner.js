@@ -1,11 +1,13 @@
 import fs from 'node:fs';
-import { HOUR, instantIn, MINUTE, SECOND } from '#common/calendar.js';
+import { HOUR, instantIn, SECOND } from '#common/calendar.js';
 import { claimJob, enqueue, findDueKinds } from '../models/jobs.js';
 import { deleteRows } from '../models/rows.js';
 import { transact } from '../models/transaction.js';
 
 const KINDS = new URL('./kinds/', import.meta.url);
-const LEASE = 5 * MINUTE;
+
+/** A running job renews its lease. If its server dies, the job comes due again this much later. */
+const LEASE = 30 * SECOND;
 
 /** About three days of retries. */
 const MAX_ATTEMPTS = 80;
@@ -24,9 +26,26 @@ const postpone = (ctx, job, delay, attempts) =>
     .where('id', '=', job.id)
     .execute();
 
+async function whileLeased(ctx, job, work) {
+  let renewal;
+  const renew = () =>
+    postpone(ctx, job, LEASE, job.attempts).catch((error) =>
+      ctx.log.warn({ err: error, kind: job.kind }, 'A job’s lease could not be renewed'),
+    );
+  const timer = setInterval(() => (renewal = renew()), LEASE / 3);
+  try {
+    await work();
+  } finally {
+    clearInterval(timer);
+    await renewal;
+  }
+}
+
 async function runJob(ctx, { run, every }, job) {
   try {
-    await run(ctx, JSON.parse(job.payload));
+    // A job only gets past the limit by taking its server down each time.
+    if (job.attempts > MAX_ATTEMPTS) throw new Error('It never finished');
+    await whileLeased(ctx, job, () => run(ctx, JSON.parse(job.payload)));
   } catch (error) {
     ctx.log.warn({ err: error, kind: job.kind, attempts: job.attempts }, 'A job failed');
     if (job.attempts < MAX_ATTEMPTS)

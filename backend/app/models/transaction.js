@@ -5,7 +5,11 @@
 export async function transact(ctx, work) {
   if (ctx.pending) return work(ctx);
   const pending = { events: [], jobKinds: new Set() };
-  const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, pending }));
+  const result = await ctx.db.transaction().execute(async (db) => {
+    const outcome = await work({ ...ctx, db, pending });
+    await ctx.relay?.publish(db, pending.events);
+    return outcome;
+  });
   if (pending.events.length > 0) ctx.bus.emit('events', pending.events);
   for (const kind of pending.jobKinds) ctx.bus.emit('job', kind);
   return result;

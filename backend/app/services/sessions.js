@@ -1,4 +1,4 @@
-import { DAY, instantIn, nowInstant, SECOND } from '#common/calendar.js';
+import { DAY, instantIn } from '#common/calendar.js';
 import { closeSockets } from '../events/announce.js';
 import { deleteRows, insertRow } from '../models/rows.js';
 import { transact } from '../models/transaction.js';
@@ -7,7 +7,6 @@ import { Refusal } from '../support/refusal.js';
 import { hashToken, randomToken } from '../support/secret.js';
 
 const IDLE_LIFETIME = 90 * DAY;
-const SOCKET_TOKEN_LIFETIME = 30 * SECOND;
 
 // The stored expiry has a day in hand, so that it is written once a day and not on every request.
 const newExpiry = () => instantIn(IDLE_LIFETIME + DAY);
@@ -49,24 +48,4 @@ export async function detachSignIn(tx, { id, authId }) {
   await tx.db.updateTable('users').set({ authId: null, pushToken: null }).where('id', '=', id).execute();
   await deleteRows(tx, 'sessions', 'authId', authId);
   closeSockets(tx, authId);
-}
-
-export async function issueSocketToken(ctx, { sessionHash }) {
-  const token = randomToken();
-  await insertRow(ctx, 'socketTokens', {
-    tokenHash: hashToken(token),
-    sessionHash,
-    expiresAt: instantIn(SOCKET_TOKEN_LIFETIME),
-  });
-  return { token };
-}
-
-export async function actorOfSocketToken(ctx, token) {
-  const used = await ctx.db
-    .deleteFrom('socketTokens')
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', nowInstant())
-    .returning('sessionHash')
-    .executeTakeFirst();
-  return actorOfSession(ctx, used?.sessionHash ?? '');
 }

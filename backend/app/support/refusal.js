@@ -1,4 +1,5 @@
 import { describeIssue } from '#common/schemas/fields.js';
+import { outageOf } from './outages.js';
 import { translator } from './translate.js';
 
 /** A request that the rules refuse. `code` is a key under `errors` in the locales, filled from `values`. */
@@ -50,5 +51,5 @@ export function asRefusal(error, log) {
   if (status >= 400 && status < 500)
     return BY_STATUS[status] ? new Refusal(status, BY_STATUS[status]) : new Refusal(422, 'malformed');
   log.error({ err: error }, 'A request failed');
-  return new Refusal(500, 'server_error');
+  return new Refusal(...(outageOf(error) ?? [500, 'server_error']));
 }

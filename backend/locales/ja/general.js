@@ -7,6 +7,9 @@ export default {
     unsupported_type: 'この形式には対応していません。',
     too_many_tries: '操作の回数が上限に達しました。{{minutes}}分後にもう一度お試しください。',
     link_expired: 'リンクの有効期限が切れました。もう一度ファイルを開いてください。',
+    https_required: 'このサーバーはHTTPS接続でのみご利用いただけます。',
+    storage_full: 'サーバーの空き容量が不足しているため、保存できませんでした。時間をおいてお試しください。',
+    database_unavailable: 'ただいまデータを読み書きできません。しばらくしてからもう一度お試しください。',
     server_error: 'サーバーでエラーが発生しました。もう一度お試しください。',
   },
 };
