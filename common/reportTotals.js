@@ -1,5 +1,8 @@
 import { CATEGORIES, INCOME_CATEGORIES } from './enums.js';
 
+export const DIRECTIONS = ['income', 'expense'];
+export const FIGURES = [...DIRECTIONS, 'net'];
+
 export const directionOf = (category) => (INCOME_CATEGORIES.includes(category) ? 'income' : 'expense');
 
 /** `{income, expense, net}` of anything with a category and an amount. */
@@ -19,3 +22,12 @@ export function categoriesOf(lines) {
     amount: sums.get(category),
   }));
 }
+
+/** The sum of some `{income, expense}`. Null, which reads "No report", if there are none. */
+export function sumTotals(parts) {
+  if (parts.length === 0) return null;
+  const [income, expense] = DIRECTIONS.map((side) => parts.reduce((sum, part) => sum + part[side], 0));
+  return { income, expense, net: income - expense };
+}
+
+export const sumAmounts = (lines) => lines.reduce((sum, { amount }) => sum + amount, 0);

@@ -48,6 +48,26 @@ export default {
     roomStatus: { vacant: 'Vacant', occupied: 'Occupied' },
     contractStatus: { active: 'Active', ended: 'Ended' },
   },
+  coverage: {
+    partly: '{{reported}} of {{expected}} properties reported',
+    missing: 'Not yet reported: {{names}}',
+    more: '{{number}} more',
+    and: ', ',
+    unreported: 'No report: {{months}}',
+    partialMonth: '{{month}}: {{partly}}. {{missing}}',
+  },
+  yearly: {
+    fileName: '{{year}} income and expenses - {{name}}',
+    property: 'Property',
+    category: 'Category',
+    label: 'Item',
+    total: 'Year',
+    income: 'Total income',
+    expense: 'Total expense',
+    net: 'Net',
+    leftOut:
+      'These figures leave out depreciation, loan interest and anything you paid directly. They are not a tax return.',
+  },
   errors: {
     document_too_large: 'A document can be at most {{limit}} MB.',
     spreadsheet_too_large: 'A file to import can be at most {{limit}} MB. Please split it.',

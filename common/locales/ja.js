@@ -49,6 +49,26 @@ export default {
     roomStatus: { vacant: '空室', occupied: '入居中' },
     contractStatus: { active: '契約中', ended: '終了' },
   },
+  coverage: {
+    partly: '{{expected}}物件中{{reported}}物件が報告済み',
+    missing: '未報告：{{names}}',
+    more: 'ほか{{number}}件',
+    and: '、',
+    unreported: '報告のない月：{{months}}',
+    partialMonth: '{{month}}：{{partly}}（{{missing}}）',
+  },
+  yearly: {
+    fileName: '{{year}}年 年間収支 {{name}}',
+    property: '物件',
+    category: '科目',
+    label: '項目',
+    total: '年間合計',
+    income: '収入合計',
+    expense: '支出合計',
+    net: '収支',
+    leftOut:
+      '減価償却費、借入金の利息、オーナー様が直接お支払いになった費用は含まれていません。確定申告書そのものではありません。',
+  },
   errors: {
     document_too_large: '書類は{{limit}}MBまで送信できます。',
     spreadsheet_too_large: '取り込めるファイルは{{limit}}MBまでです。ファイルを分けてください。',

@@ -1,0 +1,8 @@
+import { listQuery } from '#common/schemas/fields.js';
+import { readHome } from '../app/services/home.js';
+
+export default async function homeRoutes(app, { ctx }) {
+  app.get('/home', { schema: { querystring: listQuery.pick({ ownerId: true }) } }, ({ actor, query }) =>
+    readHome(ctx, actor, query),
+  );
+}
