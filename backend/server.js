@@ -17,8 +17,9 @@ async function drain(app) {
 }
 
 /** Opens the database, listens and runs background jobs. `stop` lets work in hand finish. */
-export async function startServer(settings) {
+export async function startServer(settings, { seed } = {}) {
   const ctx = await openContext(settings);
+  await seed?.(ctx);
   if (ctx.engine === 'postgres') ctx.relay = await openRelay(ctx);
   const app = await buildApp(ctx);
   const origin = await app.listen({ host: settings.host, port: settings.port }).catch(async (error) => {
