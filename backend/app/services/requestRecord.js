@@ -26,7 +26,9 @@ function summaryBlock(t, language, request, companyName) {
 const historyBlocks = (t, language, { history }) =>
   history.flatMap(({ event, name, at, note }) => [
     { facts: [[formatInstant(at, language), t(`terms.requestEvent.${event}`, { name })]] },
-    ...(note ? [{ text: note }] : []),
+    ...(note
+      ? [{ text: `${t(event === 'recalled' ? 'requestRecord.document' : 'requestRecord.comment')}${note}` }]
+      : []),
   ]);
 
 function attachmentBlocks(t, language, { documents, media }) {

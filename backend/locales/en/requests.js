@@ -20,6 +20,8 @@ export default {
     replaces: 'Replaces request',
     description: 'Description',
     history: 'History',
+    comment: 'Comment: ',
+    document: 'Document: ',
     attachments: 'Attachments',
     photo: 'Photo {{number}}',
     video: 'Video {{number}}',

@@ -20,6 +20,8 @@ export default {
     replaces: '再依頼元のID',
     description: '内容',
     history: '履歴',
+    comment: 'コメント：',
+    document: '書類：',
     attachments: '添付ファイル',
     photo: '写真 {{number}}',
     video: '動画 {{number}}',
