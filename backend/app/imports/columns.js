@@ -1,6 +1,6 @@
 import { utils } from '@e965/xlsx';
 import { CATEGORIES } from '#common/enums.js';
-import { AMOUNT_ROLES, isLargeUnit, itemKeyOf, roleOf } from './words.js';
+import { AMOUNT_ROLES, isLargeUnit, isTotal, itemKeyOf, roleOf } from './words.js';
 
 /** A table has at most one column of each. */
 const SINGLE_ROLES = ['property', 'code', 'room', 'month', 'date', 'item', 'direction'];
@@ -12,7 +12,9 @@ const holdsAmounts = ({ role }) => role === 'items' || AMOUNT_ROLES.includes(rol
 function clashes(column, columns) {
   const { role } = column;
   const has = (...roles) => columns.some((other) => roles.includes(other.role));
-  if (role === 'memo' || role === 'ignore') return false;
+  if (role === 'memo') return false;
+  // A column headed 合計金額 is the amount itself if there is no other.
+  if (role === 'ignore') return isTotal(column.heading) && !has('items', ...AMOUNT_ROLES);
   if (role === 'items') return column.repeat > 0 || (has('item') && has(...AMOUNT_ROLES));
   if (AMOUNT_ROLES.includes(role) && has('items') && !has('item')) return true;
   if (role === 'amount' && has('income', 'expense')) return true;
@@ -73,12 +75,10 @@ export function readColumns({ rows, header, at }, findings) {
 
   const layout = {
     memos: columns.filter(({ role }) => role === 'memo').map(({ index }) => index),
-    amounts: columns
-      .filter(holdsAmounts)
-      .map((column) => ({
-        ...column,
-        direction: ['income', 'expense'].includes(column.role) ? column.role : column.direction,
-      })),
+    amounts: columns.filter(holdsAmounts).map((column) => ({
+      ...column,
+      direction: ['income', 'expense'].includes(column.role) ? column.role : column.direction,
+    })),
   };
   for (const role of SINGLE_ROLES) {
     const ofRole = columns.filter((column) => column.role === role);

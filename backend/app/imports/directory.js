@@ -1,4 +1,4 @@
-import { groupBy, indexBy } from '#common/collections.js';
+import { groupBy, indexBy, unique } from '#common/collections.js';
 import { SKIP } from './findings.js';
 import { isWholeBuilding, keyOf } from './words.js';
 
@@ -26,6 +26,10 @@ export class Directory {
   }
 
   hasName = (name) => this.byName.has(keyOf(name));
+
+  /** The one property that a title's cells name, as in 物件名：さくらハイツ. */
+  namedIn = (cells) =>
+    only(unique(cells.flatMap((cell) => this.byName.get(keyOf(cell).replace(/^.*:/, '')) ?? [])));
 
   #match(name, code) {
     const named = this.byName.get(keyOf(name)) ?? [];

@@ -7,19 +7,21 @@ import { SKIP } from './findings.js';
 import { monthsInTitle, readMonth } from './months.js';
 import { readRows } from './rows.js';
 import { Totals } from './totals.js';
-import { isCategoryName, isDash, keyOf } from './words.js';
+import { isCategoryName, isDash, itemKeyOf, keyOf, meaningOf } from './words.js';
 
 /** Reads a table's rows into `entries`, each `{at, property, month, line, refund}`. */
 export class TableReader {
   entries = [];
-  totals = new Totals();
   #titleMonths;
+  #title;
 
   /** `table` is a sheet with its `header`, `layout` and `at`. `month` is the one given with the upload. */
   constructor(table, { directory, findings, month }) {
     Object.assign(this, { table, layout: table.layout, directory, findings, givenMonth: month });
+    this.totals = new Totals(table.layout);
     const titles = [[table.name], ...table.rows.slice(0, table.header.index)];
     this.#titleMonths = unique(titles.flatMap(monthsInTitle));
+    this.#title = { row: 0, property: directory.namedIn(titles.flat()) };
     for (const row of readRows(table, table.layout, directory)) this.#readRow(row);
   }
 
@@ -28,9 +30,15 @@ export class TableReader {
     if (row.total) return this.#readTotal(row);
     if (!row.hasAmounts) return this.#readWords(row);
     const unlabelled = !(row.property || row.code || row.room || row.item);
-    if (unlabelled && this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
+    if (this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
     if (unlabelled && this.#figuresOf(row).length > 0 && this.totals.areSums(this.#figuresOf(row)))
       return this.#readTotal(row);
+
+    // A remittance below a company's lines belongs to no property, and needs none.
+    if (!row.property && meaningOf(itemKeyOf(row.item)) === NEITHER) {
+      for (const column of this.layout.amounts) this.#readCell(row, column, {});
+      return;
+    }
 
     const property = this.#propertyOf(row);
     const month = this.#monthOf(row);
@@ -44,7 +52,8 @@ export class TableReader {
     for (const column of this.layout.amounts) this.#readCell(row, column, { property, month, roomId });
   }
 
-  #isUnitRow = ({ at, cells }) => at.row === this.table.header.index + 2 && !/\p{N}/u.test(cells.join(''));
+  #isUnitRow = ({ at, cells, property, item }) =>
+    at.row === this.table.header.index + 2 && !property && !item && !/\p{N}/u.test(cells.join(''));
 
   #figuresOf = ({ cells }) =>
     this.layout.amounts
@@ -65,6 +74,8 @@ export class TableReader {
     if (months.length > 0 && !row.month) this.#titleMonths = unique(months);
     const lost =
       item && (row.property || row.code || room) && !amounts.some(({ index }) => isDash(cells[index] ?? ''));
+    // Without a property column, any row of words may start another property's table.
+    if (!(item && room)) this.#title = { row: at.row, property: this.directory.namedIn(cells) };
     if (lost && !this.findings.ask(at, { code: 'noAmount', options: [SKIP] })) return;
     this.findings.putAside(at, 'noAmount', { subject: cells.filter(Boolean).join(' ') });
   }
@@ -73,7 +84,8 @@ export class TableReader {
     const { layout, directory, table } = this;
     if (property || code) return directory.findProperty(at, property, code);
     return layout.property === undefined && layout.code === undefined
-      ? directory.askForProperty(at, { code: 'noPropertyColumn', about: [table.name] })
+      ? (this.#title.property ??
+          directory.askForProperty(at, { code: 'noPropertyColumn', about: [table.name, this.#title.row] }))
       : directory.askForProperty(at, { code: 'noProperty', about: [at] });
   }
 
@@ -122,7 +134,8 @@ export class TableReader {
     const direction = statedDirection(row, column);
     const inRoom = Boolean(row.room) && place.roomId !== null;
     const category = column.category ?? readCategory(row, item, { direction, inRoom }, findings);
-    if ([amount, category, place.property, place.month].includes(undefined)) return;
+    if (amount === undefined || !category || (category !== NEITHER && !(place.property && place.month)))
+      return;
 
     const roomId = category === NEITHER ? null : this.#roomFor(row, category, place);
     if (category === NEITHER || roomId === SKIP) {

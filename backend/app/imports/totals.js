@@ -1,5 +1,5 @@
 import { formatYen } from '#common/yen.js';
-import { directionIn, keyOf } from './words.js';
+import { directionIn, isNet, keyOf } from './words.js';
 
 const emptySums = () => ({ all: 0, counted: 0, income: 0, expense: 0 });
 
@@ -19,16 +19,16 @@ class Tally {
   }
 
   /** What a total in this column may stand for, with or without the deposits and other amounts set aside. */
-  readings(column, direction) {
+  readings(column, label, onlyColumn) {
     const { all, counted } = this.columns.get(column) ?? emptySums();
     const { income, expense } = this.overall;
     const aside = this.overall.all - this.overall.counted;
-    const net = income - expense;
-    if (direction === 'income')
-      return [income, income + aside, ...(this.columns.size > 1 ? [counted, all] : [])];
-    if (direction === 'expense')
-      return [expense, -expense, expense + aside, ...(this.columns.size > 1 ? [counted, all] : [])];
-    return [counted, all, net, net + aside, income, expense];
+    const nets = [income - expense, income - expense + aside];
+    const ofSide = { income: [income, income + aside], expense: [expense, -expense, expense + aside] }[
+      directionIn(label)
+    ];
+    if (onlyColumn) return ofSide ?? [counted, all, ...nets];
+    return [counted, all, ...(ofSide ?? (isNet(label) ? nets : []))];
   }
 }
 
@@ -40,6 +40,10 @@ export class Totals {
   #current = [];
   #blockClosed = false;
   #stated = [];
+
+  constructor({ amounts }) {
+    this.onlyColumn = amounts.length === 1;
+  }
 
   /** Starts a row. `groups` name what it belongs to, such as its property. */
   enter(groups) {
@@ -71,7 +75,7 @@ export class Totals {
     for (const { at, label, figures, tallies, group } of this.#stated)
       for (const { column, amount } of figures) {
         const readings = [...tallies, this.#groups.get(group) ?? this.#table].flatMap((tally) =>
-          tally.readings(column, directionIn(label)),
+          tally.readings(column, label, this.onlyColumn),
         );
         if (readings.includes(amount)) continue;
         const nearest = readings.reduce((a, b) => (Math.abs(b - amount) < Math.abs(a - amount) ? b : a));

@@ -97,6 +97,8 @@ export const isDitto = (text) => /^(〃|同上|々|″|")$/.test(text);
 export const isDash = (text) => /^[¥￥\\\s]*[-−‐–—―ー－]+$/.test(text);
 export const isLargeUnit = (text) => /(^|[([【]|単位:?)(千|万|百万)円|inthousands/.test(keyOf(text));
 
+export const isNet = (text) => /差引|収支|^net/.test(keyOf(text));
+
 export const isTotal = (text) =>
   /\s(計|(sub)?total)$/i.test(text) || TOTAL.test(keyOf(text).replace(/^[【[<(](.*)[】\]>)]$/, '$1'));
 

@@ -46,7 +46,6 @@ async function readFile(ctx, actor, { path, month, answers, language }) {
 /** What a report in the file would do to the draft that is already there. */
 function effectOn(draft, { added, removed }) {
   return {
-    lineCount: draft.lines.length,
     removedCount: removed.length,
     addedCount: added.length,
     totalsIfAdded: totalsOf([...draft.lines, ...added]),

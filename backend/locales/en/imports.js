@@ -2,7 +2,7 @@ export default {
   errors: {
     import_type: 'This file cannot be read. Save it as CSV or XLSX, with no password, and try again.',
     import_no_table:
-      'No table was found. The file needs a row of headings, such as Property, Room, Item and Amount, with rows below it.',
+      'No table was found. The file needs a row of headings, such as Property, Room, Item and Amount, with rows below it. If it has one, its characters could not be read: open it in Excel and save it as XLSX.',
     import_quotes: 'A quotation mark (") in row {{row}} is never closed. Correct it and try again.',
     import_rows: 'A file can have at most {{limit}} rows. Please split it.',
     import_columns: 'A file can have at most {{limit}} columns.',
