@@ -1,3 +1,4 @@
+import { describeMissing, describePartial } from '#common/reportWording.js';
 import { Card, Facts } from '../components/Card';
 import { Icon, IconTile } from '../components/Icon';
 import { Divider, Row } from '../components/Layout';
@@ -52,11 +53,7 @@ export function LatestCard({ latest, onPress }) {
         ])}
       />
       {latest.reported < latest.expected && (
-        <Notice
-          tone="amber"
-          title={t('home.partly', latest)}
-          message={t('home.missing', { names: latest.missing.map(({ name }) => name).join(t('home.and')) })}
-        />
+        <Notice tone="amber" title={describePartial(t, latest)} message={describeMissing(t, latest, 5)} />
       )}
     </Card>
   );
