@@ -163,3 +163,50 @@ test('a tab badge follows its notification toggle', async () => {
   await phone.tap('tab-reports');
   await phone.byId('badge-reports').waitFor({ state: 'detached' });
 });
+
+test('an upload shows its progress and can be cancelled, and a refused one says why', async () => {
+  const { owner, stored } = await addPair();
+  const phone = await app.open(owner, { path: 'chat' });
+  const network = await phone.context.newCDPSession(phone.page);
+  const limitUploads = (uploadThroughput) =>
+    network.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+  async function sendScan(buffer) {
+    await phone.tap('chat-attach');
+    await phone.pickFiles('attach-files', { name: 'scan.pdf', mimeType: 'application/pdf', buffer });
+    await phone.tap('filing-send');
+  }
+
+  await limitUploads(50_000);
+  await sendScan(Buffer.concat([await makePdf(), Buffer.alloc(3_000_000, ' ')]));
+  await phone.sees(/Sending \d+%/, 'message-status');
+  await phone.checkAccess();
+  await phone.tap('message-cancel');
+  await phone.confirm();
+  await phone.sees('No messages yet');
+  await limitUploads(-1);
+
+  await sendScan(Buffer.from('Only named like a PDF'));
+  await phone.sees('Not sent', 'message-status');
+  await phone.sees('PDF, JPEG', 'message-unsent');
+  await phone.byId('message-retry').waitFor();
+  assert.deepEqual(await stored(), []);
+});
+
+test('a call that hangs shows a skeleton, then a retry, and recovers by itself', async () => {
+  const manager = await app.addManager();
+  // Playwright cannot hold a request that passes a service worker.
+  const phone = await app.open(manager, { serviceWorkers: 'block' });
+  await phone.context.route('**/messages*', () => {});
+  const owner = await app.addOwner(manager);
+  await sendMessage(manager, owner, { text: 'お待たせしました' });
+  await phone.goTo(`chat/${owner.threadId}`);
+  await phone.byId('skeleton').waitFor();
+  await phone.sees('This could not be loaded');
+  await phone.context.unrouteAll();
+  await phone.sees('お待たせしました');
+});

@@ -37,13 +37,15 @@ export function createHistories({ queryClient, forgetFile }) {
   const read = (threadId) => queryClient.getQueryData(historyKey(threadId));
   const write = (threadId, update) => queryClient.setQueryData(historyKey(threadId), update);
 
-  /** A thread's fetches run one at a time, so that a slow page cannot undo a later change. */
+  /**
+   * A thread's fetches run one at a time, so that a slow page cannot undo a later change. Those waiting behind a
+   * failure fail with it, so that a screen offers its retry after one timeout.
+   */
   function inTurn(threadId, work) {
     const result = (turns.get(threadId) ?? Promise.resolve()).then(work);
-    turns.set(
-      threadId,
-      result.catch(() => {}),
-    );
+    const release = () => turns.get(threadId) === result && turns.delete(threadId);
+    turns.set(threadId, result);
+    result.then(release, release);
     return result;
   }
 
@@ -101,7 +103,7 @@ export function createHistories({ queryClient, forgetFile }) {
       forgetErased([message]);
       apply();
       // A page now on its way may have been read before this change.
-      inTurn(message.threadId, apply);
+      if (turns.has(message.threadId)) turns.get(message.threadId).then(apply, apply);
     },
   };
 }

@@ -15,34 +15,36 @@ import { DocumentCard } from '../documents/DocumentCard';
 import { DecisionNote } from '../requests/DecisionNote';
 import { RequestCard } from '../requests/RequestCard';
 import { useStyles } from './Message.styles';
-import { Bubble, Quote, Thumbs } from './MessageParts';
+import { Bubble, CardFrame, Quote, Thumbs } from './MessageParts';
 import { startsDay } from './rows';
 
 const QUOTED_LENGTH = 80;
 
-function Content({ message, mine }) {
+function Deleted() {
   const styles = useStyles();
   const { t } = useText();
-  const { kind, requestId, documentId } = message;
-  const card = (element) => <View style={styles.card}>{element}</View>;
-  if (message.deletedAt)
-    return (
-      <View style={[styles.bubble, styles.outlined]}>
-        <Text size="small" color="secondary">
-          {t('chat.deleted')}
-        </Text>
-      </View>
-    );
-  if (kind === 'request') return card(<RequestCard requestId={requestId} />);
-  if (kind === 'decision') return card(<DecisionNote message={message} />);
   return (
-    <>
-      {requestId && <Quote requestId={requestId} />}
-      {documentId && card(<DocumentCard documentId={documentId} />)}
-      <Thumbs media={message.media} mine={mine} />
-      <Bubble text={message.text} mine={mine} />
-    </>
+    <View style={[styles.bubble, styles.outlined]}>
+      <Text size="small" color="secondary">
+        {t('chat.deleted')}
+      </Text>
+    </View>
   );
+}
+
+/** What a message shows, from the top. */
+function partsOf(message, mine) {
+  const { kind, requestId, documentId, media, text } = message;
+  const card = (element) => <CardFrame key="card">{element}</CardFrame>;
+  if (message.deletedAt) return [<Deleted key="deleted" />];
+  if (kind === 'request') return [card(<RequestCard requestId={requestId} />)];
+  if (kind === 'decision') return [card(<DecisionNote message={message} />)];
+  return [
+    requestId && <Quote key="quote" requestId={requestId} />,
+    documentId && card(<DocumentCard documentId={documentId} />),
+    media.length > 0 && <Thumbs key="media" media={media} mine={mine} />,
+    text && <Bubble key="text" text={text} mine={mine} />,
+  ].filter(Boolean);
 }
 
 const Time = ({ message }) => (
@@ -97,6 +99,15 @@ export const Message = memo(function Message({ row, marked }) {
   const side = mine ? styles.mine : styles.theirs;
   const newDay = startsDay(row);
   const named = message.senderRole === 'manager' && (newDay || previous.senderId !== message.senderId);
+  const parts = partsOf(message, mine);
+  const stamp =
+    mine && isDeletable(message) ? (
+      <TimeAndDelete message={message} />
+    ) : (
+      <View style={[styles.stamp, side]}>
+        <Time message={message} />
+      </View>
+    );
 
   return (
     <>
@@ -107,18 +118,15 @@ export const Message = memo(function Message({ row, marked }) {
             {message.senderName}
           </Text>
         )}
-        <View style={cramped ? [styles.stack, side] : [styles.line, mine && styles.mineLine]}>
-          <View style={[styles.parts, cramped && styles.stack, side]}>
-            <Content message={message} mine={mine} />
+        {parts.map((part) => (
+          <View
+            key={part.key}
+            style={cramped ? [styles.stack, side] : [styles.line, mine && styles.mineLine]}
+          >
+            <View style={[styles.parts, cramped && styles.stack, side]}>{part}</View>
+            {part === parts.at(-1) ? stamp : <View style={styles.stamp} />}
           </View>
-          {mine && isDeletable(message) ? (
-            <TimeAndDelete message={message} />
-          ) : (
-            <View style={[styles.stamp, side]}>
-              <Time message={message} />
-            </View>
-          )}
-        </View>
+        ))}
       </View>
     </>
   );

@@ -19,7 +19,7 @@ export const useStyles = themedStyles(({ colors, tones, shadow }) => ({
     boxShadow: shadow,
   },
   day: { alignSelf: 'center', marginTop: space.md, marginBottom: space.xs, paddingHorizontal: space.md },
-  row: { paddingHorizontal: space.md, paddingVertical: space.xs, gap: 2 },
+  row: { paddingHorizontal: space.md, paddingVertical: space.xs, gap: space.xs },
   unsent: { paddingLeft: space.md + TOUCH + space.xs },
   marked: { backgroundColor: tones.amber.fill },
   mine: { alignItems: 'flex-end' },

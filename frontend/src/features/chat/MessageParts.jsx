@@ -10,9 +10,10 @@ import { useStyles } from './Message.styles';
 
 const THUMB_SIZES = { alone: 200, grouped: 112 };
 
+export const CardFrame = (props) => <View style={useStyles().card} {...props} />;
+
 export function Bubble({ text, mine }) {
   const styles = useStyles();
-  if (!text) return null;
   return (
     <View style={[styles.bubble, mine ? styles.mineBubble : styles.theirsBubble]}>
       <Text selectable color={mine ? 'onBrand' : 'text'} testID="message-text">
@@ -25,7 +26,6 @@ export function Bubble({ text, mine }) {
 /** `media` holds media records or picked files. */
 export function Thumbs({ media, mine }) {
   const styles = useStyles();
-  if (media.length === 0) return null;
   return (
     <View style={[styles.thumbs, mine && styles.mineThumbs]}>
       {media.map((one) => (

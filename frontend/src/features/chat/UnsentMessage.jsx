@@ -11,7 +11,7 @@ import { useConfirm } from '../../contexts/DialogContext';
 import { useSync } from '../../contexts/SyncContext';
 import { useText } from '../../hooks/useText';
 import { useStyles } from './Message.styles';
-import { Bubble, Quote, Thumbs } from './MessageParts';
+import { Bubble, CardFrame, Quote, Thumbs } from './MessageParts';
 
 function KeptThumbs({ item }) {
   const { files } = useSync();
@@ -99,7 +99,7 @@ export function UnsentMessage({ item }) {
         <View style={[styles.parts, styles.mine]}>
           {requestId && <Quote requestId={requestId} />}
           {document ? (
-            <View style={styles.card}>
+            <CardFrame>
               <Group>
                 <ListRow
                   icon="file-document-outline"
@@ -108,11 +108,11 @@ export function UnsentMessage({ item }) {
                   subtitle={formatBytes(item.files[0].size)}
                 />
               </Group>
-            </View>
+            </CardFrame>
           ) : (
             item.files.length > 0 && <KeptThumbs item={item} />
           )}
-          <Bubble text={text} mine />
+          {Boolean(text) && <Bubble text={text} mine />}
           <Status item={item} />
         </View>
       </View>
