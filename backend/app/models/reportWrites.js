@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { categoriesOf, totalsOf } from '#common/reportTotals.js';
 import { DETAILS } from '#common/schemas/reports.js';
-import { insertBulk } from './bulkRows.js';
-import { among } from './rows.js';
+import { among, insertRows } from './rows.js';
 
 /** Written as the unique index on property and month has it, so that the index is used. */
 export const NOT_RETRACTED = sql`reports.status <> 'retracted'`;
@@ -18,7 +17,7 @@ export function contentColumns(content, before) {
 
 /** Writes the lines of each `{report, lines}` at the report's revision. */
 export const insertLines = (tx, entries) =>
-  insertBulk(
+  insertRows(
     tx,
     'reportLines',
     entries.flatMap(({ report, lines }) =>

@@ -1,10 +1,9 @@
 import { nowInstant } from '#common/calendar.js';
 import { indexBy, unique } from '#common/collections.js';
 import { announceChange } from '../events/announce.js';
-import { upsertBulk } from '../models/bulkRows.js';
 import { lockAllVisible } from '../models/lockAll.js';
 import { contentColumns, insertLines, NOT_RETRACTED } from '../models/reportWrites.js';
-import { among, deleteRows, hasRows } from '../models/rows.js';
+import { among, deleteRows, hasRows, upsertRows } from '../models/rows.js';
 import { locking, transact } from '../models/transaction.js';
 import { findVisible, ownershipOf } from '../models/visibility.js';
 import { newId } from '../support/ids.js';
@@ -82,7 +81,7 @@ export async function saveDrafts(tx, actor, drafts) {
       ),
     )
     .execute();
-  await upsertBulk(tx, 'reports', reports);
+  await upsertRows(tx, 'reports', reports);
   await insertLines(tx, entries);
   announceDrafts(tx, actor);
   return reports;
