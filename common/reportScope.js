@@ -9,7 +9,7 @@ export const CHART_MONTHS = 12;
 
 function forRoom(report, roomId) {
   const lines = report.lines.filter((line) => line.roomId === roomId);
-  return { ...report, lines, totals: totalsOf(lines) };
+  return { ...report, lines, totals: totalsOf(lines), allLines: report.lines };
 }
 
 /** The part of a ledger that lies in a scope. */
