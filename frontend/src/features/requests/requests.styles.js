@@ -2,6 +2,8 @@ import { themedStyles } from '../../hooks/useStyles';
 import { radius, space } from '../../styles/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  shielded: { pointerEvents: 'none' },
   shrink: { flexShrink: 1 },
   figure: { flexGrow: 1 },
   amount: {
