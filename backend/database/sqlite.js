@@ -2,6 +2,29 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+/** better-sqlite3's own row objects take nearly twice as long to make as these, built from its raw arrays. */
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  }
+  return {
+    reader: true,
+    source: statement.source,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 function openFile(file) {
   const database = new Database(file, { timeout: 10_000 });
   database.pragma('journal_mode = WAL');
@@ -14,7 +37,7 @@ function openFile(file) {
     max: 500,
     maxSize: 2_000_000,
     sizeCalculation: (statement) => statement.source.length,
-    memoMethod: (sql) => database.prepare(sql),
+    memoMethod: (sql) => withQuickRows(database.prepare(sql)),
   });
   return {
     prepare: (sql) => statements.memo(sql),

@@ -1,9 +1,9 @@
 export function messageResource(row) {
   const media = row.media ? JSON.parse(row.media) : [];
   return {
+    mediaIds: media.map(({ id }) => id),
     ...row,
     media,
-    mediaIds: media.map(({ id }) => id),
     erasedFileIds: row.erasedFileIds ? JSON.parse(row.erasedFileIds) : [],
   };
 }
