@@ -13,9 +13,6 @@ import { DESK } from './support/device.js';
 
 const app = await useApp();
 
-// Playwright cannot intercept a request that passes a service worker.
-const INTERCEPTED = { serviceWorkers: 'block' };
-
 async function addPair() {
   const manager = await app.addManager();
   const owner = await app.addOwner(manager);
@@ -169,7 +166,7 @@ test('a tab badge follows its notification toggle', async () => {
 
 test('an upload shows its progress and can be cancelled, and a refused one says why', async () => {
   const { owner, stored } = await addPair();
-  const phone = await app.open(owner, { path: 'chat', ...INTERCEPTED });
+  const phone = await app.open(owner, { path: 'chat' });
   const network = await phone.context.newCDPSession(phone.page);
   const limitUploads = (uploadThroughput) =>
     network.send('Network.emulateNetworkConditions', {
@@ -194,9 +191,10 @@ test('an upload shows its progress and can be cancelled, and a refused one says 
   await limitUploads(-1);
 
   const refusal = { status: 413, json: { code: 'too_large', message: 'This is too large.' } };
-  await phone.context.route('**/media', (route) => route.fulfill(refusal), { times: 1 });
+  await phone.context.route('**/media', (route) => route.fulfill(refusal));
   await sendScan(await makePdf());
   await phone.sees('This is too large.', 'message-unsent');
+  await phone.context.unrouteAll();
   await phone.tap('message-retry');
   await phone.byId('document-card').waitFor();
   assert.equal((await stored()).length, 1);
@@ -204,7 +202,7 @@ test('an upload shows its progress and can be cancelled, and a refused one says 
 
 test('a call that hangs shows a skeleton, then a retry, and recovers by itself', async () => {
   const manager = await app.addManager();
-  const phone = await app.open(manager, INTERCEPTED);
+  const phone = await app.open(manager);
   await phone.context.route('**/messages*', () => {});
   const owner = await app.addOwner(manager);
   await sendMessage(manager, owner, { text: 'お待たせしました' });
