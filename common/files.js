@@ -14,8 +14,8 @@ const EXTENSIONS = {
   'video/quicktime': ['mov'],
 };
 
-/** File systems allow 255 bytes, and a Japanese character takes three. */
-const MAX_STEM = 80;
+/** File systems allow 255 bytes, and a character takes up to four. */
+const MAX_STEM = 60;
 
 /** The type of document that a file's first bytes show, if any. Its name proves nothing. */
 export const documentMimeOf = (head) =>

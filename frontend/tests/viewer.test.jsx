@@ -11,7 +11,7 @@ import { writeFile } from './support/disk';
 import { show } from './support/show';
 
 jest.mock('../src/contexts/SessionContext', () => ({ useUser: () => ({ id: 'u1' }) }));
-jest.mock('../src/config/queryClient', () => ({ TRANSIENT: {} }));
+jest.mock('../src/hooks/useOutbox', () => ({ useSyncStatus: () => ({ offline: false }) }));
 jest.spyOn(api, 'get').mockResolvedValue({ url: '/files?token=t' });
 
 const find = (type) => waitFor(() => screen.UNSAFE_getByType(type));

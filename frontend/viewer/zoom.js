@@ -1,3 +1,5 @@
+/** Against the width of the first page. A later one may be twice as wide. */
+const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 6;
 const REDRAW_DELAY = 200;
 
@@ -15,8 +17,7 @@ export function makeZoomable(viewer, container) {
   }
 
   function zoomTo(scale, origin) {
-    const scaleFactor =
-      Math.min(Math.max(scale, Math.min(fitted, 0.5)), fitted * MAX_ZOOM) / viewer.currentScale;
+    const scaleFactor = Math.min(Math.max(scale, fitted * MIN_ZOOM), fitted * MAX_ZOOM) / viewer.currentScale;
     if (scaleFactor) viewer.updateScale({ scaleFactor, origin, drawingDelay: REDRAW_DELAY });
   }
 

@@ -1,12 +1,14 @@
-import { onlineManager, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { TRANSIENT } from '../config/queryClient';
 import { useUser } from '../contexts/SessionContext';
 import { posterOf } from '../services/device/videoPoster';
 import { openFile } from '../services/fileCache';
 import { fetchVideoUri } from '../services/media';
+import { useSyncStatus } from './useOutbox';
 
 /** Runs offline too, since the device may hold the file. What has loaded stays put when the app catches up. */
 function useFileQuery(key, queryFn, options) {
+  const { offline } = useSyncStatus();
   const { data, error, isFetching, refetch } = useQuery({
     ...TRANSIENT,
     queryKey: ['files', ...key],
@@ -16,7 +18,7 @@ function useFileQuery(key, queryFn, options) {
     staleTime: ({ state }) => (state.data ? 'static' : 0),
     ...options,
   });
-  return { data, error, isFetching, refetch, isPaused: Boolean(error) && !onlineManager.isOnline() };
+  return { data, error, isFetching, refetch, isPaused: Boolean(error) && offline };
 }
 
 export function useDocumentFile({ id }) {

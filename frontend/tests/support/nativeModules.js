@@ -100,3 +100,11 @@ jest.mock('react-native-webview', () => {
 
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'])
   require('react-native').NativeModules[name] = { open: jest.fn() };
+
+// The query cache tidies up minutes later, which would keep Jest waiting.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (...args) => setTimeout(...args).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});

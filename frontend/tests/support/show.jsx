@@ -1,7 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createQueryClient } from '../../src/config/queryClient';
 import { DialogProvider } from '../../src/contexts/DialogContext';
 import { PreferencesProvider } from '../../src/contexts/PreferencesContext';
 
@@ -9,8 +10,7 @@ export const ON_IOS = Platform.OS === 'ios';
 
 /** Renders a part of the app inside its providers. */
 export async function show(element) {
-  const forever = { gcTime: Infinity, retry: false };
-  const queryClient = new QueryClient({ defaultOptions: { queries: forever, mutations: forever } });
+  const queryClient = createQueryClient();
   render(
     <GestureHandlerRootView>
       <PreferencesProvider>

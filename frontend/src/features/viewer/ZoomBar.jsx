@@ -19,7 +19,7 @@ export function ZoomBar({ label, onZoom }) {
         testID="zoom-out"
       />
       {Boolean(label) && (
-        <Text size="small" bold testID="pdf-page">
+        <Text size="small" bold align="center" style={styles.zoomLabel} testID="pdf-page">
           {label}
         </Text>
       )}

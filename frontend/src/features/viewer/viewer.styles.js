@@ -29,6 +29,7 @@ export const useStyles = themedStyles(({ colors, shadow }) => ({
   zoomBar: {
     position: 'absolute',
     bottom: space.md,
+    maxWidth: '96%',
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
@@ -40,6 +41,7 @@ export const useStyles = themedStyles(({ colors, shadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow,
   },
+  zoomLabel: { flexShrink: 1 },
   thumb: {
     maxWidth: '100%',
     alignItems: 'center',
