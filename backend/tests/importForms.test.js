@@ -128,6 +128,12 @@ const ASKED = {
     'noPropertyColumn',
     11,
   ],
+  'a note that names another month': [
+    [['2025年3月分'], ...without(MONTH).toSpliced(8, 0, ['※2025年4月より改定'])],
+    'manyMonths',
+    11,
+    '2025-03',
+  ],
   'an unknown item': [changingFirst(ITEM, '家賃（未収）'), 'item', 2, 'rent'],
   'a similar name': [changing(PROPERTY, (name) => name.replace('髙', '高')), 'property', 9],
   'one blank name': [

@@ -1,12 +1,15 @@
 import { groupBy, indexBy, unique } from '#common/collections.js';
 import { SKIP } from './findings.js';
+import { memoized } from './memoized.js';
 import { isWholeBuilding, keyOf } from './words.js';
 
 const WHOLE_BUILDING = 'whole';
 
 /** Excel drops the leading zeros of a code or room number, and other programs add `.0`. */
-const numberKeyOf = (text) => keyOf(text).replace(/^0*(\d+)(\.0+)?$/, '$1');
-const roomKeyOf = (text) => numberKeyOf(keyOf(text).replace(/^(room|unit|no\.?|#)|(号室|号|室)$/g, ''));
+const numberKeyOf = memoized((text) => keyOf(text).replace(/^0*(\d+)(\.0+)?$/, '$1'));
+const roomKeyOf = memoized((text) =>
+  numberKeyOf(keyOf(text).replace(/^(room|unit|no\.?|#)|(号室|号|室)$/g, '')),
+);
 
 const only = (matches) => (matches?.length === 1 ? matches[0] : undefined);
 

@@ -1,4 +1,5 @@
 import { DAY, monthOf } from '#common/calendar.js';
+import { memoized } from './memoized.js';
 
 const ERAS = { 令和: 2018, 令: 2018, r: 2018, 平成: 1988, 平: 1988, h: 1988 };
 const NAMES = 'january february march april may june july august september october november december'.split(
@@ -49,16 +50,20 @@ const normalized = (text) =>
       (_, era, year) => ERAS[era] + (year === '元' ? 1 : Number(year)),
     );
 
-/** The month of a cell, or null if it is not certain. `stated` is the file's month, which gives 3月 its year. */
-export function readMonth(text, stated) {
+const monthIn = memoized((text) => {
   const plain = normalized(text)
     .replace(/^'|[ t]\d{1,2}:\d\d.*$| ?\(.\)$/g, '')
     .replace(/ ?度?分?$/, '');
-  if (stated && Number(/^(\d{1,2})月(\d{1,2}日)?$/.exec(plain)?.[1]) === Number(stated.slice(5)))
-    return stated;
   const { pattern, read } = SPELLINGS.find((candidate) => candidate.pattern.test(plain)) ?? {};
   const [year, month] = pattern ? read(...pattern.exec(plain).slice(1)).map(Number) : [];
   return year >= FIRST_YEAR && year <= LAST_YEAR && month >= 1 && month <= 12 ? monthOf(year, month) : null;
+});
+
+/** The month of a cell, or null if it is not certain. `stated` is the file's month, which gives 3月 its year. */
+export function readMonth(text, stated) {
+  const month = monthIn(text);
+  if (month || !stated) return month;
+  return /^\p{N}{1,2}月/u.test(text) && monthIn(`${stated.slice(0, 4)}年${text}`) === stated ? stated : null;
 }
 
 const MONTH_IN_TEXT = new RegExp(

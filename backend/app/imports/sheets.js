@@ -39,9 +39,8 @@ function readCsv(bytes) {
     relax_quotes: true,
     ltrim: true,
     to: MAX_IMPORT_ROWS + 1,
-    on_record: (cells) => cells.map(clean),
   });
-  return [{ name: '', rows, merges: [] }];
+  return [{ name: '', rows: rows.map((cells) => cells.map(clean)), merges: [] }];
 }
 
 /** The workbook with nothing compressed. No part unpacks past the size it states, so the limit holds. */

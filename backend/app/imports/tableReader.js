@@ -1,36 +1,32 @@
-import { unique } from '#common/collections.js';
 import { MAX_NAME, MAX_TITLE } from '#common/limits.js';
 import { directionOf } from '#common/reportTotals.js';
 import { formatYen, parseYen } from '#common/yen.js';
-import { askForMonth, NEITHER, readAmount, readCategory, statedDirection } from './cells.js';
+import { NEITHER, readAmount, readCategory, statedDirection } from './cells.js';
 import { SKIP } from './findings.js';
-import { monthsInTitle, readMonth } from './months.js';
+import { Placement } from './placement.js';
 import { readRows } from './rows.js';
 import { Totals } from './totals.js';
-import { isCategoryName, isDash, itemKeyOf, keyOf, meaningOf } from './words.js';
+import { isCategoryName, isDash, itemKeyOf, keyOf, looksLikeRoom, meaningOf } from './words.js';
 
 /** Reads a table's rows into `entries`, each `{at, property, month, line, refund}`. */
 export class TableReader {
   entries = [];
-  #titleMonths;
-  #title;
 
-  /** `table` is a sheet with its `header`, `layout` and `at`. `month` is the one given with the upload. */
-  constructor(table, { directory, findings, month }) {
-    Object.assign(this, { table, layout: table.layout, directory, findings, givenMonth: month });
+  /** `table` is a sheet with its `header`, `layout` and `at`. */
+  constructor(table, context) {
+    const { directory, findings } = context;
+    Object.assign(this, { table, layout: table.layout, directory, findings });
     this.totals = new Totals(table.layout);
-    const titles = [[table.name], ...table.rows.slice(0, table.header.index)];
-    this.#titleMonths = unique(titles.flatMap(monthsInTitle));
-    this.#title = { row: 0, property: directory.namedIn(titles.flat()) };
+    this.placement = new Placement(table, context);
     for (const row of readRows(table, table.layout, directory)) this.#readRow(row);
   }
 
   #readRow(row) {
-    if (row.isHeader) return this.findings.putAside(row.at, 'header');
+    if (row.isHeader) this.placement.noteHeadings();
     if (row.total) return this.#readTotal(row);
     if (!row.hasAmounts) return this.#readWords(row);
+    if (row.isHeader || this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
     const unlabelled = !(row.property || row.code || row.room || row.item);
-    if (this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
     if (unlabelled && this.#figuresOf(row).length > 0 && this.totals.areSums(this.#figuresOf(row)))
       return this.#readTotal(row);
 
@@ -40,8 +36,7 @@ export class TableReader {
       return;
     }
 
-    const property = this.#propertyOf(row);
-    const month = this.#monthOf(row);
+    const { property, month } = this.placement.of(row);
     const name = keyOf(row.property || row.code);
     this.totals.enter([`${name}\n${month}`, name, `\n\n${month}`]);
     if (property === SKIP || month === SKIP) {
@@ -68,52 +63,13 @@ export class TableReader {
   /** A row with no amount is a vacant room, a title for the rows below, a note, or a line that lost its amount. */
   #readWords(row) {
     const { at, cells, item, room } = row;
-    const { amounts } = this.layout;
-    if (room && !item) return;
-    const months = item ? [] : monthsInTitle(cells);
-    if (months.length > 0 && !row.month) this.#titleMonths = unique(months);
-    const lost =
-      item && (row.property || row.code || room) && !amounts.some(({ index }) => isDash(cells[index] ?? ''));
-    // Without a property column, any row of words may start another property's table.
-    if (!(item && room)) this.#title = { row: at.row, property: this.directory.namedIn(cells) };
-    if (lost && !this.findings.ask(at, { code: 'noAmount', options: [SKIP] })) return;
+    const named = row.property || row.code;
+    if (!item && room && (named || looksLikeRoom(room))) return;
+    const isLine = item && (named || room || meaningOf(itemKeyOf(item)));
+    if (!isLine) this.placement.noteWords(row);
+    const isNil = this.layout.amounts.some(({ index }) => isDash(cells[index] ?? ''));
+    if (isLine && !isNil && !this.findings.ask(at, { code: 'noAmount', options: [SKIP] })) return;
     this.findings.putAside(at, 'noAmount', { subject: cells.filter(Boolean).join(' ') });
-  }
-
-  #propertyOf({ at, property, code }) {
-    const { layout, directory, table } = this;
-    if (property || code) return directory.findProperty(at, property, code);
-    return layout.property === undefined && layout.code === undefined
-      ? (this.#title.property ??
-          directory.askForProperty(at, { code: 'noPropertyColumn', about: [table.name, this.#title.row] }))
-      : directory.askForProperty(at, { code: 'noProperty', about: [at] });
-  }
-
-  #monthOf({ at, month: monthText, date }) {
-    const { findings, layout } = this;
-    const months = this.givenMonth ? unique([...this.#titleMonths, this.givenMonth]) : this.#titleMonths;
-    const stated = months.length === 1 ? months[0] : undefined;
-    const text = monthText || date;
-    if (!text) {
-      if (stated) return stated;
-      if (layout.month !== undefined)
-        return askForMonth(findings, at, { code: 'blankMonth', options: [SKIP] });
-      const code = months.length > 1 ? 'manyMonths' : 'noMonth';
-      return askForMonth(findings, at, { code, subject: months.join(', '), about: [at.sheet, months] });
-    }
-    const month = readMonth(text, stated);
-    if (!month)
-      return askForMonth(findings, at, { code: 'month', subject: text, about: [text], options: [SKIP] });
-    // Rent for March is often paid in February.
-    if (date && stated && month !== stated)
-      return askForMonth(findings, at, {
-        code: 'otherMonth',
-        subject: month,
-        about: [month],
-        values: { stated },
-        options: [SKIP],
-      });
-    return month;
   }
 
   /** Where names are written once, a blank room beside income may be the room above or the whole building. */

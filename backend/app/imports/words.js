@@ -2,12 +2,14 @@
 import { CATEGORIES, LANGUAGES } from '#common/enums.js';
 import { foldText } from '#common/text.js';
 import { translator } from '../support/translate.js';
+import { memoized } from './memoized.js';
 
 /** The form in which words and names are compared. */
-export const keyOf = (text) =>
+export const keyOf = memoized((text) =>
   foldText(text)
     .replace(/[\s_・]|[.:。]$/g, '')
-    .replace(/[−‐‑–—―]/g, '-');
+    .replace(/[−‐‑–—―]/g, '-'),
+);
 
 const dictionary = (groups) =>
   new Map(
@@ -85,7 +87,7 @@ const TOTAL =
 export const AMOUNT_ROLES = ['amount', 'income', 'expense'];
 
 /** An item's name without its month or unit. Other words in brackets stay, as they can change its meaning. */
-export const itemKeyOf = (text) => keyOf(text).replace(YEN_UNIT, '').replace(MONTH_PART, '');
+export const itemKeyOf = memoized((text) => keyOf(text).replace(YEN_UNIT, '').replace(MONTH_PART, ''));
 
 /** A category, `neither`, `{income, expense}` for a word that goes either way, or undefined. */
 export const meaningOf = (itemKey) =>
@@ -93,14 +95,18 @@ export const meaningOf = (itemKey) =>
 
 export const isCategoryName = (text) => CATEGORY_NAMES.has(keyOf(text));
 export const isWholeBuilding = (text) => WHOLE_BUILDING.has(keyOf(text));
+export const looksLikeRoom = (text) =>
+  /^[a-z]?-?\d{1,4}[a-z]?(号室?)?$/.test(keyOf(text)) || isWholeBuilding(text);
 export const isDitto = (text) => /^(〃|同上|々|″|")$/.test(text);
 export const isDash = (text) => /^[¥￥\\\s]*[-−‐–—―ー－]+$/.test(text);
 export const isLargeUnit = (text) => /(^|[([【]|単位:?)(千|万|百万)円|inthousands/.test(keyOf(text));
 
 export const isNet = (text) => /差引|収支|^net/.test(keyOf(text));
 
-export const isTotal = (text) =>
-  /\s(計|(sub)?total)$/i.test(text) || TOTAL.test(keyOf(text).replace(/^[【[<(](.*)[】\]>)]$/, '$1'));
+export const isTotal = memoized(
+  (text) =>
+    /\s(計|(sub)?total)$/i.test(text) || TOTAL.test(keyOf(text).replace(/^[【[<(](.*)[】\]>)]$/, '$1')),
+);
 
 /** What a column with this heading holds. `items` is a column of amounts for the item that it names. */
 export function roleOf(heading) {

@@ -10,7 +10,7 @@ import { visible } from './visibility.js';
 export const PREVIEW_LIFE = DAY;
 
 const PROPERTIES_A_TURN = 200;
-const LINES_A_TURN = 1000;
+const LINES_A_TURN = 600;
 
 /** A report costs about as much as ten of its lines. */
 export const reportsInTurns = (reports) => inTurns(reports, LINES_A_TURN, ({ lineCount }) => lineCount + 10);

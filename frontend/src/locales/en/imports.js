@@ -12,7 +12,7 @@ export default {
   templateHint: 'An Excel file for {{month}} that lists your properties and rooms. Fill in the amounts.',
   templateName: 'Import template {{month}}',
 
-  preview: 'Check the import',
+  preview: 'Preview',
   sections: {
     problems: 'Problems {{number}}',
     reports: 'Reports {{number}}',

@@ -110,7 +110,7 @@ export function PreviewStep({ month, preview, onPreview, onSaved, onAnother }) {
       subtitle={preview.fileName}
       actions={[
         {
-          icon: 'file-replace-outline',
+          icon: 'folder-open-outline',
           label: t('imports.another'),
           onPress: onAnother,
           testID: 'import-another',
