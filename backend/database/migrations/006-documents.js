@@ -1,4 +1,4 @@
-import { PostgresIntrospector, sql } from 'kysely';
+import { sql } from 'kysely';
 import { OWNED } from '../schemaBuilder.js';
 
 const FILED = sql`"recalledAt" is null`;
@@ -18,7 +18,7 @@ const GRAM_INDEX = {
   ],
 };
 
-export async function up({ db, table, index }) {
+export async function up({ db, engine, table, index }) {
   // `year` is the year it is filed under. `openedAt` is when the side that received it first opened it.
   await table('documents', {
     ...OWNED,
@@ -83,6 +83,5 @@ export async function up({ db, table, index }) {
   await table('documentTexts', { number: 'int', searchText: 'text', text: 'text', grams: 'text' }, [
     'number',
   ]);
-  const engine = db.introspection instanceof PostgresIntrospector ? 'postgres' : 'sqlite';
   for (const statement of GRAM_INDEX[engine]) await sql.raw(statement).execute(db);
 }
