@@ -1,0 +1,35 @@
+import { themedStyles } from '../../hooks/useStyles';
+import { radius, space, TOUCH } from '../../styles/theme';
+
+const share = (flexGrow, flexBasis) => ({ flexGrow, flexShrink: 1, flexBasis, minWidth: 0 });
+
+export const useStyles = themedStyles(({ tones, textScale }) => ({
+  total: {
+    flexGrow: 1,
+    gap: 0,
+    borderRadius: radius.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  income: { backgroundColor: tones.green.fill },
+  expense: { backgroundColor: tones.amber.fill },
+  net: { backgroundColor: tones.blue.fill },
+
+  line: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  openLine: { paddingHorizontal: space.md, paddingBottom: space.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  headings: { paddingRight: space.md + TOUCH + space.sm },
+  direction: { width: 76 * textScale },
+  fieldHigh: { minHeight: TOUCH },
+  removal: { alignSelf: 'flex-end' },
+  category: share(3, 150 * textScale),
+  roomId: share(2, 120 * textScale),
+  amount: share(2, 150 * textScale),
+  label: share(3, 130 * textScale),
+  memo: share(5, 170 * textScale),
+
+  half: share(1, 240 * textScale),
+  panel: share(1, 380 * textScale),
+  controls: { justifyContent: 'flex-end' },
+  shrink: { flexShrink: 1 },
+}));
