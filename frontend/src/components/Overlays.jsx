@@ -1,4 +1,5 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useHostedQuestion } from '../contexts/DialogContext';
@@ -10,6 +11,19 @@ import { Row } from './Layout';
 import { Notice } from './Notice';
 import { useStyles } from './Overlays.styles';
 import { Text } from './Text';
+
+const DOUBLE_TAP = 400;
+
+/** Outlasts a dialog by a moment, so that the second tap of a double tap does not land on the page behind it. */
+function TapShield({ active }) {
+  const [shown, setShown] = useState(false);
+  if (active && !shown) setShown(true);
+  useEffect(() => {
+    const timer = !active && setTimeout(() => setShown(false), DOUBLE_TAP);
+    return () => clearTimeout(timer);
+  }, [active]);
+  return shown && <View style={StyleSheet.absoluteFill} />;
+}
 
 function Dialog({ title, message, facts, confirmLabel, danger, answer }) {
   const styles = useStyles();
@@ -64,6 +78,7 @@ export function Overlays() {
   const { top } = useSafeAreaInsets();
   return (
     <>
+      <TapShield active={Boolean(question)} />
       {question && <Dialog {...question} />}
       <Toast config={TOASTS} topOffset={top + 56 + space.sm} />
     </>

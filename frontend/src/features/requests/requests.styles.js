@@ -3,7 +3,6 @@ import { radius, space } from '../../styles/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  shielded: { pointerEvents: 'none' },
   shrink: { flexShrink: 1 },
   figure: { flexGrow: 1 },
   amount: {

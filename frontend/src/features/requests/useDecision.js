@@ -11,8 +11,6 @@ import { useDraft } from '../../hooks/useDraft';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useText } from '../../hooks/useText';
 
-const DOUBLE_TAP = 500;
-
 /** What a confirm dialog repeats about a request. */
 export const requestFacts = (t, request) => [
   [t('requests.title'), request.title],
@@ -20,17 +18,13 @@ export const requestFacts = (t, request) => [
   [t(`terms.requestAmount.${request.type}`), Number.isInteger(request.amount) && formatYen(request.amount)],
 ];
 
-/**
- * The owner's answer. `field` holds the props of the comment, which is kept as it is typed. `decide` checks, asks and
- * queues. While `shielded`, the page must ignore taps: the second of a double tap on the dialog would land on it.
- */
+/** The owner's answer. `field` holds the props of the comment, which is kept as it is typed. `decide` checks, asks and queues. */
 export function useDecision(request) {
   const { t } = useText();
   const confirm = useConfirm();
   const { outbox } = useOutbox();
   const [typed, setTyped] = useDraft(`decision:${request.id}`);
   const [error, setError] = useState(null);
-  const [shielded, setShielded] = useState(false);
   const inputRef = useRef(null);
   const deciding = useRef(false);
 
@@ -60,10 +54,8 @@ export function useDecision(request) {
       return;
     }
     deciding.current = true;
-    setShielded(true);
     await confirmAndQueue(checked.data).catch(() => showError({ message: t('requests.notStored') }));
     deciding.current = false;
-    setTimeout(() => setShielded(false), DOUBLE_TAP);
   }
 
   function onChange(text) {
@@ -71,5 +63,5 @@ export function useDecision(request) {
     setError(null);
   }
 
-  return { decide, shielded, field: { value: typed, onChange, error, inputRef } };
+  return { decide, field: { value: typed, onChange, error, inputRef } };
 }
