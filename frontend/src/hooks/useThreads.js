@@ -3,17 +3,15 @@ import { TRANSIENT } from '../config/queryClient';
 import { fetchThread, fetchThreads } from '../services/threads';
 import { usePagedQuery } from './usePagedQuery';
 
-const LIST = ['threads', 'list'];
-
 /** Most recently active first. */
 export const useThreads = (q = '') =>
   usePagedQuery({
-    queryKey: [...LIST, q],
+    queryKey: ['threads', 'list', q],
     fetchPage: (cursor) => fetchThreads({ q: q || undefined, cursor }),
     ...(q && { ...TRANSIENT, placeholderData: keepPreviousData }),
   });
 
-/** Starts from the list's copy, so that any listed thread opens at once, and offline. */
+/** Starts from a copy that the device already holds, so that the thread opens at once, and offline. */
 export function useThread(id) {
   const queryClient = useQueryClient();
   return useQuery({
@@ -21,8 +19,8 @@ export function useThread(id) {
     queryFn: () => fetchThread(id),
     initialData: () =>
       queryClient
-        .getQueriesData({ queryKey: LIST })
-        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+        .getQueriesData({ queryKey: ['threads'] })
+        .flatMap(([, data]) => data?.pages?.flatMap(({ items }) => items) ?? data ?? [])
         .find((thread) => thread.id === id),
     initialDataUpdatedAt: 0,
   });
