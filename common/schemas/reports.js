@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../enums.js';
 import { MAX_BULK_PUBLISH, MAX_NOTE, MAX_REPORT_LINES, MAX_TITLE } from '../limits.js';
-import { directionOf } from '../reportTotals.js';
+import { directionOf, DIRECTIONS } from '../reportTotals.js';
 import { attachment, day, id, line, month, optional, requiredText, text, yen } from './fields.js';
 
 export const reportLine = z
   .object({
     roomId: optional(id),
     category: z.enum(CATEGORIES),
-    direction: z.enum(['income', 'expense']).nullish(),
+    direction: z.enum(DIRECTIONS).nullish(),
     amount: yen,
     label: optional(line()),
     memo: optional(text(MAX_TITLE)),

@@ -1,6 +1,6 @@
 import { indexBy } from '#common/collections.js';
 import { formatDay, formatInstantDay, formatMonth } from '#common/format.js';
-import { directionOf } from '#common/reportTotals.js';
+import { directionOf, DIRECTIONS, FIGURES } from '#common/reportTotals.js';
 import { formatYen } from '#common/yen.js';
 import { translator } from '../support/translate.js';
 
@@ -55,7 +55,7 @@ export function layOutStatement(content) {
           .map(([name, value]) => [t(`statement.${name}`), value]),
       },
       {
-        columns: ['income', 'expense', 'net'].map((total) => ({ title: t(`terms.${total}`), right: true })),
+        columns: FIGURES.map((total) => ({ title: t(`terms.${total}`), right: true })),
         rows: [
           {
             bold: true,
@@ -64,7 +64,7 @@ export function layOutStatement(content) {
         ],
       },
       ...section('statement.reason', report.correctionReason),
-      ...['income', 'expense'].flatMap((direction) => [
+      ...DIRECTIONS.flatMap((direction) => [
         { heading: t(`terms.${direction}`) },
         lineTable(t, direction, content),
       ]),

@@ -33,6 +33,7 @@ export default {
   publishedBy: 'Published by {{name}}, {{time}}',
   retractedAt: 'Retracted on {{time}}',
   checkFields: 'Please check the marked fields.',
+  pdfGone: 'The attached PDF can no longer be used. Please remove it and attach it again.',
   leftUnsaved: 'Your changes are not saved yet. Open that report again on this device to carry on.',
 
   start: {

@@ -27,7 +27,8 @@ export default {
   lastSaved: '{{time}} {{name}}さんが保存',
   publishedBy: '{{time}} {{name}}さんが公開',
   retractedAt: '{{time}}に取り消しました',
-  checkFields: '赤く表示された項目をご確認ください。',
+  checkFields: '入力に誤りのある項目をご確認ください。',
+  pdfGone: '添付したPDFが使えなくなりました。いったん外して、添付し直してください。',
   leftUnsaved: '変更はまだ保存されていません。この端末で開き直すと続きから入力できます。',
 
   start: {
@@ -89,7 +90,7 @@ export default {
   correctHint: '訂正後の金額が、理由・変更点とともにすぐにオーナー様に表示されます。',
   reason: '訂正の理由',
   reasonHint: 'オーナー様に表示されます。',
-  retract: '取り消す',
+  retract: '報告を取り消す',
   retractTitle: '収支報告の取り消し',
   retractHint:
     'この月は「報告なし」に戻り、収支報告書もオーナー様の書類から削除されます。金額を直すだけの場合は、訂正をご利用ください。',

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FIGURES } from '#common/reportTotals.js';
 import { Group } from '../../components/Card';
 import { Checkbox } from '../../components/fields/Toggle';
 import { Icon } from '../../components/Icon';
@@ -9,7 +10,6 @@ import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { useStyles } from './Board.styles';
 import { StatusBadge } from './StatusBadge';
-import { TOTALS } from './Totals';
 
 export function BoardHeadings() {
   const styles = useStyles();
@@ -24,7 +24,7 @@ export function BoardHeadings() {
       {heading('board.property', styles.name)}
       {heading('board.owner', styles.owner)}
       {heading('board.filter', styles.status)}
-      {TOTALS.map((total) => heading(`terms.${total}`, styles.figure, 'right'))}
+      {FIGURES.map((total) => heading(`terms.${total}`, styles.figure, 'right'))}
     </Row>
   );
 }
@@ -43,7 +43,7 @@ function DeskCells({ name, code, ownerName, status, report }) {
       <Row style={styles.status}>
         <StatusBadge status={status} revision={report?.revision} />
       </Row>
-      {TOTALS.map((total) => (
+      {FIGURES.map((total) => (
         <View key={total} style={styles.figure}>
           {report && <Yen amount={report[total]} bold={total === 'net'} />}
         </View>

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { groupBy, indexBy } from '#common/collections.js';
-import { directionOf } from '#common/reportTotals.js';
+import { directionOf, DIRECTIONS } from '#common/reportTotals.js';
 import { isBlank } from '#common/text.js';
 import { Button } from '../../components/Button';
 import { Group, Section } from '../../components/Card';
@@ -105,7 +105,7 @@ export function LineList({ sheet: { rooms, quotations }, lines, errors, edit, on
         />
       )}
       <Row wrap>
-        {Object.keys(FIRST_CATEGORY).map((direction) => (
+        {DIRECTIONS.map((direction) => (
           <Button
             key={direction}
             grow={!desk}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { sumTotals } from '#common/reportTotals.js';
 import { groupDigits } from '#common/yen.js';
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/fields/Toggle';
@@ -9,7 +10,7 @@ import { useBoardDrafts } from '../../hooks/useBoard';
 import { useText } from '../../hooks/useText';
 import { publishDrafts } from '../../services/board';
 import { useStyles } from './Board.styles';
-import { totalFacts, TOTALS } from './Totals';
+import { totalFacts } from './Totals';
 
 /** Ticks are kept across searches, but `chosen` holds only drafts that match now, so nothing unseen is published. */
 export function useDraftSelection(filter) {
@@ -22,9 +23,6 @@ export function useDraftSelection(filter) {
   }
   return { drafts, chosen: drafts.filter(({ id }) => ids.has(id)), has: (id) => ids.has(id), set };
 }
-
-const sumOf = (reports) =>
-  Object.fromEntries(TOTALS.map((total) => [total, reports.reduce((sum, report) => sum + report[total], 0)]));
 
 export function PublishBar({ month, selection: { drafts, chosen, set } }) {
   const styles = useStyles();
@@ -41,7 +39,7 @@ export function PublishBar({ month, selection: { drafts, chosen, set } }) {
     const question = {
       title: counted('board.publishManyTitle', chosen),
       message: t('board.publishHint'),
-      facts: [[t('board.month'), text.month(month)], ...totalFacts(t, sumOf(chosen))],
+      facts: [[t('board.month'), text.month(month)], ...totalFacts(t, sumTotals(chosen))],
       confirmLabel: t('board.publish'),
     };
     if (await confirm(question)) publishing.mutate(chosen);

@@ -30,6 +30,7 @@ function RetractSheet({ report, name, onClose }) {
     <FormSheet
       title={t('board.retractTitle')}
       submitLabel={t('board.retract')}
+      danger
       onSave={retract}
       {...{ form, onClose }}
     >

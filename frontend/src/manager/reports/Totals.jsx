@@ -1,3 +1,4 @@
+import { FIGURES } from '#common/reportTotals.js';
 import { formatYen } from '#common/yen.js';
 import { Column, Row } from '../../components/Layout';
 import { Text, Yen } from '../../components/Text';
@@ -5,11 +6,9 @@ import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { useStyles } from './Editor.styles';
 
-export const TOTALS = ['income', 'expense', 'net'];
-
 /** For a confirm dialog. */
 export const totalFacts = (t, totals) =>
-  TOTALS.map((total) => [t(`terms.${total}`), formatYen(totals[total])]);
+  FIGURES.map((total) => [t(`terms.${total}`), formatYen(totals[total])]);
 
 export function Totals({ totals }) {
   const styles = useStyles();
@@ -17,7 +16,7 @@ export function Totals({ totals }) {
   const { desk } = useLayout();
   return (
     <Row wrap align="stretch">
-      {TOTALS.map((total) => (
+      {FIGURES.map((total) => (
         <Column key={total} style={[styles.total, styles[total]]}>
           <Text size="small" color="secondary">
             {t(`terms.${total}`)}

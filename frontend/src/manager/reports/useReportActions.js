@@ -44,7 +44,11 @@ export function useReportActions({ property, month, report }, typing, onFinished
       showSuccess(t(`board.done.${name}`));
       if (name !== 'save') onFinished();
     },
-    onError: (error) => error.temporary || error.fields || showError(error),
+    onError(error, { values }) {
+      // An upload kept with old typing may have been swept away, or be a colleague's from a draft that is gone.
+      if (error.status === 404 && values.pdf) showError({ message: t('board.pdfGone') });
+      else if (!error.temporary && !error.fields) showError(error);
+    },
     onSettled: () => void refresh('reports'),
   });
   const run = (name, work) => write.mutate({ name, work, values: typing.values });
