@@ -134,6 +134,12 @@ const ASKED = {
     11,
     '2025-03',
   ],
+  'a subtotal with only its property’s name': [
+    RENT_ROLL.with(6, RENT_ROLL[6].with(0, 'さくらハイツ').with(1, '')),
+    'maybeTotal',
+    7,
+    'isTotal',
+  ],
   'an unknown item': [changingFirst(ITEM, '家賃（未収）'), 'item', 2, 'rent'],
   'a similar name': [changing(PROPERTY, (name) => name.replace('髙', '高')), 'property', 9],
   'one blank name': [

@@ -27,8 +27,7 @@ export class TableReader {
     if (!row.hasAmounts) return this.#readWords(row);
     if (row.isHeader || this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
     const unlabelled = !(row.property || row.code || row.room || row.item);
-    if (unlabelled && this.#figuresOf(row).length > 0 && this.totals.areSums(this.#figuresOf(row)))
-      return this.#readTotal(row);
+    if (unlabelled && this.totals.areSums(this.#figuresOf(row))) return this.#readTotal(row);
 
     // A remittance below a company's lines belongs to no property, and needs none.
     if (!row.property && meaningOf(itemKeyOf(row.item)) === NEITHER) {
@@ -38,7 +37,12 @@ export class TableReader {
 
     const { property, month } = this.placement.of(row);
     const name = keyOf(row.property || row.code);
-    this.totals.enter([`${name}\n${month}`, name, `\n\n${month}`]);
+    const report = `${name}\n${month}`;
+    if (!row.room && !row.item && this.totals.areSums(this.#figuresOf(row), report)) {
+      const answer = this.findings.ask(row.at, { code: 'maybeTotal', options: ['isTotal', 'isLine'] });
+      if (answer !== 'isLine') return answer && this.#readTotal(row);
+    }
+    this.totals.enter([report, name, `\n\n${month}`]);
     if (property === SKIP || month === SKIP) {
       for (const { column, amount } of this.#figuresOf(row)) this.totals.add(column, amount);
       return this.findings.putAside(row.at, 'skippedRow', { subject: row.property || row.code });

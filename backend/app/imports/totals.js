@@ -57,11 +57,13 @@ export class Totals {
     for (const tally of this.#current) tally.add(column, amount, direction);
   }
 
-  /** True if figures with no label are the sums of the rows above. */
-  areSums = (figures) =>
-    this.#current.some(({ columns }) =>
-      figures.every(({ column, amount }) => columns.get(column)?.all === amount),
-    );
+  /** True if figures are the sums of the rows above, or of one `group` of them. */
+  areSums(figures, group) {
+    const tallies = group ? [this.#groups.get(group)] : this.#current;
+    const addUpIn = (tally) =>
+      figures.every(({ column, amount }) => tally?.columns.get(column)?.all === amount);
+    return figures.length > 0 && tallies.some(addUpIn);
+  }
 
   /** Notes a total row, whose `figures` are `{column, amount}`. It may come before the rows that it covers. */
   state(row, figures) {

@@ -47,6 +47,7 @@ export default {
       signs: 'Expenses are written as negative amounts ({{negative}} of {{all}}).',
       total:
         'The total under {{subject}} is {{stated}}, but the lines come to {{sum}}: a difference of {{difference}}.',
+      maybeTotal: 'This row equals the sum of its property’s rows above, so it may be a subtotal.',
       tooManyLines: '{{subject}} has more than {{limit}} lines in one month.',
     },
     aside: {

@@ -50,6 +50,8 @@ export default {
     allSheets: 'Read every sheet',
     minusIsCost: 'A minus marks an ordinary expense',
     minusIsRefund: 'A minus marks a refund',
+    isTotal: 'A subtotal; do not count it',
+    isLine: 'Amounts for the whole building',
     trustLines: 'The lines are right; ignore this total',
     ignore: 'Do not read this column',
     property: 'Property',

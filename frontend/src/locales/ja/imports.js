@@ -42,6 +42,8 @@ export default {
     allSheets: 'すべてのシートを読み込む',
     minusIsCost: 'マイナスは通常の支出',
     minusIsRefund: 'マイナスは返金',
+    isTotal: '小計（計上しない）',
+    isLine: '建物全体の明細として計上する',
     trustLines: '明細が正しい（この合計は使わない）',
     ignore: 'この列は読み込まない',
     property: '物件名',
