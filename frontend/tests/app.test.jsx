@@ -92,3 +92,21 @@ test.each(['owner', 'manager'])('every screen of the %s opens from its link', as
   await signOut();
   expect(getItem('sessionToken')).toBeNull();
 });
+
+test('an owner rejects a request and writes a message, and the chat shows both', async () => {
+  await signIn(company.emails.owner);
+  await follow('RequestDetail', 'requests/:requestId');
+  await type('decision-comment', '相見積もりをお願いします');
+  await press('request-reject');
+  await press('dialog-confirm');
+  await screen.findByText(/^Rejected by/);
+
+  await follow('Chat', 'chat');
+  await type('chat-input', 'よろしくお願いします');
+  await press('chat-send');
+  await screen.findByText('相見積もりをお願いします');
+  await screen.findByText('よろしくお願いします');
+  await screen.findByTestId('thumb-video');
+  await screen.findByTestId('document-card');
+  await signOut();
+});
