@@ -42,7 +42,7 @@ export function parseInput(schema, input) {
   return data;
 }
 
-const BY_STATUS = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type' };
+const BY_STATUS = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type', 416: 'malformed' };
 
 /** Turns anything thrown into a refusal, and logs what was not expected. */
 export function asRefusal(error, log) {
