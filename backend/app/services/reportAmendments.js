@@ -94,6 +94,6 @@ export const retractReport = (ctx, actor, id, { reason, version }) =>
       actor,
       statements.map((statement) => statement.id),
     );
-    announceChange(tx, report, 'reports', 'home', 'requests');
+    announceChange(tx, report, 'reports', 'home');
     return readReport(tx, actor, id);
   });
