@@ -1,5 +1,6 @@
 import { useUser } from '../contexts/SessionContext';
 import { useDocumentSync } from '../hooks/useDocuments';
+import { useLedgerIndex } from '../hooks/useLedger';
 import { useOwners } from '../hooks/useOwners';
 import { useProperties, useProperty } from '../hooks/useProperties';
 import { useRequests, useRequestSync } from '../hooks/useRequests';
@@ -15,6 +16,7 @@ function PropertyReserve({ id }) {
 function OwnerReserve() {
   useThreadOf();
   useRequestSync();
+  useLedgerIndex();
   const { data: properties = [] } = useProperties();
   return properties.slice(0, PROPERTIES_KEPT).map(({ id }) => <PropertyReserve key={id} id={id} />);
 }

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useText } from '../../hooks/useText';
 import { CategoryTable } from './CategoryTable';
 import { AmountRow, TextLink } from './Rows';
+import { roomName } from './scope';
 
 /** What the owner approved, beside all that the month's report bills for it. */
 function Approval({ request, billed }) {
@@ -44,7 +45,7 @@ export function LineTable({ parts, requests, withNames, ...table }) {
     );
 
   function renderLine({ line, property, report }, index) {
-    const room = property.rooms.find(({ id }) => id === line.roomId)?.label ?? t('terms.wholeBuilding');
+    const room = roomName(t, property, line.roomId);
     const request = requests?.get(line.requestId);
     return (
       <AmountRow
