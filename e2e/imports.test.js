@@ -29,10 +29,13 @@ for (const name of SAMPLE_STATEMENTS)
     await desk.sees(/¥315,000.*¥291,250.*¥23,750/, 'import-totals');
     await desk.sees(/さくらハイツ.*¥215,000.*¥41,250.*¥173,750/, 'import-report-0');
     await desk.sees(/メゾン髙橋.*¥100,000.*¥250,000.*-¥150,000/, 'import-report-1');
-    const saving = desk.page.waitForResponse(/commit$/);
+
     await desk.tap('import-save');
     await desk.sees('2 drafts saved');
-    await manager.post('/reports/publish', await (await saving).json());
+    await desk.tap('import-to-board');
+    await desk.tap('select-drafts');
+    await desk.tap('publish-selected');
+    await Promise.all([desk.page.waitForResponse(/reports\/publish$/), desk.confirm()]);
 
     const phone = await app.open(owner, { path: 'reports' });
     await phone.sees('¥23,750', 'report-net');

@@ -74,7 +74,7 @@ export default {
   draftExists: 'すでに下書きがあります',
   modes: { replace: '置き換える', add: '追加する' },
   modeHints: {
-    replace: 'ファイルにない明細は削除します。コメントとPDFは残ります。',
+    replace: 'ファイルにない明細は削除します。ご連絡欄とPDFは残ります。',
     add: '下書きの明細は残します。同じ明細を重ねて追加することはありません。',
   },
   effects: {
