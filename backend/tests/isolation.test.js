@@ -149,3 +149,14 @@ test('a removed manager and an unlinked owner lose sessions, sockets and links a
     assert.equal(await server.visitor.statusOf('GET', url), 401);
   }
 });
+
+test('signing in answers alike for a known and an unknown address, up to the 429', async () => {
+  async function answersFor(email) {
+    const answers = [await server.visitor.request('POST', '/auth/request-code', { email })];
+    const code = (await server.mailbox.takeCode(email)) === '000000' ? '111111' : '000000';
+    while (answers.at(-1).status !== 429)
+      answers.push(await server.visitor.request('POST', '/auth/verify', { email, code }));
+    return answers.map(({ status, body }) => [status, body.code]);
+  }
+  assert.deepEqual(await answersFor(rival.manager.email), await answersFor(anyEmail()));
+});

@@ -70,6 +70,14 @@ test('two servers on one PostgreSQL database', withPostgres, async (t) => {
     assert.equal(statuses.at(-1), 429);
   });
 
+  await t.test('so are guesses at an invite code', async () => {
+    const guesser = await deployment.signIn(first);
+    const guess = (server) =>
+      via(server, guesser).statusOf('POST', '/invitations/accept', { code: 'AAAAAAAA' });
+    for (let count = 0; count < 10; count++) assert.equal(await guess([first, second][count % 2]), 404);
+    assert.equal(await guess(first), 429);
+  });
+
   await t.test('signing out at one closes the socket at the other', async () => {
     const session = await deployment.signIn(first, owner.user.email);
     const closed = once(await via(second, session).openSocket(), 'close');
@@ -78,10 +86,11 @@ test('two servers on one PostgreSQL database', withPostgres, async (t) => {
   });
 
   await t.test('when listening is cut, clients are made to catch up and delivery resumes', async () => {
-    const closed = once(await ownerAtSecond.openSocket(), 'close');
+    const sockets = [await owner.openSocket(), await ownerAtSecond.openSocket()];
+    const closings = sockets.map((open) => once(open, 'close'));
     await cutListeners(deployment.variables.DATABASE_URL);
     const unheard = await sendMessage(manager, owner, { text: '切断中' });
-    assert.equal((await closed)[0], 1012);
+    for (const [code] of await Promise.all(closings)) assert.equal(code, 1012);
 
     const socket = await ownerAtSecond.openSocket();
     assert.deepEqual(missingFrom(await allMessages(ownerAtSecond, owner), [unheard]), []);

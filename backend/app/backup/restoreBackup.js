@@ -8,8 +8,7 @@ import tar from 'tar-stream';
 import { blame } from '../../config/blame.js';
 import { connect } from '../../database/connect.js';
 import { versionOf, VERSIONS } from '../../database/migrate.js';
-import { insertBulk } from '../models/bulkRows.js';
-import { hasRows } from '../models/rows.js';
+import { hasRows, insertRows } from '../models/rows.js';
 import { transact } from '../models/transaction.js';
 import { tablesAt } from './tables.js';
 
@@ -51,7 +50,7 @@ async function clearTables(tx, version) {
 async function restoreEntry(tx, dataDir, entry) {
   const { name } = entry.header;
   const table = TABLE_PART.exec(name)?.[1];
-  if (table) return insertBulk(tx, table, await json(entry).catch(unreadable));
+  if (table) return insertRows(tx, table, await json(entry).catch(unreadable));
   if (!STORED_FILE.test(name)) throw new Error(`The backup holds an unknown entry: ${JSON.stringify(name)}`);
   const target = path.join(dataDir, name);
   await fs.mkdir(path.dirname(target), { recursive: true });
