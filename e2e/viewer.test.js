@@ -66,10 +66,18 @@ test('the page that draws a PDF has neither the app’s storage nor a network', 
 
 test('an opened file is readable after a cold start with no network, and an unopened one waits', async () => {
   const [opened, unopened] = [await send(await makePdf('点検報告書')), await send(await makePdf('契約書'))];
-  const phone = await app.open(owner);
-  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
+  // As on a first visit, the service worker starts only after the PDF is shown.
+  const phone = await app.open(owner, { path: '../health' });
+  await phone.page.addInitScript(() => {
+    const { register } = ServiceWorkerContainer.prototype;
+    window.startWorker = (url) => register.call(navigator.serviceWorker, url);
+    ServiceWorkerContainer.prototype.register = async () => {};
+  });
   await phone.goTo(opened);
   await untilInked(phone);
+  await phone.page.evaluate(() => window.startWorker('/app/serviceWorker.js'));
+  const viewerPage = await phone.byId('pdf-frame').getAttribute('src');
+  await eventually(() => phone.page.evaluate(async (url) => Boolean(await caches.match(url)), viewerPage));
   await phone.page.waitForFunction((id) => JSON.stringify(localStorage).includes(id), unopened.split('/')[1]);
 
   await (await phone.context.newCDPSession(phone.page)).send('Network.clearBrowserCache');

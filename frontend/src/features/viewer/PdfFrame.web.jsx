@@ -3,6 +3,8 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 
 const PAGE = Asset.fromModule(require('../../../generated/viewer.html')).uri;
 
+const keepPage = () => fetch(PAGE).catch(() => {});
+
 export function PdfFrame({ ref, title, onMessage }) {
   const frame = useRef(null);
   useImperativeHandle(
@@ -10,6 +12,9 @@ export function PdfFrame({ ref, title, onMessage }) {
     () => ({ send: (text) => frame.current?.contentWindow.postMessage(text, '*') }),
     [],
   );
+
+  // On a first visit the page may load before the service worker runs, so it is asked for again to be kept.
+  useEffect(() => navigator.serviceWorker?.addEventListener('controllerchange', keepPage), []);
 
   useEffect(() => {
     const listener = ({ source, origin, data }) =>
