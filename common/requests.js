@@ -4,7 +4,8 @@ import { tokyoDay } from './calendar.js';
 export const isOverdue = ({ status, dueDate }, today = tokyoDay()) =>
   status === 'pending' && Boolean(dueDate) && dueDate < today;
 
-export const canReissue = ({ status }) => status === 'rejected' || status === 'withdrawn';
+export const canReissue = ({ status, replacedById }) =>
+  !replacedById && (status === 'rejected' || status === 'withdrawn');
 
 /** An owner is reminded of a request at most once a day. */
 export const wasRemindedOn = ({ history }, day) =>

@@ -48,3 +48,13 @@ test('a document comes back byte for byte after a restart', async () => {
   await server.restart();
   assert.deepEqual(await owner.download(`/documents/${documentId}/file`), bytes);
 });
+
+test('a replayed send leaves the list of threads as it was', async () => {
+  const [first, second] = [await server.addOwner(manager), await server.addOwner(manager)];
+  const send = { clientId: randomUUID(), text: '一' };
+  await sendMessage(first, first, send);
+  await sendMessage(second, second, { text: '二' });
+  const threads = await manager.all('/threads');
+  await sendMessage(first, first, send);
+  assert.deepEqual(await manager.all('/threads'), threads);
+});

@@ -250,3 +250,18 @@ test("an application is weighed against the room's rents", async () => {
   const { id } = await send({ type: 'occupancy_application', roomId: property.rooms[101].id, amount: 76000 });
   assert.deepEqual((await owner.get(`/requests/${id}/figures`)).room, { askingRent: 80000, lastRent: 78000 });
 });
+
+test('a request is sent again only once, even by two managers at the same time', async () => {
+  const { owner, property, send } = await setUp();
+  const { id: replacesId } = await manager.post(`/requests/${(await send()).id}/withdraw`);
+  const statuses = await Promise.all([1, 2].map(() => tryRequest(owner, property, { replacesId })));
+  assert.deepEqual(statuses.sort(), [200, 409]);
+});
+
+test('a request cannot name an archived room', async () => {
+  const { owner, property, send } = await setUp();
+  const roomId = property.rooms['101'].id;
+  await send({ roomId });
+  await manager.delete(`/rooms/${roomId}`);
+  assert.equal(await tryRequest(owner, property, { roomId }), 409);
+});

@@ -4,7 +4,7 @@ import { crc32 } from 'node:zlib';
 import { sql } from 'kysely';
 import { unique } from '#common/collections.js';
 import { foldText } from '#common/text.js';
-import { among, contains, updateRow } from './rows.js';
+import { among, contains, insertRow, updateRow } from './rows.js';
 
 const EXCERPT = { lead: 16, length: 70 };
 
@@ -19,20 +19,25 @@ function tokensOf(ownerId, grams) {
 }
 
 /** `text` must be in NFKC. The title is indexed with it, so that one look-up finds words spread over the two. */
-export async function insertText(tx, { id, ownerId, searchText: title }, text) {
+function textColumns({ ownerId, searchText: title }, text) {
   const searchText = foldText(text);
   const characters = [...`${title} ${searchText}`];
-  const { number } = await tx.db
+  return { searchText, text, grams: tokensOf(ownerId, [...characters, ...pairsOf(characters)]) };
+}
+
+export async function insertText(tx, document, text) {
+  const insert = tx.db
     .insertInto('documentTexts')
     .values({
       number: sql`(select coalesce(max(number), 0) + 1 from "documentTexts")`,
-      searchText,
-      text,
-      grams: tokensOf(ownerId, [...characters, ...pairsOf(characters)]),
+      ...textColumns(document, text),
     })
-    .returning('number')
-    .executeTakeFirstOrThrow();
-  await updateRow(tx, 'documents', id, { textNumber: number });
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('number');
+  // Another server may take the same number first.
+  let inserted;
+  while (!inserted) inserted = await insert.executeTakeFirst();
+  await updateRow(tx, 'documents', document.id, { textNumber: inserted.number });
 }
 
 export const deleteTexts = (tx, documentIds) =>
@@ -55,7 +60,11 @@ export async function reindexText(tx, document) {
     .where('number', '=', document.textNumber)
     .returning('text')
     .executeTakeFirst();
-  if (stored) await insertText(tx, document, stored.text);
+  if (stored)
+    await insertRow(tx, 'documentTexts', {
+      number: document.textNumber,
+      ...textColumns(document, stored.text),
+    });
 }
 
 const ownText = (columns) =>

@@ -14,6 +14,7 @@ import { fileAttachments } from './filing.js';
 import { noticeOfRequest } from './notices.js';
 import { lockOpenProperty } from './properties.js';
 import { recordEvent } from './requests.js';
+import { lockOpenRoom } from './rooms.js';
 import { appendMessages } from './timeline.js';
 
 /** Sorts after every due date. */
@@ -24,6 +25,7 @@ async function checkPlace(tx, actor, thread, { propertyId, roomId }) {
   if (!roomId) return;
   if (!(await hasRows(tx, 'rooms', { id: roomId, propertyId })))
     throw invalidField('roomId', 'roomOfProperty');
+  await lockOpenRoom(tx, actor, roomId);
 }
 
 /** Links the earlier request to the new one. Resolves to its photos and videos, which may be sent again. */

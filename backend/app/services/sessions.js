@@ -45,7 +45,11 @@ export const signOut = (ctx, { authId, sessionHash }) =>
 /** Parts a user from their sign-in, and ends its sessions and sockets. The user's records stay. */
 export async function detachSignIn(tx, { id, authId }) {
   if (!authId) return;
-  await tx.db.updateTable('users').set({ authId: null, pushToken: null }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('users')
+    .set({ authId: null, pushToken: null })
+    .where((eb) => eb.and({ id, authId }))
+    .execute();
   await deleteRows(tx, 'sessions', 'authId', authId);
   closeSockets(tx, authId);
 }

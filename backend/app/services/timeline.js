@@ -55,7 +55,7 @@ export async function appendMessages(tx, drafts) {
     announce(tx, thread, 'message.created', message);
     return message;
   });
-  await saveThreads(tx, unique(drafts.map(({ thread }) => thread)));
+  await saveThreads(tx, unique(drafts.filter((_, index) => messages[index]).map(({ thread }) => thread)));
   return messages;
 }
 

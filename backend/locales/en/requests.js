@@ -4,7 +4,7 @@ export default {
     request_approved: 'This request has already been approved',
     request_rejected: 'This request has already been rejected',
     request_reminded: 'The owner has already been reminded today.',
-    request_not_reissuable: 'Only a rejected or withdrawn request can be reissued.',
+    request_not_reissuable: 'Only a rejected or withdrawn request can be reissued, and only once.',
     client_id_used: 'This could not be recorded. Please try again.',
   },
   requestRecord: {

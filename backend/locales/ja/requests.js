@@ -4,7 +4,8 @@ export default {
     request_approved: 'この確認依頼はすでに承認されています',
     request_rejected: 'この確認依頼はすでに否認されています',
     request_reminded: '本日はすでにリマインドを送信しています。',
-    request_not_reissuable: '再依頼できるのは、否認または取り下げになった確認依頼のみです。',
+    request_not_reissuable:
+      '再依頼できるのは、否認または取り下げになった確認依頼のうち、まだ再依頼していないもののみです。',
     client_id_used: '記録できませんでした。もう一度お試しください。',
   },
   requestRecord: {

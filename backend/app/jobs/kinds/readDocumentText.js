@@ -1,6 +1,7 @@
 import { SECOND } from '#common/calendar.js';
 import { insertText } from '../../models/documentTexts.js';
-import { locking, transact } from '../../models/transaction.js';
+import { lockThreadOf } from '../../models/threads.js';
+import { transact } from '../../models/transaction.js';
 import { readPdfText } from '../../reading/pdfText.js';
 
 const LIMITS = { maxPages: 200, maxLength: 100_000, timeout: 30 * SECOND };
@@ -8,7 +9,7 @@ const LIMITS = { maxPages: 200, maxLength: 100_000, timeout: 30 * SECOND };
 const selectUnread = (ctx, id) =>
   ctx.db
     .selectFrom('documents')
-    .select(['id', 'ownerId', 'searchText', 'storageKey'])
+    .select(['id', 'companyId', 'ownerId', 'searchText', 'storageKey'])
     .where('id', '=', id)
     .where('textNumber', 'is', null)
     .where('recalledAt', 'is', null);
@@ -19,7 +20,8 @@ export async function run(ctx, { id }) {
   if (!text) return;
   await transact(ctx, async (tx) => {
     // It may have been renamed or recalled while it was being read.
-    const current = await locking(tx, selectUnread(tx, id)).executeTakeFirst();
+    await lockThreadOf(tx, document);
+    const current = await selectUnread(tx, id).executeTakeFirst();
     if (current) await insertText(tx, current, text);
   });
 }
