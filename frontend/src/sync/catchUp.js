@@ -1,5 +1,5 @@
 import { fetchThreads } from '../services/threads';
-import { backoff } from './backoff';
+import { backoff } from '#common/backoff.js';
 import { refetchWhere } from './refresher';
 
 /** This many of the most recently active threads are fetched unasked, to be readable offline. */

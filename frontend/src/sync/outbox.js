@@ -1,7 +1,7 @@
 import { nowInstant } from '#common/calendar.js';
 import { newClientId } from '../services/device/ids';
 import { exclusively } from '../services/device/tabs';
-import { backoff } from './backoff';
+import { backoff } from '#common/backoff.js';
 import { createStore } from './store';
 
 const FORMAT = 1;

@@ -1,4 +1,4 @@
-import { backoff } from './backoff';
+import { backoff } from '#common/backoff.js';
 
 const PING_EVERY = 25_000;
 const ANSWER_WITHIN = 10_000;
