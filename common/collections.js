@@ -12,6 +12,8 @@ export function groupBy(items, keyOf) {
 export const indexBy = (items, keyOf = (item) => item.id) =>
   new Map(items.map((item) => [keyOf(item), item]));
 
+export const idsOf = (items) => items.map(({ id }) => id);
+
 export const unique = (items) => [...new Set(items)];
 
 export const chunks = (items, size) =>

@@ -9,5 +9,5 @@ export const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn']
 
 export const BOARD_STATUSES = ['not_started', 'draft', 'published'];
 export const INCOME_CATEGORIES = ['rent', 'common_fee', 'parking', 'other_income'];
-export const EXPENSE_CATEGORIES = ['management_fee', 'repair', 'utilities', 'tax', 'other_expense'];
+const EXPENSE_CATEGORIES = ['management_fee', 'repair', 'utilities', 'tax', 'other_expense'];
 export const CATEGORIES = [...INCOME_CATEGORIES, ...EXPENSE_CATEGORIES];

@@ -1,9 +1,18 @@
 import { z } from 'zod';
 import { DOC_TYPES } from '#common/enums.js';
 import { documentChanges } from '#common/schemas/documents.js';
-import { byId, id, instant, listQuery, optional, requiredText, search } from '#common/schemas/fields.js';
-import { languageOf, PUBLIC } from '../app/http/access.js';
-import { asDownload } from '../app/http/download.js';
+import {
+  byId,
+  id,
+  instant,
+  listQuery,
+  optional,
+  requiredText,
+  search,
+  year,
+} from '#common/schemas/fields.js';
+import { languageOf } from '../app/http/access.js';
+import { BY_SIGNED_LINK, sendMadeFile } from '../app/http/download.js';
 import { ARCHIVE_PATH, linkToArchive, openArchive } from '../app/services/documentArchive.js';
 import { changeDocument, listFolders, markOpened, readDocument } from '../app/services/documents.js';
 import { listDocuments } from '../app/services/documentSearch.js';
@@ -14,10 +23,7 @@ const folder = z.object({
   ownerId: id.optional(),
   propertyId: id.optional(),
   docType: z.enum(DOC_TYPES).optional(),
-  year: z
-    .string()
-    .regex(/^\d{4}$/)
-    .optional(),
+  year: year.optional(),
 });
 const documentsQuery = listQuery.extend({ ...folder.shape, q: search, sha256: z.hash('sha256').optional() });
 const recallsQuery = listQuery.extend({ since: instant.optional() });
@@ -40,13 +46,8 @@ export default async function documentRoutes(app, { ctx }) {
   app.get('/documents/archive', { schema: { querystring: folder } }, (request) =>
     linkToArchive(ctx, request.actor, languageOf(request), request.query),
   );
-  app.get(
-    ARCHIVE_PATH,
-    { config: PUBLIC, schema: { querystring: z.object({ token: z.string() }) } },
-    async ({ query }, reply) => {
-      const archive = await openArchive(ctx, query.token);
-      return asDownload(reply, archive).send(archive.stream);
-    },
+  app.get(ARCHIVE_PATH, BY_SIGNED_LINK, async ({ query }, reply) =>
+    sendMadeFile(reply, await openArchive(ctx, query.token)),
   );
 
   app.get('/documents/:id', { schema: { params: byId } }, ({ actor, params }) =>

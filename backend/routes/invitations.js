@@ -1,9 +1,9 @@
 import { invitationAcceptance, newInvitation } from '#common/schemas/accounts.js';
-import { MANAGERS } from '../app/http/access.js';
+import { forManagers } from '../app/http/access.js';
 import { acceptInvitation, invite } from '../app/services/invitations.js';
 
 export default async function invitationRoutes(app, { ctx }) {
-  app.post('/invitations', { config: MANAGERS, schema: { body: newInvitation } }, ({ actor, body }) =>
+  app.post('/invitations', forManagers({ body: newInvitation }), ({ actor, body }) =>
     invite(ctx, actor, body),
   );
   app.post('/invitations/accept', { schema: { body: invitationAcceptance } }, ({ actor, body, ip }) =>

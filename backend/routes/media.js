@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { MEDIA_PURPOSES } from '#common/enums.js';
 import { byId, id } from '#common/schemas/fields.js';
-import { LINKED, PUBLIC } from '../app/http/access.js';
-import { asDownload } from '../app/http/download.js';
+import { LINKED } from '../app/http/access.js';
+import { BY_SIGNED_LINK, sendStoredFile } from '../app/http/download.js';
 import { withUploadedFile } from '../app/http/uploadedFile.js';
 import { FILE_PATH, linkToFile, openFileLink } from '../app/services/fileLinks.js';
 import { storeUpload } from '../app/services/uploads.js';
@@ -32,12 +32,7 @@ export default async function mediaRoutes(app, { ctx }) {
     linkToFile(ctx, actor, 'document', params.id),
   );
 
-  app.get(
-    FILE_PATH,
-    { config: PUBLIC, schema: { querystring: z.object({ token: z.string() }) } },
-    async ({ query }, reply) => {
-      const file = await openFileLink(ctx, query.token);
-      return asDownload(reply, file).sendFile(file.storageKey, { contentType: false, cacheControl: false });
-    },
+  app.get(FILE_PATH, BY_SIGNED_LINK, async ({ query }, reply) =>
+    sendStoredFile(reply, await openFileLink(ctx, query.token)),
   );
 }

@@ -1,23 +1,19 @@
 import { nameChange } from '#common/schemas/accounts.js';
 import { byId, listQuery, search } from '#common/schemas/fields.js';
-import { MANAGERS } from '../app/http/access.js';
+import { forManagers } from '../app/http/access.js';
 import { listOwners, readOwner, renameOwner, unlinkOwner } from '../app/services/owners.js';
 
 export default async function ownerRoutes(app, { ctx }) {
-  app.get(
-    '/owners',
-    { config: MANAGERS, schema: { querystring: listQuery.extend({ q: search }) } },
-    ({ actor, query }) => listOwners(ctx, actor, query),
+  app.get('/owners', forManagers({ querystring: listQuery.extend({ q: search }) }), ({ actor, query }) =>
+    listOwners(ctx, actor, query),
   );
-  app.get('/owners/:id', { config: MANAGERS, schema: { params: byId } }, ({ actor, params }) =>
+  app.get('/owners/:id', forManagers({ params: byId }), ({ actor, params }) =>
     readOwner(ctx, actor, params.id),
   );
-  app.patch(
-    '/owners/:id',
-    { config: MANAGERS, schema: { params: byId, body: nameChange } },
-    ({ actor, params, body }) => renameOwner(ctx, actor, params.id, body),
+  app.patch('/owners/:id', forManagers({ params: byId, body: nameChange }), ({ actor, params, body }) =>
+    renameOwner(ctx, actor, params.id, body),
   );
-  app.post('/owners/:id/unlink', { config: MANAGERS, schema: { params: byId } }, ({ actor, params }) =>
+  app.post('/owners/:id/unlink', forManagers({ params: byId }), ({ actor, params }) =>
     unlinkOwner(ctx, actor, params.id),
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { byId, listQuery, search } from '#common/schemas/fields.js';
 import { contractFields, newContract, newProperty, newRoom, roomFields } from '#common/schemas/properties.js';
-import { MANAGERS } from '../app/http/access.js';
+import { forManagers } from '../app/http/access.js';
 import { changeContract, createContract, removeContract } from '../app/services/contracts.js';
 import {
   changeProperty,
@@ -42,15 +42,13 @@ export default async function propertyRoutes(app, { ctx }) {
   app.get('/rooms/:id', { schema: { params: byId } }, ({ actor, params }) => readRoom(ctx, actor, params.id));
 
   for (const [name, { whole, fields, create, change, remove }] of Object.entries(EDITABLE)) {
-    app.post(`/${name}`, { config: MANAGERS, schema: { body: whole } }, ({ actor, body }) =>
-      create(ctx, actor, body),
-    );
+    app.post(`/${name}`, forManagers({ body: whole }), ({ actor, body }) => create(ctx, actor, body));
     app.patch(
       `/${name}/:id`,
-      { config: MANAGERS, schema: { params: byId, body: fields.partial() } },
+      forManagers({ params: byId, body: fields.partial() }),
       ({ actor, params, body }) => change(ctx, actor, params.id, body),
     );
-    app.delete(`/${name}/:id`, { config: MANAGERS, schema: { params: byId } }, ({ actor, params }) =>
+    app.delete(`/${name}/:id`, forManagers({ params: byId }), ({ actor, params }) =>
       remove(ctx, actor, params.id),
     );
   }

@@ -9,21 +9,19 @@ import {
   newReport,
   retraction,
 } from '#common/schemas/reports.js';
-import { MANAGERS } from '../app/http/access.js';
-import { asDownload } from '../app/http/download.js';
+import { forManagers } from '../app/http/access.js';
+import { sendStoredFile } from '../app/http/download.js';
+import { readReport } from '../app/services/readReport.js';
 import { correctReport, retractReport } from '../app/services/reportAmendments.js';
 import { listBoardDrafts, readBoard } from '../app/services/reportBoard.js';
 import { changeDraft, createDraft, deleteDraft, findDraftPdf } from '../app/services/reportDrafts.js';
 import { publishReport, publishReports } from '../app/services/reportPublishing.js';
-import { readReport } from '../app/services/reportRules.js';
 import { readWorksheet } from '../app/services/reportWorksheet.js';
 
 const boardFilter = z.object({ month, ownerId: id.optional(), q: search });
 const boardQuery = listQuery.extend({ ...boardFilter.shape, status: z.enum(BOARD_STATUSES).optional() });
 const worksheetQuery = z.object({ propertyId: id, month });
 const versionQuery = z.object({ version: z.coerce.number().pipe(asSeen.shape.version.unwrap()).optional() });
-
-const forManagers = (schema) => ({ config: MANAGERS, schema });
 
 export default async function reportRoutes(app, { ctx }) {
   app.get('/reports/board', forManagers({ querystring: boardQuery }), ({ actor, query }) =>
@@ -38,10 +36,9 @@ export default async function reportRoutes(app, { ctx }) {
   app.get('/reports/:id', { schema: { params: byId } }, ({ actor, params }) =>
     readReport(ctx, actor, params.id),
   );
-  app.get('/reports/:id/draft-pdf', forManagers({ params: byId }), async ({ actor, params }, reply) => {
-    const file = await findDraftPdf(ctx, actor, params.id);
-    return asDownload(reply, file).sendFile(file.storageKey, { contentType: false, cacheControl: false });
-  });
+  app.get('/reports/:id/draft-pdf', forManagers({ params: byId }), async ({ actor, params }, reply) =>
+    sendStoredFile(reply, await findDraftPdf(ctx, actor, params.id)),
+  );
 
   app.post('/reports', forManagers({ body: newReport }), ({ actor, body }) => createDraft(ctx, actor, body));
   app.put('/reports/:id', forManagers({ params: byId, body: draftChange }), ({ actor, params, body }) =>

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { REQUEST_STATUSES } from '#common/enums.js';
 import { byId, listQuery, search } from '#common/schemas/fields.js';
 import { newDecision, newRequest, withdrawal } from '#common/schemas/requests.js';
-import { languageOf, MANAGERS, OWNERS } from '../app/http/access.js';
-import { asDownload } from '../app/http/download.js';
+import { forManagers, languageOf, OWNERS } from '../app/http/access.js';
+import { sendMadeFile } from '../app/http/download.js';
 import { readRequestFigures } from '../app/services/requestFigures.js';
 import { countRequests, listRequests, readRequest } from '../app/services/requestLists.js';
 import { printRequest } from '../app/services/requestRecord.js';
@@ -24,12 +24,11 @@ export default async function requestRoutes(app, { ctx }) {
   );
   app.get('/requests/:id', one, ({ actor, params }) => readRequest(ctx, actor, params.id));
   app.get('/requests/:id/figures', one, ({ actor, params }) => readRequestFigures(ctx, actor, params.id));
-  app.get('/requests/:id/record', one, async (request, reply) => {
-    const file = await printRequest(ctx, request.actor, request.params.id, languageOf(request));
-    return asDownload(reply, file).send(file.bytes);
-  });
+  app.get('/requests/:id/record', one, async (request, reply) =>
+    sendMadeFile(reply, await printRequest(ctx, request.actor, request.params.id, languageOf(request))),
+  );
 
-  app.post('/requests', { config: MANAGERS, schema: { body: newRequest } }, ({ actor, body }) =>
+  app.post('/requests', forManagers({ body: newRequest }), ({ actor, body }) =>
     sendRequest(ctx, actor, body),
   );
   app.post(
@@ -39,10 +38,10 @@ export default async function requestRoutes(app, { ctx }) {
   );
   app.post(
     '/requests/:id/withdraw',
-    { config: MANAGERS, schema: { params: byId, body: withdrawal } },
+    forManagers({ params: byId, body: withdrawal }),
     ({ actor, params, body }) => withdrawRequest(ctx, actor, params.id, body),
   );
-  app.post('/requests/:id/remind', { config: MANAGERS, ...one }, ({ actor, params }) =>
+  app.post('/requests/:id/remind', forManagers({ params: byId }), ({ actor, params }) =>
     remindOfRequest(ctx, actor, params.id),
   );
 }

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { EXPORT_MIMES } from '#common/reportYear.js';
-import { id, month } from '#common/schemas/fields.js';
+import { id, month, year } from '#common/schemas/fields.js';
 import { languageOf } from '../app/http/access.js';
-import { asDownload } from '../app/http/download.js';
+import { sendMadeFile } from '../app/http/download.js';
 import { readLedgerIndex, readLedgerYear } from '../app/services/ledger.js';
 import { readSummary } from '../app/services/summaries.js';
 import { exportYear } from '../app/services/yearlyExport.js';
 
-const year = z.string().regex(/^(19|20|21)\d\d$/);
 const ofOwner = z.object({ ownerId: id.optional() });
 const scope = ofOwner.extend({ propertyId: id.optional(), roomId: id.optional() });
 const exportQuery = scope.extend({ year, format: z.enum(Object.keys(EXPORT_MIMES)) });
@@ -24,8 +23,7 @@ export default async function summaryRoutes(app, { ctx }) {
     { schema: { params: z.object({ year }), querystring: ofOwner.extend({ stamp: id.optional() }) } },
     ({ actor, params, query }) => readLedgerYear(ctx, actor, params.year, query),
   );
-  app.get('/reports/export', { schema: { querystring: exportQuery } }, async (request, reply) => {
-    const file = await exportYear(ctx, request.actor, languageOf(request), request.query);
-    return asDownload(reply, file).send(file.bytes);
-  });
+  app.get('/reports/export', { schema: { querystring: exportQuery } }, async (request, reply) =>
+    sendMadeFile(reply, await exportYear(ctx, request.actor, languageOf(request), request.query)),
+  );
 }

@@ -18,6 +18,13 @@ test('the API page lists exactly the routes that are served', () => {
   assert.deepEqual(documented.map(({ method, path }) => `${method} ${path}`).sort(), served.sort());
 });
 
+test('the OpenAPI description says which routes need no session', () => {
+  for (const { method, path, who } of documented) {
+    const { security } = paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];
+    assert.deepEqual(security, who === 'Anyone' ? [] : undefined, path);
+  }
+});
+
 test('each route admits those whom the page names, and nobody else', async () => {
   const manager = await server.addManager();
   const callers = [server.visitor, await server.signIn(), await server.addOwner(manager), manager];

@@ -50,6 +50,8 @@ export const yen = z.union([z.number(), z.string().max(40)]).transform((value, c
 
 export const unsignedYen = yen.refine((amount) => amount >= 0, 'negative');
 
+export const year = z.string().regex(/^(19|20|21)\d\d$/);
+
 export const month = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/, 'month');
 
 export const day = z.iso

@@ -5,9 +5,11 @@ import Negotiator from 'negotiator';
 
 /** A route's `config`. Without one, a route needs a session and takes any user. */
 export const PUBLIC = { access: 'public' };
-export const MANAGERS = { access: 'manager' };
 export const OWNERS = { access: 'owner' };
 export const LINKED = { access: 'linked' };
+
+/** The options of a manager's route. */
+export const forManagers = (schema) => ({ config: { access: 'manager' }, schema });
 
 const ALLOWS = {
   manager: ({ role }) => role === 'manager',

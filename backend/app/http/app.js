@@ -6,13 +6,13 @@ import fastifyStatic from '@fastify/static';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { HOUR, SECOND } from '#common/calendar.js';
 import { MAX_UPLOAD_BYTES, MB } from '#common/limits.js';
 import { createMessageSender } from '../services/sendMessage.js';
 import { logRequests } from '../support/log.js';
 import { guardAccess } from './access.js';
 import { answerErrors, errorAnswerer } from './errors.js';
+import { OPEN_API } from './openApi.js';
 import { secure } from './security.js';
 import { createSockets } from './socket.js';
 import { serveWebApp } from './webApp.js';
@@ -41,10 +41,7 @@ export async function buildApp(ctx) {
   await secure(app, ctx.settings);
   guardAccess(app, ctx);
 
-  await app.register(swagger, {
-    openapi: { info: { title: 'Owner Messaging', version: '1' } },
-    transform: jsonSchemaTransform,
-  });
+  await app.register(swagger, OPEN_API);
   // Below the threshold, compressing takes longer than it saves.
   await app.register(compress, {
     threshold: 32 * 1024,

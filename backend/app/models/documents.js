@@ -7,6 +7,9 @@ import { ownershipOf, visible } from './visibility.js';
 
 export const NEWEST_FIRST = { by: ['documents.createdAt', 'documents.id'], direction: 'desc' };
 
+/** What a document takes from the stored file that it is made of. */
+export const FILE_COLUMNS = ['fileName', 'storageKey', 'mime', 'sizeBytes', 'sha256'];
+
 const SHOWN = [
   'id',
   'companyId',

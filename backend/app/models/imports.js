@@ -1,9 +1,10 @@
-import { DAY } from '#common/calendar.js';
-import { groupBy, indexBy, pick, unique } from '#common/collections.js';
+import { DAY, instantIn } from '#common/calendar.js';
+import { groupBy, idsOf, indexBy, pick } from '#common/collections.js';
 import { newId } from '../support/ids.js';
+import { Refusal } from '../support/refusal.js';
 import { inTurns } from '../support/turns.js';
-import { NOT_RETRACTED } from './reportWrites.js';
-import { among, insertRows } from './rows.js';
+import { LINE_COLUMNS, reportKeyOf, selectReportsAt, withLines } from './reportWrites.js';
+import { among, upsertRows } from './rows.js';
 import { visible } from './visibility.js';
 
 /** How long a preview can be answered and committed. */
@@ -27,13 +28,7 @@ export async function readDirectory(ctx, actor) {
     const rooms = await ctx.db
       .selectFrom('rooms')
       .select(['id', 'propertyId', 'label'])
-      .where(
-        among(
-          ctx,
-          'propertyId',
-          batch.map(({ id }) => id),
-        ),
-      )
+      .where(among(ctx, 'propertyId', idsOf(batch)))
       .where('archivedAt', 'is', null)
       .orderBy('sortKey')
       .execute();
@@ -46,29 +41,14 @@ export async function readDirectory(ctx, actor) {
 
 /** The report with its `lines`, or undefined, for each `{propertyId, month}` that the caller may see. */
 export async function readSavedReports(ctx, places) {
-  const placeOf = ({ propertyId, month }) => `${propertyId} ${month}`;
-  const found = await ctx.db
-    .selectFrom('reports')
+  const found = await selectReportsAt(ctx, places)
     .select(['id', 'propertyId', 'month', 'status', 'version'])
-    .where(among(ctx, 'propertyId', unique(places.map(({ propertyId }) => propertyId))))
-    .where(among(ctx, 'month', unique(places.map(({ month }) => month))))
-    .where(NOT_RETRACTED)
     .execute();
-  const byPlace = indexBy(found, placeOf);
-  const reports = places.map((place) => byPlace.get(placeOf(place)));
-  const lines = await ctx.db
-    .selectFrom('reports')
-    .innerJoin('reportLines', (join) =>
-      join.onRef('reportId', '=', 'reports.id').onRef('reportLines.revision', '=', 'reports.revision'),
-    )
-    .select(['reportId', 'roomId', 'category', 'amount', 'label', 'memo', 'requestId'])
-    .where(
-      among(
-        ctx,
-        'reports.id',
-        reports.filter(Boolean).map(({ id }) => id),
-      ),
-    )
+  const byKey = indexBy(found, reportKeyOf);
+  const reports = places.map((place) => byKey.get(reportKeyOf(place)));
+  const lines = await withLines(ctx.db.selectFrom('reports'))
+    .select(['reportId', ...LINE_COLUMNS])
+    .where(among(ctx, 'reports.id', idsOf(reports.filter(Boolean))))
     .orderBy('position')
     .execute();
   const byReport = groupBy(lines, ({ reportId }) => reportId);
@@ -100,7 +80,7 @@ export const readStaged = async (ctx, importId, run) =>
   ).map((row) => ({ ...row, lines: JSON.parse(row.lines) }));
 
 export const rememberAnswers = (ctx, { companyId }, questions) =>
-  insertRows(
+  upsertRows(
     ctx,
     'importAnswers',
     questions.map(({ direction = null, answerName = null, ...question }) => ({
@@ -110,11 +90,12 @@ export const rememberAnswers = (ctx, { companyId }, questions) =>
       direction,
       answerName,
     })),
-    (query) =>
-      query.onConflict((conflict) =>
-        conflict.columns(['companyId', 'key']).doUpdateSet((eb) => ({
-          answer: eb.ref('excluded.answer'),
-          answerName: eb.ref('excluded.answerName'),
-        })),
-      ),
+    { key: ['companyId', 'key'], changing: ['answer', 'answerName'] },
   );
+
+export const findImport = (ctx, actor, id) =>
+  visible(ctx, actor, 'imports')
+    .selectAll()
+    .where('id', '=', id)
+    .where('createdAt', '>', instantIn(-PREVIEW_LIFE))
+    .executeTakeFirstOrThrow(() => new Refusal(404, 'import_gone'));

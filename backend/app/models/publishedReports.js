@@ -1,6 +1,6 @@
 // Reading what counts: the latest revision of each published report. A scope is `{ownerId?, propertyId?, roomId?}`.
 import { setImmediate } from 'node:timers/promises';
-import { chunks } from '#common/collections.js';
+import { chunks, idsOf } from '#common/collections.js';
 import { notFound } from '../support/refusal.js';
 import { among } from './rows.js';
 import { visible } from './visibility.js';
@@ -60,7 +60,7 @@ export const selectReportable = (ctx, actor, { ownerId, propertyId }) =>
 export async function readLinesOf(ctx, reports, shape) {
   const batches = [];
   for (const batch of chunks(reports, REPORTS_PER_READ)) {
-    const ids = batch.map(({ id }) => id);
+    const ids = idsOf(batch);
     batches.push(await shape(ctx.db.selectFrom('reportLines').where(among(ctx, 'reportId', ids))).execute());
     await setImmediate();
   }

@@ -1,10 +1,31 @@
 import { sql } from 'kysely';
+import { unique } from '#common/collections.js';
 import { categoriesOf, totalsOf } from '#common/reportTotals.js';
 import { DETAILS } from '#common/schemas/reports.js';
 import { among, insertRows } from './rows.js';
 
 /** Written as the unique index on property and month has it, so that the index is used. */
 export const NOT_RETRACTED = sql`reports.status <> 'retracted'`;
+
+export const LINE_COLUMNS = ['roomId', 'category', 'amount', 'label', 'memo', 'requestId'];
+
+export const reportKeyOf = ({ propertyId, month }) => `${propertyId} ${month}`;
+
+/** The drafts and published reports that may be at some `{propertyId, month}`. Match them up by `reportKeyOf`. */
+export const selectReportsAt = (ctx, places) =>
+  ctx.db
+    .selectFrom('reports')
+    .where(among(ctx, 'month', unique(places.map(({ month }) => month))))
+    .where(among(ctx, 'propertyId', unique(places.map(({ propertyId }) => propertyId))))
+    .where(NOT_RETRACTED);
+
+/** Joins to each report the lines of its latest revision. */
+export const withLines = (reports) =>
+  reports.innerJoin('reportLines', (join) =>
+    join
+      .onRef('reportLines.reportId', '=', 'reports.id')
+      .onRef('reportLines.revision', '=', 'reports.revision'),
+  );
 
 /** The columns of a report that follow from its content. A detail that is absent stays as in `before`. */
 export function contentColumns(content, before) {
@@ -39,7 +60,7 @@ export const insertLines = (tx, entries) =>
 export const readLines = (ctx, { id, revision }) =>
   ctx.db
     .selectFrom('reportLines')
-    .select(['roomId', 'category', 'amount', 'label', 'memo', 'requestId'])
+    .select(LINE_COLUMNS)
     .where('reportId', '=', id)
     .where('revision', '=', revision)
     .orderBy('position')

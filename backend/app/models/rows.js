@@ -31,16 +31,12 @@ export async function insertRows(ctx, table, rows, adjust = (query) => query) {
   return results.flat();
 }
 
-/** Inserts rows, or overwrites the `changing` columns of those whose id is already there. */
-export function upsertRows(
-  ctx,
-  table,
-  rows,
-  changing = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id'),
-) {
-  const changes = Object.fromEntries(changing.map((column) => [column, sql.ref(`excluded.${column}`)]));
+/** Inserts rows. Where a row's `key` is taken, overwrites the `changing` columns: by default, all the others. */
+export function upsertRows(ctx, table, rows, { key = ['id'], changing } = {}) {
+  const columns = changing ?? Object.keys(rows[0] ?? {}).filter((column) => !key.includes(column));
+  const changes = Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
   return insertRows(ctx, table, rows, (query) =>
-    query.onConflict((conflict) => conflict.column('id').doUpdateSet(changes)),
+    query.onConflict((conflict) => conflict.columns(key).doUpdateSet(changes)),
   );
 }
 

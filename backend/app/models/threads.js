@@ -48,7 +48,7 @@ export function nextStamp(thread) {
 const MOVING_COLUMNS = ['clock', 'lastMessageAt', 'readOwner', 'readManager', 'unreadOwner', 'unreadManager'];
 
 /** Writes back locked threads in one statement. */
-export const saveThreads = (tx, threads) => upsertRows(tx, 'threads', threads, MOVING_COLUMNS);
+export const saveThreads = (tx, threads) => upsertRows(tx, 'threads', threads, { changing: MOVING_COLUMNS });
 
 /** Counts what the other side sent after this side's marker, in a locked thread. */
 export async function recountUnread(tx, thread, role) {

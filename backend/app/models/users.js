@@ -2,7 +2,7 @@ import { nowInstant } from '#common/calendar.js';
 import { searchTextOf, sortKeyOf } from '#common/text.js';
 import { newId } from '../support/ids.js';
 import { notFound } from '../support/refusal.js';
-import { insertRow } from './rows.js';
+import { among, insertRow } from './rows.js';
 import { findVisible, visible } from './visibility.js';
 
 export const nameColumns = (displayName) => ({
@@ -48,3 +48,13 @@ export async function findOwner(ctx, actor, id, options) {
   if (user.role !== 'owner') throw notFound();
   return user;
 }
+
+/** The managers who can sign in, for any number of companies. */
+export const findManagers = (ctx, companyIds) =>
+  ctx.db
+    .selectFrom('users')
+    .select(['id', 'companyId'])
+    .where(among(ctx, 'companyId', companyIds))
+    .where('role', '=', 'manager')
+    .where('authId', 'is not', null)
+    .execute();

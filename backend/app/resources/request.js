@@ -1,3 +1,4 @@
+import { idsOf } from '#common/collections.js';
 import { isOverdue } from '#common/requests.js';
 
 const PRIVATE = { searchText: undefined, sortKey: undefined, closingClientId: undefined };
@@ -6,8 +7,8 @@ const PRIVATE = { searchText: undefined, sortKey: undefined, closingClientId: un
 export function requestResource(row) {
   const [documents, media, history] = [row.documents, row.media, row.history].map((json) => JSON.parse(json));
   return {
-    documentIds: documents.map(({ id }) => id),
-    mediaIds: media.map(({ id }) => id),
+    documentIds: idsOf(documents),
+    mediaIds: idsOf(media),
     overdue: isOverdue(row),
     ...row,
     ...PRIVATE,

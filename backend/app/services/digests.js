@@ -1,10 +1,10 @@
 import { DAY, instantIn, MINUTE, nowInstant } from '#common/calendar.js';
-import { unique } from '#common/collections.js';
+import { idsOf, unique } from '#common/collections.js';
 import { enqueue } from '../models/jobs.js';
-import { insertRows } from '../models/rows.js';
+import { upsertRows } from '../models/rows.js';
 import { SIDES } from '../models/threads.js';
 import { transact } from '../models/transaction.js';
-import { findManagers } from './notices.js';
+import { findManagers } from '../models/users.js';
 
 const LEFT_UNREAD = 30 * MINUTE;
 
@@ -44,7 +44,7 @@ function findNeglectedThreads(tx, role) {
 }
 
 const markCovered = (tx, role, threads) =>
-  insertRows(
+  upsertRows(
     tx,
     'digests',
     threads.map(({ id, lastMessageAt }) => ({
@@ -53,18 +53,13 @@ const markCovered = (tx, role, threads) =>
       upTo: lastMessageAt,
       sentAt: nowInstant(),
     })),
-    (query) =>
-      query.onConflict((conflict) =>
-        conflict
-          .columns(['threadId', 'role'])
-          .doUpdateSet(({ ref }) => ({ upTo: ref('excluded.upTo'), sentAt: ref('excluded.sentAt') })),
-      ),
+    { key: ['threadId', 'role'] },
   );
 
 async function readersOf(tx, role, threads) {
   if (role === 'owner') return threads.map(({ ownerId }) => ownerId);
   const managers = await findManagers(tx, unique(threads.map(({ companyId }) => companyId)));
-  return managers.map(({ id }) => id);
+  return idsOf(managers);
 }
 
 /** Queues one digest for each person with messages left unread. Sending a message does nothing towards it. */

@@ -118,7 +118,7 @@ function streamZip(ctx, t, entries) {
   return stream;
 }
 
-/** Resolves to `{fileName, mime, stream}`. The documents are looked up now, so a link outlives neither its session nor a recall. */
+/** Resolves to `{fileName, mime, bytes}`, with a stream for `bytes`. The documents are looked up now, so a link outlives neither its session nor a recall. */
 export async function openArchive(ctx, token) {
   const { sessionHash, language, filter, name } = readLink(ctx, ARCHIVE_PATH, token);
   const documents = await selectDocuments(ctx, await actorOfSession(ctx, sessionHash), filter)
@@ -127,5 +127,5 @@ export async function openArchive(ctx, token) {
     .orderBy('documents.id')
     .execute();
   const t = translator(language);
-  return { fileName: name, mime: 'application/zip', stream: streamZip(ctx, t, entriesOf(t, documents)) };
+  return { fileName: name, mime: 'application/zip', bytes: streamZip(ctx, t, entriesOf(t, documents)) };
 }

@@ -2,7 +2,7 @@ import { nowInstant, tokyoMonth } from '#common/calendar.js';
 import { indexBy, pick, unique } from '#common/collections.js';
 import { searchTextOf } from '#common/text.js';
 import { announceChange } from '../events/announce.js';
-import { recountFolders } from '../models/documents.js';
+import { FILE_COLUMNS, recountFolders } from '../models/documents.js';
 import { deleteTexts } from '../models/documentTexts.js';
 import { enqueue } from '../models/jobs.js';
 import { among, insertRows } from '../models/rows.js';
@@ -45,7 +45,7 @@ export async function fileDocuments(tx, sender, entries) {
     year: years[index],
     title: entry.title,
     searchText: searchTextOf(entry.title),
-    ...pick(entry.file, ['fileName', 'storageKey', 'mime', 'sizeBytes', 'sha256']),
+    ...pick(entry.file, FILE_COLUMNS),
     senderId: sender.id,
     senderRole: sender.role,
     senderName: sender.displayName,

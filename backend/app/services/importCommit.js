@@ -1,11 +1,10 @@
-import { indexBy, pick, unique } from '#common/collections.js';
+import { idsOf, indexBy, pick, unique } from '#common/collections.js';
 import { MAX_REPORT_LINES } from '#common/limits.js';
 import { compareLines } from '../imports/compareLines.js';
-import { listStaged, readSavedReports, readStaged, reportsInTurns } from '../models/imports.js';
+import { findImport, listStaged, readSavedReports, readStaged, reportsInTurns } from '../models/imports.js';
 import { among, updateRow } from '../models/rows.js';
 import { locking, transact } from '../models/transaction.js';
 import { Refusal } from '../support/refusal.js';
-import { findImport } from './importPreview.js';
 import { saveDrafts } from './reportDrafts.js';
 
 /** Those still under management, by id. An import only ever holds its own company's. */
@@ -23,7 +22,7 @@ async function lockProperties(tx, reports) {
 async function findRoomIds(tx, properties) {
   const query = tx.db.selectFrom('rooms').select('id');
   const rooms = await query.where(among(tx, 'propertyId', [...properties.keys()])).execute();
-  return new Set(rooms.map(({ id }) => id));
+  return new Set(idsOf(rooms));
 }
 
 /** The `lines` to save, or the `reason` why what has happened since the preview forbids it. */

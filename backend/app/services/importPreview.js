@@ -1,11 +1,11 @@
-import { instantIn, MINUTE, nowInstant } from '#common/calendar.js';
+import { MINUTE, nowInstant } from '#common/calendar.js';
 import { indexBy, pick } from '#common/collections.js';
 import { formatMonth } from '#common/format.js';
 import { totalsOf } from '#common/reportTotals.js';
 import { formatYen } from '#common/yen.js';
 import { compareLines } from '../imports/compareLines.js';
 import {
-  PREVIEW_LIFE,
+  findImport,
   readDirectory,
   readSavedReports,
   readStaged,
@@ -13,15 +13,13 @@ import {
   reportsInTurns,
 } from '../models/imports.js';
 import { insertRow, insertRows } from '../models/rows.js';
-import { visible } from '../models/visibility.js';
+import { limited } from '../storage/sizeLimits.js';
 import { newId } from '../support/ids.js';
 import { notFound, Refusal } from '../support/refusal.js';
 import { translator } from '../support/translate.js';
 import { forgetAnswers, readRememberedAnswers } from './importAnswers.js';
-import { limited } from './uploads.js';
 
 const READ = new URL('../imports/readStatement.js', import.meta.url);
-const TEMPLATE = new URL('../imports/writeTemplate.js', import.meta.url);
 const OUT_OF_ROOM = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
 async function readFile(ctx, actor, { path, month, answers, language }) {
@@ -129,13 +127,6 @@ export async function previewUpload(ctx, actor, { stream, fileName, month }, lan
   }
 }
 
-export const findImport = (ctx, actor, id) =>
-  visible(ctx, actor, 'imports')
-    .selectAll()
-    .where('id', '=', id)
-    .where('createdAt', '>', instantIn(-PREVIEW_LIFE))
-    .executeTakeFirstOrThrow(() => new Refusal(404, 'import_gone'));
-
 /** Reads the same file again with more answers, as a new preview. A null answer is withdrawn and forgotten. */
 export async function answerImport(ctx, actor, id, { answers: given, remember }, language) {
   const earlier = await findImport(ctx, actor, id);
@@ -185,13 +176,4 @@ export async function readImportedReport(ctx, actor, id, position) {
     lines: report.lines.map((line) => ({ ...shown(line), inDraft: !isNew.has(line) })),
     removed: removed.map(shown),
   };
-}
-
-export async function makeTemplate(ctx, actor, month, language) {
-  const bytes = await ctx.workers.run(TEMPLATE, {
-    properties: await readDirectory(ctx, actor),
-    month,
-    language,
-  });
-  return Buffer.from(bytes);
 }

@@ -7,11 +7,12 @@ import { totalsOf } from '#common/reportTotals.js';
 import { monthsOfYear } from '#common/reportYear.js';
 import { DETAILS } from '#common/schemas/reports.js';
 import { readLinesOf, selectPublished, selectReportable } from '../models/publishedReports.js';
+import { LINE_COLUMNS } from '../models/reportWrites.js';
 import { among } from '../models/rows.js';
 import { visible } from '../models/visibility.js';
 import { invalidField } from '../support/refusal.js';
 
-const LINE = ['reportId', 'revision', 'roomId', 'category', 'amount', 'label', 'memo', 'requestId'];
+const LINE = ['reportId', 'revision', ...LINE_COLUMNS];
 
 function oneOwner(actor, ownerId) {
   if (actor.role === 'manager' && !ownerId) throw invalidField('ownerId', 'required');

@@ -1,8 +1,9 @@
 // Queues emails in the transaction of the change that causes them. `noticeMail.js` writes and sends them.
 import { HOUR, nowInstant, shiftDay, tokyoDayStart } from '#common/calendar.js';
-import { chunks, groupBy, indexBy, unique } from '#common/collections.js';
+import { groupBy, indexBy, unique } from '#common/collections.js';
 import { enqueue } from '../models/jobs.js';
-import { among } from '../models/rows.js';
+import { among, insertRows } from '../models/rows.js';
+import { findManagers } from '../models/users.js';
 
 const requestNotice = (topic, userId, { id }, runAt) => ({
   payload: { topic, userId, requestId: id },
@@ -26,16 +27,6 @@ export const noticeOfRequest = (tx, request) =>
 
 export const noticeOfReminder = (tx, request) =>
   enqueue(tx, 'mailRequestNotice', [requestNotice('reminded', request.ownerId, request)]);
-
-/** The managers who can sign in, for any number of companies. */
-export const findManagers = (ctx, companyIds) =>
-  ctx.db
-    .selectFrom('users')
-    .select(['id', 'companyId'])
-    .where(among(ctx, 'companyId', companyIds))
-    .where('role', '=', 'manager')
-    .where('authId', 'is not', null)
-    .execute();
 
 /** Goes to the manager who asked, or to the whole office if that manager has left. */
 export async function noticeOfDecision(tx, request) {
@@ -61,18 +52,11 @@ async function untoldMonths(tx, months) {
     months,
     (month) => `${monthKey(month)}:${retractions.get(monthKey(month))?.length ?? 0}`,
   );
-
-  const untold = [];
-  for (const keys of chunks([...byKey.keys()].sort(), 1000)) {
-    const added = await tx.db
-      .insertInto('reportNotices')
-      .values(keys.map((key) => ({ key })))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('key')
-      .execute();
-    untold.push(...added.map(({ key }) => byKey.get(key)));
-  }
-  return untold;
+  const rows = [...byKey.keys()].sort().map((key) => ({ key }));
+  const added = await insertRows(tx, 'reportNotices', rows, (query) =>
+    query.onConflict((conflict) => conflict.doNothing()).returning('key'),
+  );
+  return added.map(({ key }) => byKey.get(key));
 }
 
 /** One email for each owner and month, however many reports it has and whether or not they are published together. */

@@ -8,6 +8,7 @@ import { visible } from '../models/visibility.js';
 import { personResource } from '../resources/user.js';
 import { notFound } from '../support/refusal.js';
 import { voidInvitations } from './invitations.js';
+import { announceName } from './profile.js';
 import { detachSignIn } from './sessions.js';
 
 const selectOwners = (ctx, actor) =>
@@ -42,7 +43,7 @@ export const renameOwner = (ctx, actor, id, { displayName }) =>
   transact(ctx, async (tx) => {
     await findOwner(tx, actor, id);
     updateSockets(tx, await updateRow(tx, 'users', id, nameColumns(displayName)));
-    announceChange(tx, { companyId: actor.companyId, ownerId: id }, 'owners', 'threads', 'properties', 'me');
+    announceName(tx, actor, id);
     return readOwner(tx, actor, id);
   });
 

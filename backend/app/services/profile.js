@@ -8,6 +8,20 @@ import { detachSignIn } from './sessions.js';
 
 const asFlag = ([key, value]) => [key, typeof value === 'boolean' ? Number(value) : value];
 
+/** A person's name appears in all of these. */
+export const announceName = (tx, { companyId }, ownerId) =>
+  announceChange(
+    tx,
+    { companyId, ownerId },
+    'me',
+    'owners',
+    'colleagues',
+    'threads',
+    'properties',
+    'requests',
+    'reports',
+  );
+
 export const changeProfile = (ctx, actor, changes) =>
   transact(ctx, async (tx) => {
     const columns = {
@@ -16,8 +30,7 @@ export const changeProfile = (ctx, actor, changes) =>
     };
     const user = await updateRow(tx, 'users', actor.id, columns);
     updateSockets(tx, user);
-    if (changes.displayName)
-      announceChange(tx, { companyId: actor.companyId }, 'owners', 'colleagues', 'threads');
+    if (changes.displayName) announceName(tx, actor, actor.id);
     return accountResource({ ...actor, ...user });
   });
 

@@ -1,4 +1,4 @@
-import { groupBy } from '#common/collections.js';
+import { groupBy, idsOf } from '#common/collections.js';
 import { compareText } from '#common/text.js';
 import { announceChange } from '../events/announce.js';
 import { readPage } from '../models/pages.js';
@@ -23,13 +23,7 @@ async function detachFromReports(tx, documents) {
         documents.map(({ reportId }) => reportId),
       ),
     )
-    .where(
-      among(
-        tx,
-        'pdfDocumentId',
-        documents.map(({ id }) => id),
-      ),
-    )
+    .where(among(tx, 'pdfDocumentId', idsOf(documents)))
     .returning(['companyId', 'ownerId'])
     .execute();
   for (const report of reports) announceChange(tx, report, 'reports');
@@ -37,10 +31,7 @@ async function detachFromReports(tx, documents) {
 
 async function recallFromOwner(tx, actor, documents) {
   const thread = await lockThreadOf(tx, documents[0]);
-  const recalled = await unfileDocuments(
-    tx,
-    documents.map(({ id }) => id),
-  );
+  const recalled = await unfileDocuments(tx, idsOf(documents));
   const cameWith = (source) => recalled.filter((document) => document[source]);
   const [inChat, inRequests, inReports] = ['messageId', 'requestId', 'reportId'].map(cameWith);
 

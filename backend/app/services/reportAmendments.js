@@ -1,6 +1,6 @@
 // A published report is never edited in place: it is corrected by a new revision, or retracted.
 import { nowInstant } from '#common/calendar.js';
-import { pick } from '#common/collections.js';
+import { idsOf, pick } from '#common/collections.js';
 import { DETAILS } from '#common/schemas/reports.js';
 import { announceChange } from '../events/announce.js';
 import { contentColumns, insertLines, readLines } from '../models/reportWrites.js';
@@ -9,9 +9,11 @@ import { lockThreadOf } from '../models/threads.js';
 import { transact } from '../models/transaction.js';
 import { findVisible } from '../models/visibility.js';
 import { reportRecord } from '../resources/reportRecord.js';
+import { readReport } from './readReport.js';
 import { recallDocuments } from './recall.js';
 import { releaseReports } from './reportPublishing.js';
-import { checkReferences, claimStatement, expectState, readReport } from './reportRules.js';
+import { checkReferences, expectState } from './reportRules.js';
+import { claimStatement } from './statements.js';
 
 /** Takes the owner's thread and the property first, as recalls and room changes do. */
 async function lockReport(tx, actor, id) {
@@ -89,11 +91,7 @@ export const retractReport = (ctx, actor, id, { reason, version }) =>
       .where('revision', '=', report.revision)
       .execute();
     const statements = await tx.db.selectFrom('documents').select('id').where('reportId', '=', id).execute();
-    await recallDocuments(
-      tx,
-      actor,
-      statements.map((statement) => statement.id),
-    );
+    await recallDocuments(tx, actor, idsOf(statements));
     announceChange(tx, report, 'reports', 'home');
     return readReport(tx, actor, id);
   });

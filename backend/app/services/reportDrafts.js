@@ -1,17 +1,17 @@
 import { nowInstant } from '#common/calendar.js';
-import { indexBy, unique } from '#common/collections.js';
+import { idsOf, indexBy, unique } from '#common/collections.js';
 import { announceChange } from '../events/announce.js';
 import { lockAllVisible } from '../models/lockAll.js';
-import { contentColumns, insertLines, NOT_RETRACTED } from '../models/reportWrites.js';
+import { contentColumns, insertLines, reportKeyOf, selectReportsAt } from '../models/reportWrites.js';
 import { among, deleteRows, hasRows, upsertRows } from '../models/rows.js';
 import { locking, transact } from '../models/transaction.js';
 import { findVisible, ownershipOf } from '../models/visibility.js';
 import { newId } from '../support/ids.js';
 import { notFound, Refusal } from '../support/refusal.js';
 import { lockOpenProperty } from './properties.js';
-import { checkReferences, claimStatement, expectState, readReport } from './reportRules.js';
-
-const placeOf = ({ propertyId, month }) => `${propertyId} ${month}`;
+import { readReport } from './readReport.js';
+import { checkReferences, expectState } from './reportRules.js';
+import { claimStatement } from './statements.js';
 
 /** Leaves out the owner, who must not learn that a draft exists. */
 const announceDrafts = (tx, { companyId }) => announceChange(tx, { companyId }, 'reports');
@@ -20,14 +20,8 @@ const announceDrafts = (tx, { companyId }) => announceChange(tx, { companyId }, 
 async function lockReportsAt(tx, actor, places) {
   const propertyIds = unique(places.map(({ propertyId }) => propertyId));
   await lockAllVisible(tx, actor, 'properties', propertyIds);
-  const reports = tx.db
-    .selectFrom('reports')
-    .selectAll()
-    .where(among(tx, 'month', unique(places.map(({ month }) => month))))
-    .where(among(tx, 'propertyId', propertyIds))
-    .where(NOT_RETRACTED)
-    .orderBy('id');
-  return indexBy(await locking(tx, reports).execute(), placeOf);
+  const reports = selectReportsAt(tx, places).selectAll().orderBy('id');
+  return indexBy(await locking(tx, reports).execute(), reportKeyOf);
 }
 
 async function draftPdfOf(tx, actor, pdf, kept = null) {
@@ -53,7 +47,7 @@ export async function saveDrafts(tx, actor, drafts) {
 
   const updatedAt = nowInstant();
   for (const entry of entries) {
-    const before = existing.get(placeOf(entry));
+    const before = existing.get(reportKeyOf(entry));
     if (before) expectState(before, 'draft');
     entry.report = {
       id: before?.id ?? newId(),
@@ -73,13 +67,7 @@ export async function saveDrafts(tx, actor, drafts) {
   const reports = entries.map(({ report }) => report);
   await tx.db
     .deleteFrom('reportLines')
-    .where(
-      among(
-        tx,
-        'reportId',
-        reports.map(({ id }) => id),
-      ),
-    )
+    .where(among(tx, 'reportId', idsOf(reports)))
     .execute();
   await upsertRows(tx, 'reports', reports);
   await insertLines(tx, entries);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { nowInstant } from '#common/calendar.js';
-import { unique } from '#common/collections.js';
+import { idsOf, unique } from '#common/collections.js';
 import { announce } from '../events/announce.js';
 import { lockAllVisible } from '../models/lockAll.js';
 import { insertRevisions } from '../models/reportWrites.js';
@@ -8,7 +8,8 @@ import { among } from '../models/rows.js';
 import { transact } from '../models/transaction.js';
 import { HEAD, reportHead } from '../resources/reportRecord.js';
 import { noticeOfReports } from './notices.js';
-import { expectState, readReport } from './reportRules.js';
+import { readReport } from './readReport.js';
+import { expectState } from './reportRules.js';
 import { fileStatements, queueStatements } from './statements.js';
 
 /**
@@ -17,12 +18,7 @@ import { fileStatements, queueStatements } from './statements.js';
  */
 export async function releaseReports(tx, actor, reports, { clientId, corrected = false } = {}) {
   const attached = reports.filter(({ pdf }) => pdf);
-  await insertRevisions(
-    tx,
-    actor,
-    reports.map(({ id }) => id),
-    clientId,
-  );
+  await insertRevisions(tx, actor, idsOf(reports), clientId);
   const documents = await fileStatements(
     tx,
     actor,

@@ -1,16 +1,7 @@
 // What every write to a report checks.
-import { indexBy, pick, unique } from '#common/collections.js';
-import { readLines } from '../models/reportWrites.js';
+import { indexBy, unique } from '#common/collections.js';
 import { among } from '../models/rows.js';
-import { findVisible } from '../models/visibility.js';
-import { reportRecord } from '../resources/reportRecord.js';
 import { invalidInput, Refusal } from '../support/refusal.js';
-import { claimUploads } from './attachments.js';
-
-export async function readReport(ctx, actor, id) {
-  const report = await findVisible(ctx, actor, 'reports', id);
-  return reportRecord(report, await readLines(ctx, report));
-}
 
 /** Refuses unless a locked report has `status`, and `version` if the sender gave one. */
 export function expectState(report, status, version = report.version) {
@@ -46,10 +37,4 @@ export async function checkReferences(tx, entries) {
       });
   }
   if (issues.length > 0) throw invalidInput(issues);
-}
-
-/** An attachment with its stored `file`, which lets any colleague publish it. */
-export async function claimStatement(tx, actor, { mediaId, title }) {
-  const [upload] = await claimUploads(tx, actor, [mediaId], ['document']);
-  return { mediaId, title, file: pick(upload, ['fileName', 'storageKey', 'mime', 'sizeBytes', 'sha256']) };
 }

@@ -1,19 +1,13 @@
-import { shiftMonth, tokyoDay, tokyoMonth } from '#common/calendar.js';
+import { monthsEndingAt, tokyoDay, tokyoMonth } from '#common/calendar.js';
+import { sumAmounts, sumTotals } from '#common/reportTotals.js';
+import { selectPublished } from '../models/publishedReports.js';
+import { withLines } from '../models/reportWrites.js';
 import { findVisible, visible } from '../models/visibility.js';
 
-const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
-
-const publishedReports = (ctx, actor, { ownerId, propertyId }) =>
-  visible(ctx, actor, 'reports', ownerId)
-    .where('reports.propertyId', '=', propertyId)
-    .where('reports.status', '=', 'published');
-
-/** Over the last 12 months, as far as they are published. Null if there are none. */
+/** Over the last 12 months, as far as they are published; the current one seldom is. Null if there are none. */
 async function recentResults(ctx, actor, request) {
-  const reports = await publishedReports(ctx, actor, request)
+  const reports = await selectPublished(ctx, actor, request, monthsEndingAt(tokyoMonth(), 13))
     .select(['income', 'expense', 'categories'])
-    .where('month', '>=', shiftMonth(tokyoMonth(), -12))
-    .where('month', '<=', tokyoMonth())
     .orderBy('month', 'desc')
     .limit(12)
     .execute();
@@ -21,8 +15,8 @@ async function recentResults(ctx, actor, request) {
   const categories = reports.flatMap((report) => JSON.parse(report.categories));
   return {
     months: reports.length,
-    averageNet: Math.round(sum(reports.map(({ income, expense }) => income - expense)) / reports.length),
-    repairs: sum(categories.filter(({ category }) => category === 'repair').map(({ amount }) => amount)),
+    averageNet: Math.round(sumTotals(reports).net / reports.length),
+    repairs: sumAmounts(categories.filter(({ category }) => category === 'repair')),
   };
 }
 
@@ -40,12 +34,7 @@ async function roomRents(ctx, actor, { roomId, createdAt }) {
 }
 
 const billedLines = (ctx, actor, request) =>
-  publishedReports(ctx, actor, request)
-    .innerJoin('reportLines', (join) =>
-      join
-        .onRef('reportLines.reportId', '=', 'reports.id')
-        .onRef('reportLines.revision', '=', 'reports.revision'),
-    )
+  withLines(selectPublished(ctx, actor, request))
     .select(['reports.month', 'reportLines.position', 'reportLines.label', 'reportLines.amount'])
     .where('reportLines.requestId', '=', request.id)
     .orderBy('reports.month')

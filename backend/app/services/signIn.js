@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { DAY, instantIn, MINUTE, nowInstant } from '#common/calendar.js';
 import { countTry, forgetTries } from '../models/rateCounters.js';
-import { updateRow } from '../models/rows.js';
+import { updateRow, upsertRows } from '../models/rows.js';
 import { transact } from '../models/transaction.js';
 import { findAccount, insertUser, lockSignIn } from '../models/users.js';
 import { accountResource } from '../resources/user.js';
@@ -23,12 +23,8 @@ export async function sendCode(ctx, { email }, { ip, language }) {
   await countTry(ctx, `codes-from:${ip}`, PER_ADDRESS);
   await countTry(ctx, `codes:${email}`, CODES_PER_EMAIL);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const stored = { codeHash: hashCode(ctx, email, code), expiresAt: instantIn(CODE_MINUTES * MINUTE) };
-  await ctx.db
-    .insertInto('signInCodes')
-    .values({ email, ...stored })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(stored))
-    .execute();
+  const stored = { email, codeHash: hashCode(ctx, email, code), expiresAt: instantIn(CODE_MINUTES * MINUTE) };
+  await upsertRows(ctx, 'signInCodes', [stored], { key: ['email'] });
 
   const t = translator((await findAccount(ctx, email))?.language ?? language);
   await ctx.mailer

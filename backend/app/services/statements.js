@@ -1,8 +1,9 @@
 // A statement is a published report's PDF: the one that the manager attached, or else one drawn here.
 import { instantIn, SECOND } from '#common/calendar.js';
-import { chunks, pick } from '#common/collections.js';
+import { chunks, idsOf, pick } from '#common/collections.js';
 import { savedName } from '#common/files.js';
 import { announceChange } from '../events/announce.js';
+import { FILE_COLUMNS } from '../models/documents.js';
 import { enqueue } from '../models/jobs.js';
 import { linkStatements, readLines } from '../models/reportWrites.js';
 import { lockThreadOf } from '../models/threads.js';
@@ -10,10 +11,17 @@ import { transact } from '../models/transaction.js';
 import { ownershipOf } from '../models/visibility.js';
 import { renderPdf } from '../printing/pdf.js';
 import { layOutStatement } from '../printing/statement.js';
+import { claimUploads } from './attachments.js';
 import { fileDocuments } from './filing.js';
 
 const STATEMENTS_PER_JOB = 10;
 const PDF = 'application/pdf';
+
+/** An attachment with its stored `file`, which lets any colleague publish it. */
+export async function claimStatement(tx, actor, { mediaId, title }) {
+  const [upload] = await claimUploads(tx, actor, [mediaId], ['document']);
+  return { mediaId, title, file: pick(upload, FILE_COLUMNS) };
+}
 
 /** Files each `{report, title, file}` under its property's Statements, as that report's PDF. */
 export async function fileStatements(tx, sender, entries) {
@@ -42,7 +50,7 @@ export const queueStatements = (tx, actor, reports) =>
     tx,
     'drawStatements',
     chunks(reports, STATEMENTS_PER_JOB).map((group, index) => ({
-      payload: { sender: pick(actor, ['id', 'role', 'displayName']), ids: group.map(({ id }) => id) },
+      payload: { sender: pick(actor, ['id', 'role', 'displayName']), ids: idsOf(group) },
       runAt: instantIn(index * SECOND),
     })),
   );

@@ -1,4 +1,4 @@
-import { unique } from '#common/collections.js';
+import { idsOf, unique } from '#common/collections.js';
 import { announce } from '../events/announce.js';
 import { among, insertRows, updateRow } from '../models/rows.js';
 import { nextStamp, recountUnread, saveThreads, SIDES } from '../models/threads.js';
@@ -44,7 +44,7 @@ export async function appendMessages(tx, drafts) {
   const inserted = await insertRows(tx, 'messages', rows, (query) =>
     query.onConflict((conflict) => conflict.columns(['senderId', 'clientId']).doNothing()).returning('id'),
   );
-  const insertedIds = new Set(inserted.map(({ id }) => id));
+  const insertedIds = new Set(idsOf(inserted));
 
   const messages = rows.map((row, index) => {
     if (!insertedIds.has(row.id)) return null;

@@ -1,11 +1,12 @@
 import path from 'node:path';
 import { fileTypeFromFile } from 'file-type';
 import { MINUTE, nowInstant } from '#common/calendar.js';
-import { limitProblem, savedName } from '#common/files.js';
+import { savedName } from '#common/files.js';
 import { DOCUMENT_MIMES } from '#common/limits.js';
 import { countTry } from '../models/rateCounters.js';
 import { mediaResource } from '../resources/media.js';
 import { cleanPhoto } from '../storage/photos.js';
+import { checkSize, limited } from '../storage/sizeLimits.js';
 import { cleanVideo } from '../storage/videos.js';
 import { newId } from '../support/ids.js';
 import { Refusal } from '../support/refusal.js';
@@ -22,11 +23,6 @@ const PURPOSES = {
   video: { mimes: ['video/mp4', 'video/quicktime'], clean: cleanVideo },
 };
 
-function checkSize(purpose, size) {
-  const problem = limitProblem({ purpose, size });
-  if (problem) throw new Refusal(size === 0 ? 422 : 413, problem.code, problem);
-}
-
 const findUpload = (ctx, uploaderId, clientId) =>
   ctx.db
     .selectFrom('media')
@@ -34,21 +30,6 @@ const findUpload = (ctx, uploaderId, clientId) =>
     .where('uploaderId', '=', uploaderId)
     .where('clientId', '=', clientId)
     .executeTakeFirst();
-
-/** The size that a client states proves nothing. */
-export async function* limited(stream, purpose) {
-  let size = 0;
-  try {
-    for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
-      size += chunk.length;
-      checkSize(purpose, size);
-      yield chunk;
-    }
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(408, 'upload_interrupted');
-  }
-  checkSize(purpose, size);
-}
 
 /** Resolves to the media columns that describe the stored file. Whatever goes wrong, nothing is left behind. */
 async function receiveFile(ctx, stream, purpose) {
