@@ -37,7 +37,8 @@ export class TableReader {
 
     const { property, month } = this.placement.of(row);
     const name = keyOf(row.property || row.code);
-    const report = `${name}\n${month}`;
+    // Two properties may share a name, and one's rows are no subtotal of the other's.
+    const report = [property?.id ?? row.code, name, month].join('\n');
     if (!row.room && !row.item && this.totals.areSums(this.#figuresOf(row), report)) {
       const answer = this.findings.ask(row.at, { code: 'maybeTotal', options: ['isTotal', 'isLine'] });
       if (answer !== 'isLine') return answer && this.#readTotal(row);
