@@ -26,3 +26,6 @@ export function pick(record, keys) {
   for (const key of keys) picked[key] = record[key];
   return picked;
 }
+
+export const mapValues = (record, toValue) =>
+  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, toValue(value)]));

@@ -1,39 +1,52 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { mapValues } from '#common/collections.js';
 import { formatYen } from '#common/yen.js';
 import { useTheme } from '../contexts/PreferencesContext';
 import { MAX_TEXT_SCALE } from '../hooks/useLayout';
 import { themedStyles } from '../hooks/useStyles';
 import { fontSize } from '../styles/theme';
 
+// Text is most of every screen, and on web a prepared style costs far less than one written inline.
 const useSizes = themedStyles(({ textScale }) =>
-  Object.fromEntries(
-    Object.entries(fontSize).map(([name, size]) => [
-      name,
-      { fontSize: size * textScale, lineHeight: Math.round(size * textScale * 1.45) },
-    ]),
-  ),
+  mapValues(fontSize, (size) => ({
+    fontSize: size * textScale,
+    lineHeight: Math.round(size * textScale * 1.45),
+  })),
 );
+const useWeights = themedStyles(({ font }) => mapValues(font, (weight) => ({ ...weight })));
+const useColors = themedStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+const useTones = themedStyles(({ tones }) => mapValues(tones, ({ text }) => ({ color: text })));
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  figures: { fontVariant: ['tabular-nums'] },
+});
 
 /** `size` is a key of `fontSize`. `color` is a theme colour's name; `tone` takes a tone's text colour instead. */
 export function Text({ size = 'body', color = 'text', tone, bold, align, heading, style, ...props }) {
-  const { colors, tones, font, textScale } = useTheme();
-  const look = { color: tone ? tones[tone].text : colors[color], textAlign: align };
+  const { textScale } = useTheme();
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
       aria-level={heading ? 2 : undefined}
       maxFontSizeMultiplier={MAX_TEXT_SCALE / textScale}
-      style={[useSizes()[size], bold || heading ? font.bold : font.regular, look, style]}
+      style={[
+        useSizes()[size],
+        useWeights()[bold || heading ? 'bold' : 'regular'],
+        useColors()[color],
+        useTones()[tone],
+        styles[align],
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-const FIGURES = { fontVariant: ['tabular-nums'] };
-
 /** An amount, right-aligned. A negative one is red as well as signed. */
 export const Yen = ({ amount, style, ...props }) => (
-  <Text align="right" color={amount < 0 ? 'danger' : 'text'} style={[FIGURES, style]} {...props}>
+  <Text align="right" color={amount < 0 ? 'danger' : 'text'} style={[styles.figures, style]} {...props}>
     {formatYen(amount)}
   </Text>
 );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { narrow, splitByProperty, summaryOf } from '#common/reportScope.js';
 import { Button } from '../../components/Button';
 import { Group, ListRow } from '../../components/Card';
@@ -13,6 +13,9 @@ import { LineTable } from './LineTable';
 import { scopeName } from './scope';
 import { NAMES_SHOWN, TotalsCard } from './TotalsCard';
 import { TrendChart } from './TrendChart';
+
+/** Draws a change just after the rest of the page, so that the totals answer a tap at once. */
+const Afterwards = ({ children }) => useDeferredValue(children);
 
 /** One scope in one month. `onOpen` moves to another scope from further down the page. */
 export function MonthReport({ ledger, scope, month, latest, onMonth, onOpen, onYearly }) {
@@ -70,7 +73,9 @@ export function MonthReport({ ledger, scope, month, latest, onMonth, onOpen, onY
           />
         )}
       </TotalsCard>
-      <TrendChart series={series} onChoose={onMonth} />
+      <Afterwards>
+        <TrendChart series={series} onChoose={onMonth} />
+      </Afterwards>
     </>
   );
 
@@ -100,5 +105,5 @@ export function MonthReport({ ledger, scope, month, latest, onMonth, onOpen, onY
     </>
   );
 
-  return <TwoColumns first={overview} second={details} />;
+  return <TwoColumns first={overview} second={<Afterwards>{details}</Afterwards>} />;
 }
