@@ -1,7 +1,7 @@
 import { describeIssue } from '#common/schemas/fields.js';
 import { newCompany } from '#common/schemas/accounts.js';
 import { closeContext, openContext } from '../app/context.js';
-import { createCompany } from '../app/services/companies.js';
+import { createCompany } from '../app/services/accounts/companies.js';
 import { translator } from '../app/support/translate.js';
 import { readSettings } from '../config/settings.js';
 

@@ -1,9 +1,9 @@
 import { codeCheck, codeRequest, profileChange } from '#common/schemas/accounts.js';
 import { languageOf, PUBLIC } from '../app/http/access.js';
 import { accountResource } from '../app/resources/user.js';
-import { changeProfile, deleteSignIn } from '../app/services/profile.js';
-import { signOut } from '../app/services/sessions.js';
-import { sendCode, verifyCode } from '../app/services/signIn.js';
+import { changeProfile, deleteSignIn } from '../app/services/accounts/profile.js';
+import { signOut } from '../app/services/accounts/sessions.js';
+import { sendCode, verifyCode } from '../app/services/accounts/signIn.js';
 
 const visitorOf = (request) => ({ ip: request.ip, language: languageOf(request) });
 

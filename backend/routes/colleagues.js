@@ -1,7 +1,7 @@
 import { newColleague } from '#common/schemas/accounts.js';
 import { byId, listQuery } from '#common/schemas/fields.js';
 import { forManagers } from '../app/http/access.js';
-import { addColleague, listColleagues, removeColleague } from '../app/services/colleagues.js';
+import { addColleague, listColleagues, removeColleague } from '../app/services/accounts/colleagues.js';
 
 export default async function colleagueRoutes(app, { ctx }) {
   app.get('/colleagues', forManagers({ querystring: listQuery }), ({ actor, query }) =>

@@ -13,11 +13,16 @@ import {
 } from '#common/schemas/fields.js';
 import { languageOf } from '../app/http/access.js';
 import { BY_SIGNED_LINK, sendMadeFile } from '../app/http/download.js';
-import { ARCHIVE_PATH, linkToArchive, openArchive } from '../app/services/documentArchive.js';
-import { changeDocument, listFolders, markOpened, readDocument } from '../app/services/documents.js';
-import { listDocuments } from '../app/services/documentSearch.js';
-import { suggestFolder } from '../app/services/filingSuggestions.js';
-import { listRecalls, recallDocument } from '../app/services/recall.js';
+import { ARCHIVE_PATH, linkToArchive, openArchive } from '../app/services/documents/documentArchive.js';
+import {
+  changeDocument,
+  listFolders,
+  markOpened,
+  readDocument,
+} from '../app/services/documents/documents.js';
+import { listDocuments } from '../app/services/documents/documentSearch.js';
+import { suggestFolder } from '../app/services/documents/filingSuggestions.js';
+import { listRecalls, recallDocument } from '../app/services/documents/recall.js';
 
 const folder = z.object({
   ownerId: id.optional(),

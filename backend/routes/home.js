@@ -1,5 +1,5 @@
 import { listQuery } from '#common/schemas/fields.js';
-import { readHome } from '../app/services/home.js';
+import { readHome } from '../app/services/figures/home.js';
 
 export default async function homeRoutes(app, { ctx }) {
   app.get('/home', { schema: { querystring: listQuery.pick({ ownerId: true }) } }, ({ actor, query }) =>

@@ -4,10 +4,10 @@ import { byId, id, month, optional, text } from '#common/schemas/fields.js';
 import { forManagers, languageOf } from '../app/http/access.js';
 import { sendMadeFile } from '../app/http/download.js';
 import { withUploadedFile } from '../app/http/uploadedFile.js';
-import { forgetAnswers, readRememberedAnswers } from '../app/services/importAnswers.js';
-import { commitImport } from '../app/services/importCommit.js';
-import { answerImport, previewUpload, readImportedReport } from '../app/services/importPreview.js';
-import { makeTemplate } from '../app/services/importTemplate.js';
+import { forgetAnswers, readRememberedAnswers } from '../app/services/imports/importAnswers.js';
+import { commitImport } from '../app/services/imports/importCommit.js';
+import { answerImport, previewUpload, readImportedReport } from '../app/services/imports/importPreview.js';
+import { makeTemplate } from '../app/services/imports/importTemplate.js';
 
 const position = z.coerce.number().int().min(0).max(MAX_IMPORT_REPORTS);
 const uploadFields = z.object({ month: optional(month) });

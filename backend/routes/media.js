@@ -4,8 +4,8 @@ import { byId, id } from '#common/schemas/fields.js';
 import { LINKED } from '../app/http/access.js';
 import { BY_SIGNED_LINK, sendStoredFile } from '../app/http/download.js';
 import { withUploadedFile } from '../app/http/uploadedFile.js';
-import { FILE_PATH, linkToFile, openFileLink } from '../app/services/fileLinks.js';
-import { storeUpload } from '../app/services/uploads.js';
+import { FILE_PATH, linkToFile, openFileLink } from '../app/services/files/fileLinks.js';
+import { storeUpload } from '../app/services/files/uploads.js';
 
 const PURPOSE_OF_TYPE = { image: 'photo', video: 'video' };
 

@@ -1,7 +1,7 @@
 import { nameChange } from '#common/schemas/accounts.js';
 import { byId, listQuery, search } from '#common/schemas/fields.js';
 import { forManagers } from '../app/http/access.js';
-import { listOwners, readOwner, renameOwner, unlinkOwner } from '../app/services/owners.js';
+import { listOwners, readOwner, renameOwner, unlinkOwner } from '../app/services/accounts/owners.js';
 
 export default async function ownerRoutes(app, { ctx }) {
   app.get('/owners', forManagers({ querystring: listQuery.extend({ q: search }) }), ({ actor, query }) =>

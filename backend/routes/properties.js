@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { byId, listQuery, search } from '#common/schemas/fields.js';
 import { contractFields, newContract, newProperty, newRoom, roomFields } from '#common/schemas/properties.js';
 import { forManagers } from '../app/http/access.js';
-import { changeContract, createContract, removeContract } from '../app/services/contracts.js';
+import { changeContract, createContract, removeContract } from '../app/services/properties/contracts.js';
 import {
   changeProperty,
   createProperty,
   listProperties,
   readProperty,
   removeProperty,
-} from '../app/services/properties.js';
-import { changeRoom, createRoom, readRoom, removeRoom } from '../app/services/rooms.js';
+} from '../app/services/properties/properties.js';
+import { changeRoom, createRoom, readRoom, removeRoom } from '../app/services/properties/rooms.js';
 
 const propertyQuery = listQuery.extend({ q: search, includeArchived: z.stringbool().optional() });
 

@@ -11,12 +11,12 @@ import {
 } from '#common/schemas/reports.js';
 import { forManagers } from '../app/http/access.js';
 import { sendStoredFile } from '../app/http/download.js';
-import { readReport } from '../app/services/readReport.js';
-import { correctReport, retractReport } from '../app/services/reportAmendments.js';
-import { listBoardDrafts, readBoard } from '../app/services/reportBoard.js';
-import { changeDraft, createDraft, deleteDraft, findDraftPdf } from '../app/services/reportDrafts.js';
-import { publishReport, publishReports } from '../app/services/reportPublishing.js';
-import { readWorksheet } from '../app/services/reportWorksheet.js';
+import { readReport } from '../app/services/reports/readReport.js';
+import { correctReport, retractReport } from '../app/services/reports/reportAmendments.js';
+import { listBoardDrafts, readBoard } from '../app/services/reports/reportBoard.js';
+import { changeDraft, createDraft, deleteDraft, findDraftPdf } from '../app/services/reports/reportDrafts.js';
+import { publishReport, publishReports } from '../app/services/reports/reportPublishing.js';
+import { readWorksheet } from '../app/services/reports/reportWorksheet.js';
 
 const boardFilter = z.object({ month, ownerId: id.optional(), q: search });
 const boardQuery = listQuery.extend({ ...boardFilter.shape, status: z.enum(BOARD_STATUSES).optional() });

@@ -4,11 +4,11 @@ import { byId, listQuery, search } from '#common/schemas/fields.js';
 import { newDecision, newRequest, withdrawal } from '#common/schemas/requests.js';
 import { forManagers, languageOf, OWNERS } from '../app/http/access.js';
 import { sendMadeFile } from '../app/http/download.js';
-import { readRequestFigures } from '../app/services/requestFigures.js';
-import { countRequests, listRequests, readRequest } from '../app/services/requestLists.js';
-import { printRequest } from '../app/services/requestRecord.js';
-import { decideRequest, remindOfRequest, withdrawRequest } from '../app/services/requests.js';
-import { sendRequest } from '../app/services/sendRequest.js';
+import { readRequestFigures } from '../app/services/requests/requestFigures.js';
+import { countRequests, listRequests, readRequest } from '../app/services/requests/requestLists.js';
+import { printRequest } from '../app/services/requests/requestRecord.js';
+import { decideRequest, remindOfRequest, withdrawRequest } from '../app/services/requests/requests.js';
+import { sendRequest } from '../app/services/requests/sendRequest.js';
 
 const filter = listQuery.extend({ q: search, status: z.enum(REQUEST_STATUSES).optional() });
 const one = { schema: { params: byId } };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { languageOf, PUBLIC } from '../app/http/access.js';
-import { createSocketTokens } from '../app/services/socketTokens.js';
+import { createSocketTokens } from '../app/services/accounts/socketTokens.js';
 
 export default async function socketRoutes(app, { ctx }) {
   const tokens = createSocketTokens(ctx);

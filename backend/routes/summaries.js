@@ -3,9 +3,9 @@ import { EXPORT_MIMES } from '#common/reportYear.js';
 import { id, month, year } from '#common/schemas/fields.js';
 import { languageOf } from '../app/http/access.js';
 import { sendMadeFile } from '../app/http/download.js';
-import { readLedgerIndex, readLedgerYear } from '../app/services/ledger.js';
-import { readSummary } from '../app/services/summaries.js';
-import { exportYear } from '../app/services/yearlyExport.js';
+import { readLedgerIndex, readLedgerYear } from '../app/services/figures/ledger.js';
+import { readSummary } from '../app/services/figures/summaries.js';
+import { exportYear } from '../app/services/figures/yearlyExport.js';
 
 const ofOwner = z.object({ ownerId: id.optional() });
 const scope = ofOwner.extend({ propertyId: id.optional(), roomId: id.optional() });

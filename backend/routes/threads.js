@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { byId, instant, listQuery, search } from '#common/schemas/fields.js';
 import { newMessage } from '#common/schemas/messages.js';
-import { deleteMessage } from '../app/services/deleteMessage.js';
-import { findThread, listMessages, listThreads, markRead } from '../app/services/threads.js';
+import { deleteMessage } from '../app/services/chat/deleteMessage.js';
+import { findThread, listMessages, listThreads, markRead } from '../app/services/chat/threads.js';
 
 const history = listQuery.extend({ since: instant.optional(), before: instant.optional() });
 

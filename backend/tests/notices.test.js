@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY, HOUR, nowInstant, shiftDay, tokyoClock, tokyoDay } from '#common/calendar.js';
-import { queueDigests } from '../app/services/digests.js';
+import { queueDigests } from '../app/services/notices/digests.js';
 import { eventually } from './support/eventually.js';
 import {
   addProperty,

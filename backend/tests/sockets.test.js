@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { WebSocket } from 'ws';
 import { MB } from '#common/limits.js';
 import { createSockets, PING_EVERY } from '../app/http/socket.js';
-import { actorOfToken } from '../app/services/sessions.js';
+import { actorOfToken } from '../app/services/accounts/sessions.js';
 import { allMessages } from './support/deployment.js';
 import { eventually } from './support/eventually.js';
 import { useServer } from './support/server.js';

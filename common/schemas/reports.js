@@ -4,7 +4,7 @@ import { MAX_BULK_PUBLISH, MAX_NOTE, MAX_REPORT_LINES, MAX_TITLE } from '../limi
 import { directionOf, DIRECTIONS } from '../reportTotals.js';
 import { attachment, day, id, line, month, optional, requiredText, text, yen } from './fields.js';
 
-export const reportLine = z
+const reportLine = z
   .object({
     roomId: optional(id),
     category: z.enum(CATEGORIES),

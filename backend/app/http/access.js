@@ -1,5 +1,5 @@
 import { LANGUAGES } from '#common/enums.js';
-import { actorOfToken } from '../services/sessions.js';
+import { actorOfToken } from '../services/accounts/sessions.js';
 import { Refusal } from '../support/refusal.js';
 import Negotiator from 'negotiator';
 

@@ -8,7 +8,7 @@ import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { HOUR, SECOND } from '#common/calendar.js';
 import { MAX_UPLOAD_BYTES, MB } from '#common/limits.js';
-import { createMessageSender } from '../services/sendMessage.js';
+import { createMessageSender } from '../services/chat/sendMessage.js';
 import { logRequests } from '../support/log.js';
 import { guardAccess } from './access.js';
 import { answerErrors, errorAnswerer } from './errors.js';

@@ -1,6 +1,6 @@
 import { SECOND } from '#common/calendar.js';
 import { CLOSE, createHub, cutIfStalled, sendFrame } from '../events/hub.js';
-import { actorOfSession } from '../services/sessions.js';
+import { actorOfSession } from '../services/accounts/sessions.js';
 import { FRAME_HANDLERS, readFrame } from './frames.js';
 
 /** With this many frames unanswered, the socket is not read until they are. */

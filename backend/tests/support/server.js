@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
-import { createCompany } from '../../app/services/companies.js';
+import { createCompany } from '../../app/services/accounts/companies.js';
 import { readSettings } from '../../config/settings.js';
 import { startServer } from '../../server.js';
 import { Client } from './client.js';

@@ -1,4 +1,4 @@
-import { generateStatement } from '../../services/statements.js';
+import { generateStatement } from '../../services/reports/statements.js';
 
 export async function run(ctx, { sender, ids }) {
   // One that fails must not hold back the others. The retry passes over those that were filed.

@@ -1,1 +1,1 @@
-export { mailDigest as run } from '../../services/noticeMail.js';
+export { mailDigest as run } from '../../services/notices/noticeMail.js';

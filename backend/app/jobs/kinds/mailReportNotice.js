@@ -1,1 +1,1 @@
-export { mailReportNotice as run } from '../../services/noticeMail.js';
+export { mailReportNotice as run } from '../../services/notices/noticeMail.js';

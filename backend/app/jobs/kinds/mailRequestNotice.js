@@ -1,1 +1,1 @@
-export { mailRequestNotice as run } from '../../services/noticeMail.js';
+export { mailRequestNotice as run } from '../../services/notices/noticeMail.js';

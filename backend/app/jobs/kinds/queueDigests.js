@@ -2,4 +2,4 @@ import { MINUTE } from '#common/calendar.js';
 
 export const every = 10 * MINUTE;
 
-export { queueDigests as run } from '../../services/digests.js';
+export { queueDigests as run } from '../../services/notices/digests.js';

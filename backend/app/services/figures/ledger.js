@@ -1,0 +1,106 @@
+// What the app keeps, so that it can show any scope and month of one owner without asking again.
+import { createHash } from 'node:crypto';
+import { groupBy, unique } from '#common/collections.js';
+import { changesBetween } from '#common/reportChanges.js';
+import { packReports } from '#common/reportPacking.js';
+import { totalsOf } from '#common/reportTotals.js';
+import { monthsOfYear } from '#common/reportYear.js';
+import { DETAILS } from '#common/schemas/reports.js';
+import { readLinesOf, selectPublished, selectReportable } from '../../models/publishedReports.js';
+import { LINE_COLUMNS } from '../../models/reportWrites.js';
+import { among } from '../../models/rows.js';
+import { visible } from '../../models/visibility.js';
+import { invalidField } from '../../support/refusal.js';
+
+const LINE = ['reportId', 'revision', ...LINE_COLUMNS];
+
+function oneOwner(actor, ownerId) {
+  if (actor.role === 'manager' && !ownerId) throw invalidField('ownerId', 'required');
+  return { ownerId };
+}
+
+/** Every property that the owner has had, with its rooms. */
+export async function readLedgerIndex(ctx, actor, { ownerId }) {
+  const properties = await selectReportable(ctx, actor, oneOwner(actor, ownerId)).execute();
+  const rooms = await visible(ctx, actor, 'rooms', ownerId)
+    .select(['id', 'propertyId', 'label', 'archivedAt'])
+    .orderBy('sortKey')
+    .execute();
+  const byProperty = groupBy(rooms, ({ propertyId }) => propertyId);
+  const roomsOf = (id) =>
+    (byProperty.get(id) ?? []).map((room) => ({
+      id: room.id,
+      label: room.label,
+      archivedAt: room.archivedAt ?? undefined,
+    }));
+  return { properties: properties.map((property) => ({ ...property, rooms: roomsOf(property.id) })) };
+}
+
+async function readRevisions(ctx, reports) {
+  const corrected = reports.filter(({ revision }) => revision > 1).map(({ id }) => id);
+  const revisions = await ctx.db
+    .selectFrom('reportRevisions')
+    .select(['reportId', 'reason', 'publishedAt', ...DETAILS])
+    .where(among(ctx, 'reportId', corrected))
+    .orderBy('revision')
+    .execute();
+  return groupBy(revisions, ({ reportId }) => reportId);
+}
+
+function correctionOf(before, after) {
+  return {
+    reason: after.reason,
+    publishedAt: after.publishedAt,
+    net: { before: totalsOf(before.lines).net, after: totalsOf(after.lines).net },
+    changes: changesBetween(before.lines, after.lines),
+    details: DETAILS.filter((field) => before[field] !== after[field]).map((field) => ({
+      field,
+      before: before[field],
+      after: after[field],
+    })),
+  };
+}
+
+/** The report with its latest lines, and its corrections, newest first. */
+function withHistory(report, everyLine = [], revisions = []) {
+  const byRevision = groupBy(everyLine, ({ revision }) => revision);
+  const history = revisions
+    .slice(0, report.revision)
+    .map((revision, index) => ({ ...revision, lines: byRevision.get(index + 1) ?? [] }));
+  return {
+    ...report,
+    lines: byRevision.get(report.revision) ?? [],
+    corrections: history
+      .slice(1)
+      .map((after, index) => correctionOf(history[index], after))
+      .reverse(),
+  };
+}
+
+/** A year's reports, packed. If they still match the caller's `stamp`, the reply is that stamp alone. */
+export async function readLedgerYear(ctx, actor, year, { ownerId, stamp: known }) {
+  const heads = await selectPublished(ctx, actor, oneOwner(actor, ownerId), monthsOfYear(year))
+    .select(['id', 'propertyId', 'month', 'revision', 'pdfDocumentId', ...DETAILS])
+    .orderBy('month')
+    .orderBy('propertyId')
+    .execute();
+  const stamp = createHash('sha256').update(JSON.stringify(heads)).digest('base64url');
+  if (stamp === known) return { stamp };
+
+  const lines = await readLinesOf(ctx, heads, (query) =>
+    query.select(LINE).orderBy('reportId').orderBy('revision').orderBy('position'),
+  );
+  const linesByReport = groupBy(lines, ({ reportId }) => reportId);
+  const revisions = await readRevisions(ctx, heads);
+  const requests = await visible(ctx, actor, 'requests', ownerId)
+    .select(['id', 'title', 'amount'])
+    .where(among(ctx, 'id', unique(lines.flatMap(({ requestId }) => requestId ?? []))))
+    .execute();
+  return {
+    stamp,
+    requests,
+    ...packReports(
+      heads.map((head) => withHistory(head, linesByReport.get(head.id), revisions.get(head.id))),
+    ),
+  };
+}

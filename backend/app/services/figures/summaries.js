@@ -1,0 +1,72 @@
+// A month's figures from the totals stored at publication. Only Room scope reads lines.
+import { monthsEndingAt } from '#common/calendar.js';
+import { groupBy } from '#common/collections.js';
+import { coverageOf } from '#common/reportCoverage.js';
+import { CHART_MONTHS } from '#common/reportScope.js';
+import { categoriesOf, sumTotals, totalsOf } from '#common/reportTotals.js';
+import { resolveScope, selectPublished, selectReportable } from '../../models/publishedReports.js';
+import { among } from '../../models/rows.js';
+
+const byMonth = (rows) => groupBy(rows, ({ month }) => month);
+
+async function storedFigures(ctx, actor, scope, months) {
+  const sums = await selectPublished(ctx, actor, scope, months)
+    .select(({ fn }) => ['month', fn.sum('income').as('income'), fn.sum('expense').as('expense')])
+    .groupBy('month')
+    .execute();
+  const reports = await selectPublished(ctx, actor, scope)
+    .select(['propertyId', 'categories'])
+    .where('month', '=', months.at(-1))
+    .execute();
+  const monthly = byMonth(sums);
+  return {
+    totalsIn: (month) => sumTotals(monthly.get(month) ?? []),
+    amounts: reports.flatMap(({ categories }) => JSON.parse(categories)),
+    reportedIds: reports.map(({ propertyId }) => propertyId),
+  };
+}
+
+async function roomFigures(ctx, actor, scope, months) {
+  // A published month without lines for the room still gives a row, so that it reads 0 and not "No report".
+  const rows = await selectPublished(ctx, actor, scope, months)
+    .leftJoin('reportLines as lines', (join) =>
+      join
+        .on('lines.roomId', '=', scope.roomId)
+        .onRef('lines.month', '=', 'reports.month')
+        .onRef('lines.reportId', '=', 'reports.id')
+        .onRef('lines.revision', '=', 'reports.revision'),
+    )
+    .select(['reports.month', 'lines.category', 'lines.amount'])
+    .execute();
+  const monthly = byMonth(rows);
+  const linesIn = (month) => monthly.get(month)?.filter(({ category }) => category);
+  const amounts = linesIn(months.at(-1));
+  return {
+    totalsIn: (month) => (monthly.has(month) ? totalsOf(linesIn(month)) : null),
+    amounts: amounts ?? [],
+    reportedIds: amounts ? [scope.propertyId] : [],
+  };
+}
+
+/** A month's coverage. Only properties without a report need to be read. */
+export async function readCoverage(ctx, actor, scope, month, reportedIds) {
+  if (scope.propertyId && reportedIds.length > 0) return coverageOf([], month, reportedIds);
+  const unreported = await selectReportable(ctx, actor, scope)
+    .where((eb) => eb.not(among(ctx, 'properties.id', reportedIds)))
+    .execute();
+  return coverageOf(unreported, month, reportedIds);
+}
+
+export async function readSummary(ctx, actor, { month, ...asked }) {
+  const scope = await resolveScope(ctx, actor, asked);
+  const months = monthsEndingAt(month, CHART_MONTHS);
+  const readFigures = scope.roomId ? roomFigures : storedFigures;
+  const { totalsIn, amounts, reportedIds } = await readFigures(ctx, actor, scope, months);
+  return {
+    month,
+    totals: totalsIn(month),
+    categories: categoriesOf(amounts),
+    series: months.map((each) => ({ month: each, totals: totalsIn(each) })),
+    ...(await readCoverage(ctx, actor, scope, month, reportedIds)),
+  };
+}
