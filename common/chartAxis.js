@@ -1,6 +1,6 @@
 import { groupDigits } from './yen.js';
 
-const INTERVALS = 4;
+const INTERVALS = 5;
 
 // Hermes may lack compact number notation.
 const UNITS = {

@@ -8,14 +8,15 @@ import { useText } from '../../hooks/useText';
 
 const PADDING = 12;
 const MIN_BAR = 2;
-const PARTIAL_OPACITY = 0.55;
+const BARS_SHARE = 0.74;
+const PARTIAL_OPACITY = 0.7;
 
 /** The axis and bars. `axisWidth` is kept for the labels, and the rest is shared among the months. */
 export function ChartPlot({ series, ticks, width, height, axisWidth, labelSize }) {
   const { colors, font } = useTheme();
   const { language } = useText();
   const slot = (width - axisWidth) / series.length;
-  const barWidth = Math.min(14, (slot - 4) / FIGURES.length);
+  const barWidth = Math.min(14, (slot * BARS_SHARE) / FIGURES.length);
   const inset = (slot - barWidth * FIGURES.length) / 2;
   const yOf = (amount) =>
     PADDING + ((ticks.at(-1) - amount) / (ticks.at(-1) - ticks[0])) * (height - 2 * PADDING);
@@ -29,7 +30,7 @@ export function ChartPlot({ series, ticks, width, height, axisWidth, labelSize }
           key={figure}
           x={x + position * barWidth}
           y={amount > 0 ? yOf(0) - length : yOf(0)}
-          width={barWidth - 0.75}
+          width={barWidth - 0.5}
           height={length}
           rx={1.5}
           fill={colors[figure]}

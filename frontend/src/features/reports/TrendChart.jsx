@@ -32,6 +32,7 @@ function MonthColumn({ point, chosen, named, onPress }) {
   const styles = useStyles();
   const { t, month, shortMonth } = useText();
   const { totals } = point;
+  const number = Number(point.month.slice(5));
   const figures = totals
     ? t('reports.chartMonth', {
         month: month(point.month),
@@ -44,11 +45,11 @@ function MonthColumn({ point, chosen, named, onPress }) {
       aria-checked={chosen}
       aria-label={isPartial(point) ? `${figures} (${describePartial(t, point)})` : figures}
       onPress={onPress}
-      style={[styles.month, chosen && styles.chosen]}
+      style={[styles.month, number % 2 === 1 && styles.banded, chosen && styles.chosen]}
       testID={`chart-${point.month}`}
     >
       <Text bold={chosen} color={chosen ? 'text' : 'secondary'} allowFontScaling={false} style={LABEL}>
-        {named ? shortMonth(point.month) : Number(point.month.slice(5))}
+        {named ? shortMonth(point.month) : number}
       </Text>
       <View style={styles.mark}>{totals ? isPartial(point) && MARKS.partial : MARKS.none}</View>
     </Touchable>

@@ -9,6 +9,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   plot: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   months: { flexDirection: 'row' },
   month: { flex: 1, minWidth: 0, alignItems: 'center', paddingTop: PLOT_HEIGHT, borderRadius: radius.sm },
+  banded: { backgroundColor: colors.page },
   chosen: { backgroundColor: colors.tint },
   mark: { height: 18, justifyContent: 'center' },
   swatch: { width: 14, height: 14, borderRadius: 3 },

@@ -20,7 +20,7 @@ export const useStyles = themedStyles(({ colors, tones }) => ({
   },
   figures: { columnGap: space.md },
   trailing: { width: 24 },
-  lines: { backgroundColor: colors.page, paddingLeft: space.md },
+  lines: { backgroundColor: colors.page, margin: space.sm, marginTop: 0, borderRadius: radius.sm },
   underRow: { paddingHorizontal: space.lg, marginTop: -space.md, alignItems: 'flex-start' },
   band: { borderTopLeftRadius: radius.md - 1, borderTopRightRadius: radius.md - 1 },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

@@ -12,7 +12,7 @@ export default {
   noReportHint: 'Nothing has been published for this period.',
   noLines: 'This month’s report has no income or expense for this room.',
   lastMonth: 'Last month',
-  lastYear: 'Last year',
+  lastYear: 'A year ago',
   unchanged: 'No change',
   notComparable: 'Different properties',
   notComparableHint: 'Months are compared only when the same properties reported in both.',
