@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../contexts/PreferencesContext';
-import { radius, space, STATUS_TONES } from '../styles/theme';
+import { fontSize, radius, space, STATUS_TONES } from '../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -31,8 +31,10 @@ export function Badge({ label, status, tone = STATUS_TONES[status] ?? 'grey', ic
   );
 }
 
-/** A red count, shown only above zero. Its parent's label should say what it counts. */
-export function Count({ value, style, ...props }) {
+const FIXED_SIZE = { allowFontScaling: false, style: { fontSize: fontSize.caption, lineHeight: 18 } };
+
+/** A red count, shown only above zero. Its parent's label should say what it counts. `fixedSize` keeps it off an icon. */
+export function Count({ value, fixedSize, style, ...props }) {
   const backgroundColor = useTheme().colors.danger;
   if (!value) return null;
   return (
@@ -49,7 +51,14 @@ export function Count({ value, style, ...props }) {
       ]}
       {...props}
     >
-      <Text size="caption" bold color="onDanger" align="center" numberOfLines={1}>
+      <Text
+        size="caption"
+        bold
+        color="onDanger"
+        align="center"
+        numberOfLines={1}
+        {...(fixedSize && FIXED_SIZE)}
+      >
         {value > 99 ? '99+' : value}
       </Text>
     </View>

@@ -77,13 +77,7 @@ export function Facts({ items }) {
             <Text color="secondary" style={styles.shrink}>
               {label}
             </Text>
-            {typeof value === 'object' ? (
-              value
-            ) : (
-              <Text bold style={styles.shrink}>
-                {value}
-              </Text>
-            )}
+            <View style={styles.value}>{typeof value === 'object' ? value : <Text bold>{value}</Text>}</View>
           </Row>
         ))}
     </Column>

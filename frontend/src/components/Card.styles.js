@@ -18,5 +18,7 @@ export const useStyles = themedStyles(({ colors, shadow }) => ({
     paddingVertical: space.md,
   },
   fact: { columnGap: space.lg },
+  // A value that drops below its label keeps to the right, like the others.
+  value: { flexShrink: 1, maxWidth: '100%', marginLeft: 'auto' },
   shrink: { flexShrink: 1 },
 }));

@@ -19,6 +19,7 @@ export function List({ query, items = query.data, renderItem, empty, header, ...
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={idOf}
       contentContainerStyle={CONTENT}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Gap}

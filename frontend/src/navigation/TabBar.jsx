@@ -30,7 +30,7 @@ export function TabBar({ state, navigation }) {
           >
             {label}
           </NativeText>
-          <Count value={count} style={styles.count} testID={`badge-${id}`} />
+          <Count fixedSize value={count} style={styles.count} testID={`badge-${id}`} />
         </Touchable>
       ))}
     </View>

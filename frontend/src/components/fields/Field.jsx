@@ -73,7 +73,7 @@ export function PickerFace({ label, text, placeholder, icon = 'chevron-down', er
       <Text color={text ? 'text' : 'muted'} style={styles.value}>
         {shown}
       </Text>
-      <Icon name={icon} />
+      {icon && <Icon name={icon} />}
     </Touchable>
   );
 }

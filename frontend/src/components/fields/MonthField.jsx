@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { monthOf, shiftMonth } from '#common/calendar.js';
+import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
@@ -57,6 +58,7 @@ function MonthSheet({ title, value, onChange, onClose }) {
 /** Steps a month at a time, or opens a year's grid. The system date picker has no month mode. */
 export function MonthField({ value, onChange, testID = 'month', ...frame }) {
   const { t, month } = useText();
+  const { cramped } = useLayout();
   const [open, setOpen] = useState(false);
   return (
     <FieldFrame {...frame}>
@@ -71,7 +73,7 @@ export function MonthField({ value, onChange, testID = 'month', ...frame }) {
           <PickerFace
             label={frame.label}
             text={month(value)}
-            icon="calendar-month-outline"
+            icon={cramped ? null : 'calendar-month-outline'}
             onPress={() => setOpen(true)}
             testID={testID}
           />

@@ -36,7 +36,7 @@ function NetComparison({ name, earlier, net }) {
         {t(`reports.${name}`)}
       </Text>
       {earlier.totals ? (
-        <Row wrap style={[styles.end, styles.shrink]}>
+        <Row wrap style={[styles.end, styles.shrink, styles.toEnd]}>
           <Yen amount={earlier.totals.net} size="small" />
           <Difference amount={net - earlier.totals.net} />
         </Row>

@@ -13,5 +13,5 @@ export const useStyles = themedStyles(({ colors }) => ({
   chosen: { backgroundColor: colors.tint },
   mark: { height: 18, justifyContent: 'center' },
   swatch: { width: 14, height: 14, borderRadius: 3 },
-  legend: { columnGap: space.md, justifyContent: 'center' },
+  legend: { gap: space.md, justifyContent: 'center' },
 }));

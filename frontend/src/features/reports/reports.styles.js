@@ -5,6 +5,7 @@ export const useStyles = themedStyles(({ colors, tones }) => ({
   shrink: { flexShrink: 1 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
   end: { marginLeft: 'auto' },
+  toEnd: { justifyContent: 'flex-end' },
   padded: { padding: space.lg },
   hero: { borderRadius: radius.lg, gap: space.md },
   tile: { flexGrow: 1, borderRadius: radius.lg, padding: space.md },

@@ -5,20 +5,13 @@ import { Notice } from '../../components/Notice';
 import { Text, Yen } from '../../components/Text';
 import { useRequestFigures } from '../../hooks/useRequests';
 import { useText } from '../../hooks/useText';
-import { useStyles } from './requests.styles';
 
 function Comparison({ title, amounts, note }) {
-  const styles = useStyles();
   const known = amounts.filter(([, amount]) => amount !== null);
   return (
     <Section title={title} testID="request-figures">
       <Card>
-        <Facts
-          items={known.map(([label, amount]) => [
-            label,
-            <Yen key={label} bold amount={amount} style={styles.figure} />,
-          ])}
-        />
+        <Facts items={known.map(([label, amount]) => [label, <Yen key={label} bold amount={amount} />])} />
         {Boolean(note) && (
           <Text size="small" color="secondary">
             {note}

@@ -2,7 +2,6 @@ import { themedStyles } from '../../hooks/useStyles';
 import { radius, space } from '../../styles/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   figure: { flexGrow: 1 },
   amount: {

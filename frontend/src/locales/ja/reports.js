@@ -47,7 +47,7 @@ export default {
   changed: '{{was}}から{{is}}に変更',
   memo: 'メモ：{{memo}}',
   yearly: '年間収支',
-  yearlyHint: '1月〜12月の合計（確定申告のご準備に）',
+  yearlyHint: '確定申告のご準備に',
   gaps: '合計に含まれていない報告があります',
   export: 'ファイルに出力',
   format: 'ファイル形式',
