@@ -39,7 +39,11 @@ function drawTable(pdf, { columns, rows }) {
     });
 }
 
+/** A heading starts a new page unless there is room under it for a table's first rows. */
+const ROOM_FOR_HEADING = 80;
+
 function drawBlock(pdf, block) {
+  if (block.heading && pdf.y + ROOM_FOR_HEADING > pdf.page.maxY()) pdf.addPage();
   pdf.fillColor(INK).moveDown(0.6);
   if (block.heading) pdf.font('bold').fontSize(12).text(block.heading);
   else if (block.columns) drawTable(pdf, block);

@@ -6,7 +6,7 @@ import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
 /** A short `useSchemaForm` in a sheet. It closes once `onSave` succeeds, and asks before dropping what was typed. */
-export function FormSheet({ title, form, submitLabel, onSave, onClose, children }) {
+export function FormSheet({ title, form, submitLabel, danger, onSave, onClose, children }) {
   const { t } = useText();
   const confirm = useConfirm();
   const save = form.submit(async (values) => {
@@ -21,7 +21,13 @@ export function FormSheet({ title, form, submitLabel, onSave, onClose, children 
       title={title}
       onClose={close}
       footer={
-        <Button label={submitLabel ?? t('app.save')} busy={form.busy} onPress={save} testID="sheet-save" />
+        <Button
+          variant={danger ? 'danger' : 'primary'}
+          label={submitLabel ?? t('app.save')}
+          busy={form.busy}
+          onPress={save}
+          testID="sheet-save"
+        />
       }
     >
       {children}

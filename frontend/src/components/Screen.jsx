@@ -31,7 +31,7 @@ function Header({ title, subtitle, back, actions }) {
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text size="caption" color="onBrand" align="center" numberOfLines={1}>
+          <Text size="caption" color="onBrand" align="center" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { mapValues } from '#common/collections.js';
 import { formatYen } from '#common/yen.js';
 import { useTheme } from '../contexts/PreferencesContext';
-import { MAX_TEXT_SCALE } from '../hooks/useLayout';
+import { MAX_TEXT_SCALE, useLayout } from '../hooks/useLayout';
 import { themedStyles } from '../hooks/useStyles';
 import { fontSize } from '../styles/theme';
 
@@ -44,9 +44,26 @@ export function Text({ size = 'body', color = 'text', tone, bold, align, heading
   );
 }
 
-/** An amount, right-aligned. A negative one is red as well as signed. */
-export const Yen = ({ amount, style, ...props }) => (
-  <Text align="right" color={amount < 0 ? 'danger' : 'text'} style={[styles.figures, style]} {...props}>
-    {formatYen(amount)}
-  </Text>
-);
+/** The widest digits, as a share of the font size, and the room that a nested card's padding takes. */
+const DIGIT_WIDTH = 0.72;
+const PADDING = 112;
+
+/** An amount, right-aligned. A negative one is red as well as signed. One too long for the screen shrinks, and never breaks in two. */
+export function Yen({ amount, size = 'body', style, ...props }) {
+  const { width, scale } = useLayout();
+  const { textScale } = useTheme();
+  const text = formatYen(amount);
+  const fitting = (width - PADDING) / (text.length * DIGIT_WIDTH * scale);
+  const shrunk = fitting < fontSize[size] && { fontSize: fitting * textScale };
+  return (
+    <Text
+      align="right"
+      size={size}
+      color={amount < 0 ? 'danger' : 'text'}
+      style={[styles.figures, style, shrunk]}
+      {...props}
+    >
+      {text}
+    </Text>
+  );
+}

@@ -20,7 +20,7 @@ const NO_HEADER = { headerShown: false };
 function screensOf(role) {
   const tabNames = TABS[role].map(({ name }) => name);
   return {
-    tabs: tabNames.filter((name) => SCREENS[role][name]).map((name) => [name, SCREENS[role][name]]),
+    tabs: tabNames.map((name) => [name, SCREENS[role][name]]),
     stacked: Object.entries(SCREENS[role]).filter(([name]) => !tabNames.includes(name)),
   };
 }

@@ -37,6 +37,7 @@ export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => (
     textAlign: 'center',
     flexShrink: 0,
     fontSize: fontSize.caption,
+    letterSpacing: -0.3,
     lineHeight: 18,
     color: colors.muted,
   },

@@ -74,7 +74,7 @@ export function MonthReport({ ledger, scope, month, latest, onMonth, onOpen, onY
         )}
       </TotalsCard>
       <Afterwards>
-        <TrendChart series={series} onChoose={onMonth} />
+        {series.some((point) => point.totals) && <TrendChart series={series} onChoose={onMonth} />}
       </Afterwards>
     </>
   );

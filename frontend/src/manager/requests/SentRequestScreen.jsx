@@ -88,7 +88,7 @@ function ClosedActions({ request }) {
   return (
     <>
       <Outcome request={request} />
-      {canReissue(request) && !request.replacedById && (
+      {canReissue(request) && (
         <Button
           icon="refresh"
           label={t('requests.reissue')}
