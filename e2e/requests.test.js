@@ -129,11 +129,8 @@ test('a manager sends a quotation, reminds, withdraws and reissues it', async ()
   await desk.fill('field-amount', '９８０００円');
   await desk.fill('field-dueDate', '2025-03-10');
   await desk.tap('request-attach');
-  await desk.pickFiles('attach-files', {
-    name: '御見積書.pdf',
-    mimeType: 'application/pdf',
-    buffer: await makePdf(),
-  });
+  const quotation = { name: '御見積書.pdf', mimeType: 'application/pdf', buffer: await makePdf() };
+  await desk.pickFiles('attach-files', quotation);
   await desk.sees('Document title');
   await desk.checkAccess();
   await desk.tap('request-send');
@@ -149,6 +146,9 @@ test('a manager sends a quotation, reminds, withdraws and reissues it', async ()
   await desk.tap('sheet-save');
   await desk.tap('request-reissue');
   await desk.fill('field-amount', '88000');
+  await desk.tap('request-attach');
+  await desk.pickFiles('attach-files', quotation);
+  await desk.sees('御見積書', 'filing-twin');
   await desk.tap('request-send');
   await desk.confirm();
   await desk.sees('This replaces an earlier request.');

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { indexBy, unique } from '#common/collections.js';
 import { lockThreads } from '../../models/threads.js';
 import { transact } from '../../models/transaction.js';
@@ -55,9 +56,12 @@ async function storeSends(tx, sends) {
  * transaction, and so one sync to disk. A message that refers to other records gets its own, since it may be refused midway.
  */
 export function createMessageSender(ctx) {
-  const submit = createBatcher({
-    run: (sends) => transact(ctx, (tx) => storeSends(tx, sends)),
-    runsAlone: refersToRecords,
-  });
-  return (actor, input) => submit({ actor, input });
+  const newLane = () =>
+    createBatcher({
+      run: (sends) => transact(ctx, (tx) => storeSends(tx, sends)),
+      runsAlone: refersToRecords,
+    });
+  // With two lanes, this process serves one batch while PostgreSQL stores the other. A thread keeps to one lane, and so to its order.
+  const lanes = Array.from({ length: ctx.engine === 'postgres' ? 2 : 1 }, newLane);
+  return (actor, input) => lanes[crc32(input.threadId) % lanes.length]({ actor, input });
 }

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { indexBy } from '#common/collections.js';
 import { announce } from '../../events/announce.js';
 import { readPage } from '../../models/pages.js';
-import { searching } from '../../models/rows.js';
+import { among, searching } from '../../models/rows.js';
 import { recountUnread, saveThreads, SIDES } from '../../models/threads.js';
 import { transact } from '../../models/transaction.js';
 import { findVisible, visible } from '../../models/visibility.js';
@@ -10,8 +11,8 @@ import { notFound } from '../../support/refusal.js';
 
 const PREVIEW_LENGTH = 100;
 
-const selectThreads = (ctx, actor, ownerId) =>
-  visible(ctx, actor, 'threads', ownerId)
+const withPreviews = (threads) =>
+  threads
     .innerJoin('users', 'users.id', 'threads.ownerId')
     .leftJoin('messages as last', (join) =>
       join.onRef('last.threadId', '=', 'threads.id').onRef('last.sentAt', '=', 'threads.lastMessageAt'),
@@ -26,14 +27,26 @@ const selectThreads = (ctx, actor, ownerId) =>
     ]);
 
 export const findThread = (ctx, actor, id) =>
-  selectThreads(ctx, actor).where('threads.id', '=', id).executeTakeFirstOrThrow(notFound);
+  withPreviews(visible(ctx, actor, 'threads'))
+    .where('threads.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
 
-/** Most recently active first. */
-export const listThreads = (ctx, actor, { ownerId, q, ...page }) =>
-  readPage(searching(ctx, selectThreads(ctx, actor, ownerId), 'users.searchText', q), page, {
+/** Most recently active first. The page is chosen before its previews are read. */
+export async function listThreads(ctx, actor, { ownerId, q, ...page }) {
+  const threads = visible(ctx, actor, 'threads', ownerId).select(['threads.id', 'threads.clock']);
+  const matches = q
+    ? searching(ctx, threads.innerJoin('users', 'users.id', 'threads.ownerId'), 'users.searchText', q)
+    : threads;
+  const { items, next } = await readPage(matches, page, {
     by: ['threads.clock', 'threads.id'],
     direction: 'desc',
+    toItem: ({ id }) => id,
   });
+  const found = indexBy(
+    await withPreviews(ctx.db.selectFrom('threads').where(among(ctx, 'threads.id', items))).execute(),
+  );
+  return { items: items.map((id) => found.get(id)), next };
+}
 
 /** A message last changed when it was sent or when it was deleted, and each of those has an index. The cursor is a stamp. */
 async function readChanges(ctx, messages, since, { cursor, limit }) {

@@ -16,10 +16,11 @@ import { discardQuestion } from '../../hooks/useDiscardGuard';
 import { useText } from '../../hooks/useText';
 import { FolderFields } from './FolderFields';
 import { folderPath } from './folders';
+import { TwinNotice } from './twins';
 import { useFilingDrafts } from './useFilingDrafts';
 
 function Draft({ file, document, twin, reading, change, properties, onRemove }) {
-  const { t, instantDay } = useText();
+  const { t } = useText();
   const problem = filing.safeParse(document).error?.issues[0].message;
   const propertyName = properties.find(({ id }) => id === document.propertyId)?.name;
   return (
@@ -38,18 +39,7 @@ function Draft({ file, document, twin, reading, change, properties, onRemove }) 
           />
         )}
       </Row>
-      {twin && (
-        <Notice
-          tone="amber"
-          title={t('documents.alreadySent')}
-          message={t('documents.alreadySentAs', {
-            title: twin.title,
-            day: instantDay(twin.createdAt),
-            folder: folderPath(t, twin),
-          })}
-          testID="filing-twin"
-        />
-      )}
+      <TwinNotice twin={twin} />
       <Notice
         tone="green"
         icon="folder-outline"

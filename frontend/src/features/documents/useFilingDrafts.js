@@ -1,28 +1,15 @@
-import { onlineManager, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { pick } from '#common/collections.js';
 import { suggestFiling } from '#common/filing.js';
 import { TRANSIENT } from '../../config/queryClient';
 import { useUser } from '../../contexts/SessionContext';
 import { useProperties } from '../../hooks/useProperties';
-import { sha256Of } from '../../services/device/digest';
-import { fetchDocuments, fetchSuggestion } from '../../services/documents';
+import { fetchSuggestion } from '../../services/documents';
 import { uploadMedia } from '../../services/media';
-import { findSavedDocument } from '../../sync/savedDocuments';
+import { useTwins } from './twins';
 
 const NONE = [];
-
-/** The owner's document that has this file's bytes, or null. Offline, only the saved lists can tell. */
-async function findTwin(queryClient, ownerId, file) {
-  const sha256 = await sha256Of(file);
-  const twin = onlineManager.isOnline()
-    ? (await fetchDocuments({ ownerId, sha256, limit: 1 })).items[0]
-    : findSavedDocument(
-        queryClient,
-        (document) => document.ownerId === ownerId && document.sha256 === sha256,
-      );
-  return twin ?? null;
-}
 
 /** The upload is not wasted: sending the file later finds it there. */
 async function suggestFromText(threadId, file, signal) {
@@ -58,14 +45,7 @@ export function useFilingDrafts({ ownerId, threadId, files }) {
       ...TRANSIENT,
     })),
   });
-  const twins = useQueries({
-    queries: files.map((file) => ({
-      queryKey: ['filing', 'twin', file.id],
-      queryFn: () => findTwin(queryClient, ownerId, file),
-      networkMode: 'always',
-      ...TRANSIENT,
-    })),
-  });
+  const twins = useTwins(ownerId, files);
 
   const drafts = files.map((file, index) => ({
     file,

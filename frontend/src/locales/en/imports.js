@@ -107,7 +107,7 @@ export default {
 
   saved_one: '{{count}} draft saved',
   saved_other: '{{count}} drafts saved',
-  savedHint: 'Owners do not see drafts. Publish them from the month board.',
+  savedHint: 'Owners do not see drafts. Publish them from Monthly reports.',
   notSaved_one: '{{count}} report was not saved',
   notSaved_other: '{{count}} reports were not saved',
   skipped: {
@@ -116,7 +116,7 @@ export default {
     removed: '{{name}}, {{month}}: the property or one of its rooms was removed meanwhile.',
     full: '{{name}}, {{month}}: adding would give it too many lines.',
   },
-  toBoard: 'Go to the month board',
+  toBoard: 'Go to Monthly reports',
 
   remembered: 'Remembered answers',
   rememberedHint: 'What your company’s columns, items and names mean',

@@ -89,7 +89,7 @@ export default {
   save_other: '{{count}}件を下書きとして保存',
 
   saved_other: '{{count}}件の下書きを保存しました',
-  savedHint: '下書きはオーナー様には表示されません。月別の一覧から公開してください。',
+  savedHint: '下書きはオーナー様には表示されません。月次の収支報告から公開してください。',
   notSaved_other: '{{count}}件は保存していません',
   skipped: {
     published: '{{name}}（{{month}}分）：確認中に公開されました。',
@@ -98,7 +98,7 @@ export default {
     removed: '{{name}}（{{month}}分）：確認中に物件または部屋が削除されました。',
     full: '{{name}}（{{month}}分）：追加すると明細の上限を超えます。',
   },
-  toBoard: '月別の一覧へ',
+  toBoard: '月次の収支報告へ',
 
   remembered: '保存した回答',
   rememberedHint: '自社の列名・項目名・物件名の読み替え',

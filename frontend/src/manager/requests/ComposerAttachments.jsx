@@ -13,6 +13,7 @@ import { TextField } from '../../components/fields/TextField';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { TwinNotice, useTwins } from '../../features/documents/twins';
 import { AttachSheet } from '../../features/viewer/AttachSheet';
 import { MediaThumb } from '../../features/viewer/MediaThumb';
 import { showError } from '../../hooks/useAction';
@@ -20,7 +21,8 @@ import { useText } from '../../hooks/useText';
 
 function DocumentFields({ form, name, file, onRemove }) {
   const { t } = useText();
-  const [type, docType] = form.watch(['type', `${name}.docType`]);
+  const [ownerId, type, docType] = form.watch(['ownerId', 'type', `${name}.docType`]);
+  const [{ data: twin }] = useTwins(ownerId, [file]);
   return (
     <Card>
       <Row>
@@ -36,6 +38,7 @@ function DocumentFields({ form, name, file, onRemove }) {
           testID="attachment-remove"
         />
       </Row>
+      <TwinNotice twin={twin} />
       <Field form={form} name={`${name}.title`} as={TextField} label={t('requests.composer.documentTitle')} />
       <Field
         form={form}
