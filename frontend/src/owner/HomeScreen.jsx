@@ -17,6 +17,8 @@ export function HomeScreen({ navigation }) {
     (...route) =>
     () =>
       navigation.navigate(...route);
+  // A new `page` makes the params differ from last time, so Reports returns to All properties and to its top.
+  const openMonth = (month) => navigation.navigate('Reports', { month, page: Date.now() });
 
   return (
     <Screen title={t('home.greeting', { name: user.displayName })} subtitle={user.companyName}>
@@ -24,7 +26,7 @@ export function HomeScreen({ navigation }) {
         {({ unread, pendingRequests, latest }) => (
           <>
             {latest ? (
-              <LatestCard latest={latest} onPress={open('Reports', { month: latest.month })} />
+              <LatestCard latest={latest} onPress={() => openMonth(latest.month)} />
             ) : (
               unread + pendingRequests + properties.length === 0 && (
                 <EmptyState icon="home-city-outline" title={t('home.empty')} hint={t('home.emptyHint')} />

@@ -1,4 +1,4 @@
-import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { pick } from '#common/collections.js';
 import { suggestFiling } from '#common/filing.js';
@@ -32,7 +32,6 @@ export function useFilingProperties(ownerId) {
  * by the name, then by the PDF's text, and over both whatever the sender has chosen.
  */
 export function useFilingDrafts({ ownerId, threadId, files }) {
-  const queryClient = useQueryClient();
   const { properties, isLoading } = useFilingProperties(ownerId);
   const [chosen, setChosen] = useState({});
   const byName = useMemo(() => files.map(({ name }) => suggestFiling(name, properties)), [files, properties]);
