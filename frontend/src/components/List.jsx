@@ -6,25 +6,38 @@ import { EmptyState, Loaded, Skeleton } from './States';
 
 const CONTENT = { padding: space.lg, paddingBottom: space.xxl + space.lg };
 const Gap = () => <View style={{ height: space.md }} />;
+
+// A FlashList that has been emptied can stay blank when rows return, so the empty state is a row of its own.
+const NOTHING = [{ id: 'nothing' }];
+
 const idOf = ({ id }) => id;
 
 /**
  * A long list for a `<Screen scroll={false}>`, with its loading, empty and error states and further pages.
  * `items` defaults to the query's data, and `empty` holds EmptyState's props.
  */
-export function List({ query, items = query.data, renderItem, empty, header, ...props }) {
+export function List({
+  query,
+  items = query.data,
+  renderItem,
+  empty,
+  header,
+  keyExtractor = idOf,
+  ...props
+}) {
+  const hasRows = items?.length > 0 && query.error?.status !== 404;
+  const nothing = <Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>;
   return (
     <FlashList
-      data={query.error?.status === 404 ? [] : items}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      keyExtractor={idOf}
+      data={hasRows ? items : NOTHING}
+      renderItem={({ item, index }) => (hasRows ? renderItem(item, index) : nothing)}
+      keyExtractor={hasRows ? keyExtractor : idOf}
       contentContainerStyle={CONTENT}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <Column style={{ marginBottom: space.md }}>{header}</Column>}
-      ListEmptyComponent={<Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
       ListFooterComponent={query.isFetchingNextPage ? <Skeleton rows={1} /> : null}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       onEndReachedThreshold={1}

@@ -30,7 +30,12 @@ export function TabBar({ state, navigation }) {
           >
             {label}
           </NativeText>
-          <Count fixedSize value={count} style={styles.count} testID={`badge-${id}`} />
+          <Count
+            fixedSize
+            value={count}
+            style={[styles.count, raised && styles.raisedCount]}
+            testID={`badge-${id}`}
+          />
         </Touchable>
       ))}
     </View>

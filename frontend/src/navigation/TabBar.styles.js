@@ -43,6 +43,7 @@ export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => (
   },
   activeLabel: { ...font.bold, color: colors.brandText },
   count: { position: 'absolute', bottom: 36, left: '54%' },
+  raisedCount: { bottom: 62, left: '62%' },
   rail: {
     width: 220 * textScale,
     backgroundColor: colors.surface,

@@ -61,6 +61,7 @@ export function ChoiceSheet({ title, options, value, onChange, onClose }) {
     <Sheet title={title} onClose={onClose} scroll={false} testID="choices">
       <SearchField label={t('app.search')} value={query} onChange={setQuery} style={styles.search} />
       <FlashList
+        key={matches.length === 0}
         data={matches}
         renderItem={renderOption}
         keyboardShouldPersistTaps="handled"
