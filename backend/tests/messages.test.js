@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { eventually } from './support/eventually.js';
 import { makePdf, sendDocument, sendMessage } from './support/records.js';
 import { useServer } from './support/server.js';
 
@@ -18,6 +19,8 @@ test('a burst with repeats is stored once each, in order', async () => {
   for (const send of [...sends, ...sends]) socket.sendFrame('message.send', send);
   socket.sendFrame('message.send', { threadId: 'unknown', clientId: 'last', text: 'x' });
   assert.equal((await socket.received('message.refused')).code, 'not_found');
+  // Answers keep their order within a thread only, so the refusal may come before these.
+  await eventually(() => socket.frames.filter(({ type }) => type === 'message.ack').length === 60);
   socket.close();
 
   const stored = await manager.all(`/threads/${owner.threadId}/messages`, {
