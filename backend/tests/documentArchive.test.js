@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
-import { tokyoDay } from '#common/calendar.js';
+import { tokyoDayStart } from '#common/calendar.js';
 import { addProperty, makePdf, sendDocument } from './support/records.js';
 import { useServer } from './support/server.js';
 
@@ -14,22 +14,26 @@ const bytes = await makePdf();
 const quote = { bytes, title: '見積書（髙橋様）①', propertyId, docType: 'quotation' };
 await sendDocument(manager, owner, quote);
 await sendDocument(manager, owner, quote);
-const { sentAt } = await sendDocument(owner, owner, { bytes, title: '=1+1' });
-const day = tokyoDay(sentAt);
+await sendDocument(owner, owner, { bytes, title: '=1+1' });
+const day = '2025-12-31';
+await server.ctx.db
+  .updateTable('documents')
+  .set({ year: '2025', createdAt: tokyoDayStart(day) })
+  .execute();
 
 const unzip = async (reader, query) =>
   unzipSync(await reader.download(`/documents/archive?${new URLSearchParams(query)}`));
 
 test('a year downloads in its folders, with an index', async () => {
-  const files = await unzip(owner, { year: day.slice(0, 4) });
+  const files = await unzip(owner, { year: 2025 });
   const rows = parse(Buffer.from(files['Index.csv']), { bom: true, columns: true });
   assert.deepEqual(Object.keys(files), ['Index.csv', ...rows.map((row) => row.File)]);
   assert.deepEqual(
-    rows.map((row) => row.File.replace(/\d{4}-\d\d-\d\d/, 'DAY')),
+    rows.map((row) => row.File),
     [
-      '_さくらハイツ/Quotation/DAY 見積書（髙橋様）①.pdf',
-      '_さくらハイツ/Quotation/DAY 見積書（髙橋様）① (2).pdf',
-      'General/Other/DAY =1+1.pdf',
+      '_さくらハイツ/Quotation/2025-12-31 見積書（髙橋様）①.pdf',
+      '_さくらハイツ/Quotation/2025-12-31 見積書（髙橋様）① (2).pdf',
+      'General/Other/2025-12-31 =1+1.pdf',
     ],
   );
   for (const row of rows) assert.ok(Buffer.from(files[row.File]).equals(bytes));

@@ -20,7 +20,8 @@ for (const [title, text] of [
   ['巡回報告', 'ベランダの手すりに腐食があります。修繕の見積を後日お送りします。'],
 ])
   await sendDocument(manager, owner, { title, bytes: await makePdf('書面', text) });
-await eventually(async () => (await titlesFor('腐食')).length > 0);
+for (const q of ['リンナイ', 'Daikin', '満室', '腐食'])
+  await eventually(async () => (await titlesFor(q)).length > 0);
 
 test('titles match whatever their width, case or kana, and signs are only characters', async () => {
   assert.deepEqual(await titlesFor('101'), ['１０１号室 エアコン']);

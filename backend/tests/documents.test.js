@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { test } from 'node:test';
+import { eventually } from './support/eventually.js';
 import { addProperty, makePdf, sendDocument } from './support/records.js';
 import { readSample, withSamples } from './support/samples.js';
 import { useServer } from './support/server.js';
@@ -110,7 +111,12 @@ test('a folder is suggested from the name, then from the text, among that owner�
     title: 'さくらハイツ 見積',
   });
   const { id } = await manager.upload(await makePdf('点 検 報 告 書', '物件名 メゾン髙橋'));
-  assert.deepEqual(await suggest('scan0001.pdf', id), {
+  // A busy server suggests from the name alone, rather than keep the sender waiting.
+  const fromText = await eventually(async () => {
+    const suggestion = await suggest('scan0001.pdf', id);
+    return suggestion.propertyId && suggestion;
+  });
+  assert.deepEqual(fromText, {
     propertyId,
     docType: 'inspection',
     title: 'scan0001',

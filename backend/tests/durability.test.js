@@ -36,8 +36,13 @@ test('on SIGTERM, work in hand is finished and answered', async (t) => {
 
   const slow = http.request(`${server.origin}/threads/${owner.threadId}/messages`, {
     method: 'POST',
-    headers: { authorization: `Bearer ${manager.token}`, 'content-type': 'application/json' },
+    headers: {
+      authorization: `Bearer ${manager.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
   });
+  await once(slow, 'continue');
   slow.write('{"clientId":"slow",');
   const socket = await owner.openSocket();
   const closed = once(socket, 'close');

@@ -146,7 +146,7 @@ test('a draft and its PDF reach neither the owner nor another company', async ()
   assert.deepEqual(await reader.all('/documents', { q: '明細' }), []);
   assert.equal((await reader.get('/home')).latest, null);
 
-  // Frames come in order, so the reply to a ping shows that nothing came before it.
+  // A write's events leave before its reply does, so any that there were are ahead of this pong.
   socket.sendFrame('ping');
   await socket.received('pong');
   assert.deepEqual(

@@ -218,7 +218,8 @@ test('recalling a document withdraws a pending request, and is noted on a decide
 
 test('a repair is weighed against published months only, and shows its latest billing', async () => {
   const { owner, property, send } = await setUp();
-  const monthsAgo = (months) => shiftMonth(tokyoMonth(), -months);
+  const thisMonth = tokyoMonth();
+  const monthsAgo = (months) => shiftMonth(thisMonth, -months);
   const request = await decideRequest(owner, await send(), 'approved');
   const bill = (amount) => ['repair', amount, null, { requestId: request.id }];
   await publishReport(manager, property, monthsAgo(14), [['repair', 999000]]);

@@ -29,7 +29,9 @@ test('two servers on one PostgreSQL database', withPostgres, async (t) => {
     await sendMessage(manager, owner, { text });
     await sendMessage(ownerAtSecond, owner, { text: '承知しました' });
     for (const socket of [near, far]) {
-      await socket.received('message.created', (message) => message.text === '承知しました');
+      // What a server stores itself can overtake what it hears from the other.
+      for (const sent of [text, '承知しました'])
+        await socket.received('message.created', (message) => message.text === sent);
       const created = socket.frames.filter(({ type }) => type === 'message.created');
       assert.deepEqual(created.map(({ data }) => data.text).sort(), [text, '承知しました'].sort());
     }

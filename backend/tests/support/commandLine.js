@@ -16,7 +16,10 @@ export function commandLine(variables, { program = CLI, cwd } = {}) {
     /** Resolves to `{origin, output, stop}` once it listens. `stop(signal)` resolves to the exit code. */
     async serve() {
       const child = spawn(process.execPath, [program, 'serve'], options);
+      // Not 'exit', which can come before the last of the output.
       const exit = once(child, 'close');
+      let ended = false;
+      child.on('close', () => (ended = true));
       const server = {
         output: '',
         async stop(signal = 'SIGTERM') {
@@ -26,9 +29,9 @@ export function commandLine(variables, { program = CLI, cwd } = {}) {
       };
       for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (server.output += text));
       server.origin = await eventually(() => {
-        if (child.exitCode !== null) throw new Error(server.output);
+        if (ended) throw new Error(server.output);
         return /https?:\/\/\S+(?=\/app\/)/.exec(server.output)?.[0];
-      }, 120_000);
+      });
       return server;
     },
   };
