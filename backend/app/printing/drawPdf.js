@@ -1,15 +1,17 @@
-import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 // Noto Sans JP has name characters such as 𠮷, which the app's own font lacks.
 const readFont = (weight) =>
-  fs.readFileSync(
+  openSync(
     createRequire(import.meta.url).resolve(
       `@expo-google-fonts/noto-sans-jp/${weight}/NotoSansJP_${weight}.ttf`,
     ),
   );
+
+// Each thread parses them once, which spares every document a good part of its time.
 const FONTS = { regular: readFont('400Regular'), bold: readFont('700Bold') };
 
 const [INK, MUTED, BRAND, RULE, TINT] = ['#111827', '#4b5563', '#15803d', '#d1d5db', '#dcfce7'];
@@ -70,7 +72,7 @@ export default function drawPdf({ title, blocks, landscape }) {
     font: null,
     info: { Title: title },
   });
-  for (const [name, bytes] of Object.entries(FONTS)) pdf.registerFont(name, bytes);
+  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
   pdf.font('bold').fontSize(18).fillColor(BRAND).text(title).fontSize(10);
   for (const block of blocks) drawBlock(pdf, block);
   pdf.end();
