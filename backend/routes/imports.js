@@ -3,7 +3,7 @@ import { MAX_IMPORT_REPORTS } from '#common/limits.js';
 import { byId, id, month, optional, text } from '#common/schemas/fields.js';
 import { forManagers, languageOf } from '../app/http/access.js';
 import { sendMadeFile } from '../app/http/download.js';
-import { withUploadedFile } from '../app/http/uploadedFile.js';
+import { takingFile, withUploadedFile } from '../app/http/uploadedFile.js';
 import { forgetAnswers, readRememberedAnswers } from '../app/services/imports/importAnswers.js';
 import { commitImport } from '../app/services/imports/importCommit.js';
 import { answerImport, previewUpload, readImportedReport } from '../app/services/imports/importPreview.js';
@@ -18,10 +18,8 @@ const answers = z.object({
 const commit = z.object({ add: z.array(position).max(MAX_IMPORT_REPORTS).default([]) });
 
 export default async function importRoutes(app, { ctx }) {
-  app.post('/reports/imports', forManagers(), (request) =>
-    withUploadedFile(request, uploadFields, (upload) =>
-      previewUpload(ctx, request.actor, upload, languageOf(request)),
-    ),
+  app.post('/reports/imports', takingFile(forManagers().config, uploadFields), (request) =>
+    withUploadedFile(request, (upload) => previewUpload(ctx, request.actor, upload, languageOf(request))),
   );
   app.post('/reports/imports/:id/answers', forManagers({ params: byId, body: answers }), (request) =>
     answerImport(ctx, request.actor, request.params.id, request.body, languageOf(request)),

@@ -25,6 +25,11 @@ test('the OpenAPI description says which routes need no session', () => {
   }
 });
 
+test('the OpenAPI description gives the fields of an upload', () => {
+  const requiredOf = (path) => paths[path].post.requestBody.content['multipart/form-data'].schema.required;
+  assert.deepEqual(['/media', '/reports/imports'].map(requiredOf), [['mime', 'size', 'file'], ['file']]);
+});
+
 test('each route admits those whom the page names, and nobody else', async () => {
   const manager = await server.addManager();
   const callers = [server.visitor, await server.signIn(), await server.addOwner(manager), manager];

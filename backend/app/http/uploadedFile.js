@@ -1,10 +1,13 @@
 import { invalidField, parseInput, Refusal } from '../support/refusal.js';
 
+/** The options of a route that takes one file. A multipart body is streamed, so its `fields` cannot be in `schema`. */
+export const takingFile = (config, fields) => ({ config: { ...config, uploadFields: fields } });
+
 /**
  * Calls `use({stream, fileName, …fields})` with a multipart body's one file, and the fields that came before
- * it, checked by `schema`. Whatever `use` leaves unread is dropped, so that the client can read the reply.
+ * it, checked as `takingFile` was told. Whatever `use` leaves unread is dropped, so that the client can read the reply.
  */
-export async function withUploadedFile(request, schema, use) {
+export async function withUploadedFile(request, use) {
   const part = await request.file().catch(() => {
     throw new Refusal(422, 'malformed');
   });
@@ -18,7 +21,11 @@ export async function withUploadedFile(request, schema, use) {
       .replace(/\p{Cc}/gu, '')
       .normalize('NFC')
       .slice(-255);
-    return await use({ ...parseInput(schema, fields), stream: part.file, fileName });
+    return await use({
+      ...parseInput(request.routeOptions.config.uploadFields, fields),
+      stream: part.file,
+      fileName,
+    });
   } finally {
     part.file.resume();
   }

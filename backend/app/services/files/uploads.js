@@ -23,6 +23,9 @@ const PURPOSES = {
   video: { mimes: ['video/mp4', 'video/quicktime'], clean: cleanVideo },
 };
 
+const PURPOSE_OF_TYPE = { image: 'photo', video: 'video' };
+const purposeOf = (mime) => PURPOSE_OF_TYPE[/^(image|video)\//.exec(mime)?.[1]] ?? 'document';
+
 const findUpload = (ctx, uploaderId, clientId) =>
   ctx.db
     .selectFrom('media')
@@ -46,7 +49,8 @@ async function receiveFile(ctx, stream, purpose) {
   }
 }
 
-export async function storeUpload(ctx, actor, { stream, fileName, purpose, size, clientId = null }) {
+export async function storeUpload(ctx, actor, upload) {
+  const { stream, fileName, mime, purpose = purposeOf(mime), size, clientId = null } = upload;
   const replayed = await findUpload(ctx, actor.id, clientId);
   if (replayed) return mediaResource(replayed);
   if (size > 0) checkSize(purpose, size);
