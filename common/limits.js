@@ -2,6 +2,9 @@ export const MB = 1024 * 1024;
 
 export const MAX_YEN = 999_999_999_999;
 
+/** For one report's amounts together, signs aside. Numbers are exact below 2^53, which is 900 such reports. */
+export const MAX_REPORT_YEN = 9_999_999_999_999;
+
 /** By upload purpose. */
 export const MAX_UPLOAD_BYTES = { photo: 20 * MB, video: 200 * MB, document: 30 * MB, spreadsheet: 30 * MB };
 export const MAX_VIDEO_SECONDS = 5 * 60;

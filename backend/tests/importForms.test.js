@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as XLSX from '@e965/xlsx';
 import Encoding from 'encoding-japanese';
 import { zipSync } from 'fflate';
-import { MAX_IMPORT_ROWS, MAX_UNPACKED_BYTES, MAX_UPLOAD_BYTES } from '#common/limits.js';
+import { MAX_IMPORT_ROWS, MAX_UNPACKED_BYTES, MAX_UPLOAD_BYTES, MAX_YEN } from '#common/limits.js';
 import { readMonth } from '../app/imports/months.js';
 import { makePdf } from './support/records.js';
 import { useServer } from './support/server.js';
@@ -173,6 +173,11 @@ const ASKED = {
   ],
   'a missing amount': [changingFirst(AMOUNT, ''), 'noAmount', 2],
   'an amount split at its comma': [csv(STATEMENT).replace('80000,', '80,000'), 'splitAmount', 2],
+  'amounts too large to add up exactly': [
+    [HEADINGS, ...Array(11).fill(LINES[0].with(AMOUNT, MAX_YEN))],
+    'tooMuchYen',
+    2,
+  ],
   'amounts in thousands': [[['単位：千円'], ...STATEMENT], 'largeUnit', 2],
   'a summary sheet': [workbook({ 明細: STATEMENT, 集計: RENT_ROLL }), 'sheets', 3, 'sheet:明細'],
   'rent paid back in the expense column': [
@@ -249,6 +254,14 @@ test('a file that cannot be read, or is past a limit, is refused with the cause'
     [workbook({ 明細: STATEMENT }).subarray(0, 2000), 415, 'import_type'],
     [Buffer.alloc(MAX_UPLOAD_BYTES.spreadsheet + 1, 'a'), 413, 'spreadsheet_too_large'],
     ['a,b\n'.repeat(MAX_IMPORT_ROWS + 1), 413, 'import_rows'],
+    // It is no whole workbook, so only a count made before parsing can give this cause.
+    [
+      zipSync({
+        'xl/worksheets/sheet1.xml': Buffer.from(`<row r="${MAX_IMPORT_ROWS + 1}"><c><v>1</v></c></row>`),
+      }),
+      413,
+      'import_rows',
+    ],
     [zipSync({ 'sheet.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1) }, { level: 1 }), 413, 'import_unpacked'],
   ];
   for (const [file, ...expected] of REFUSED) {

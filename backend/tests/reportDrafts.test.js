@@ -75,6 +75,16 @@ test('a line is refused for its direction, amount, room or request', async () =>
   }
 });
 
+test('amounts too large to add up exactly are refused, at the line that passes the limit', async () => {
+  const lines = linesOf(Array.from({ length: 12 }, (_, index) => ['rent', (-1) ** index * 999_999_999_999]));
+  const report = { propertyId: (await addProperty(manager, owner)).id, month, lines };
+  const { status, body } = await manager.request('POST', '/reports', report);
+  assert.deepEqual(
+    [status, body.fields],
+    [422, { 'lines.10.amount': 'The amounts of one report may add up to ¥9,999,999,999,999 at most' }],
+  );
+});
+
 test('a property has one report a month, even when two are sent at once', async () => {
   const body = { propertyId: (await addProperty(manager, owner)).id, month, lines: [] };
   const statuses = await Promise.all(

@@ -100,6 +100,7 @@ export default {
     roomTaken: 'This property already has a room with that name',
     endDate: 'The end date must be later than the start date',
 
+    reportSum: 'The amounts of one report may add up to {{limit}} at most',
     direction: 'This category belongs on the other side of the report',
     approvedRequest: 'Only an approved request for this property can be billed',
     roomOfProperty: 'Choose a room of this property',

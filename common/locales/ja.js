@@ -101,6 +101,7 @@ export default {
     roomTaken: 'この物件には同じ名前の部屋があります',
     endDate: '終了日は開始日より後の日付にしてください',
 
+    reportSum: '1件の報告の金額は、合計{{limit}}までです',
     direction: '科目と収入・支出の区分が一致しません',
     approvedRequest: 'この物件の承認済みの確認依頼のみ計上できます',
     roomOfProperty: 'この物件の部屋を選んでください',

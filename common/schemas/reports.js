@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../enums.js';
-import { MAX_BULK_PUBLISH, MAX_NOTE, MAX_REPORT_LINES, MAX_TITLE } from '../limits.js';
+import { MAX_BULK_PUBLISH, MAX_NOTE, MAX_REPORT_LINES, MAX_REPORT_YEN, MAX_TITLE } from '../limits.js';
 import { directionOf, DIRECTIONS } from '../reportTotals.js';
+import { formatYen } from '../yen.js';
 import { attachment, day, id, line, month, optional, requiredText, text, yen } from './fields.js';
 
 const reportLine = z
@@ -19,12 +20,28 @@ const reportLine = z
     message: 'direction',
   });
 
+/** The index of the line that takes a report past `MAX_REPORT_YEN`, or -1. */
+export function findLinePastLimit(lines) {
+  let sum = 0;
+  return lines.findIndex(({ amount }) => (sum += Math.abs(amount)) > MAX_REPORT_YEN);
+}
+
+function checkSum(lines, context) {
+  const index = findLinePastLimit(lines);
+  if (index >= 0)
+    context.addIssue({
+      code: 'custom',
+      path: [index, 'amount'],
+      message: `reportSum:${formatYen(MAX_REPORT_YEN)}`,
+    });
+}
+
 /** What a revision holds besides its lines and PDF. */
 export const DETAILS = ['note', 'remittedAmount', 'remittanceDate'];
 
 /** What a manager enters. In a change, an absent note or remittance stays as it was, and null removes it. */
 export const reportContent = z.object({
-  lines: z.array(reportLine).max(MAX_REPORT_LINES),
+  lines: z.array(reportLine).max(MAX_REPORT_LINES).superRefine(checkSum),
   note: optional(text(MAX_NOTE)),
   remittedAmount: optional(yen),
   remittanceDate: optional(day),

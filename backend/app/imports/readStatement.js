@@ -1,9 +1,10 @@
 // Runs in a worker: a file, a company's properties and its answers in, the reports that it holds out.
 import fs from 'node:fs/promises';
 import { groupBy } from '#common/collections.js';
-import { MAX_IMPORT_REPORTS, MAX_REPORT_LINES } from '#common/limits.js';
+import { MAX_IMPORT_REPORTS, MAX_REPORT_LINES, MAX_REPORT_YEN } from '#common/limits.js';
 import { directionOf, totalsOf } from '#common/reportTotals.js';
-import { groupDigits } from '#common/yen.js';
+import { findLinePastLimit } from '#common/schemas/reports.js';
+import { formatYen, groupDigits } from '#common/yen.js';
 import { Refusal } from '../support/refusal.js';
 import { readColumns } from './columns.js';
 import { Directory } from './directory.js';
@@ -73,13 +74,10 @@ function reportsOf(entries, findings) {
   return groups.map((group) => {
     const [{ at, property, month }] = group;
     const lines = group.map(({ line }) => line);
-    if (lines.length > MAX_REPORT_LINES)
-      findings.ask(at, {
-        code: 'tooManyLines',
-        subject: property.name,
-        about: [property.id, month],
-        values: { limit: groupDigits(MAX_REPORT_LINES) },
-      });
+    const pastLimit = (code, limit) =>
+      findings.ask(at, { code, subject: property.name, about: [property.id, month], values: { limit } });
+    if (lines.length > MAX_REPORT_LINES) pastLimit('tooManyLines', groupDigits(MAX_REPORT_LINES));
+    if (findLinePastLimit(lines) >= 0) pastLimit('tooMuchYen', formatYen(MAX_REPORT_YEN));
     // As text, the lines cross to the main thread without holding it up.
     return {
       at,

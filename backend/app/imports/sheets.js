@@ -43,6 +43,14 @@ function readCsv(bytes) {
   return [{ name: '', rows: rows.map((cells) => cells.map(clean)), merges: [] }];
 }
 
+/** The number of a worksheet's last row that holds a value, found without parsing it. 0 if it is written another way. */
+function lastRowIn(part) {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  const lastValue = Math.max(0, xml.lastIndexOf('</v>'), xml.lastIndexOf('</is>'));
+  const row = xml.lastIndexOf('<row ', lastValue);
+  return Number(/^<row r="(\d+)"/.exec(xml.toString('latin1', row, row + 20))?.[1] ?? 0);
+}
+
 /** The workbook with nothing compressed. No part unpacks past the size it states, so the limit holds. */
 function unpacked(bytes) {
   let size = 0;
@@ -51,7 +59,13 @@ function unpacked(bytes) {
     if (size > MAX_UNPACKED_BYTES) throw tooMany('unpacked', MAX_UNPACKED_BYTES / MB);
     return true;
   };
-  return Buffer.from(zipSync(unzipSync(bytes, { filter }), { level: 0 }).buffer);
+  const parts = unzipSync(bytes, { filter });
+  // Parsing too many rows, only to refuse them, would take many seconds.
+  const rows = Object.entries(parts)
+    .filter(([name]) => name.startsWith('xl/worksheets/'))
+    .reduce((sum, [, part]) => sum + lastRowIn(part), 0);
+  if (rows > MAX_IMPORT_ROWS) throw tooMany('rows', MAX_IMPORT_ROWS);
+  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
 /** An error, or a formula that was never calculated, must not pass for an empty cell. */
