@@ -11,17 +11,36 @@ async function syncToDisk(target) {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Files under `DATA_DIR/files`, by storage key. Nothing there is partial: bytes arrive in `incoming` first. */
+const keyOf = (name) => `${name.slice(0, 2)}/${name}`;
+
+/** The `{name, writtenAt}` of what a folder holds. An entry that goes meanwhile is left out. */
+async function listFolder(folder) {
+  const entries = [];
+  for (const name of await fs.readdir(folder)) {
+    const stats = await fs.stat(path.join(folder, name)).catch(() => null);
+    if (stats) entries.push({ name, writtenAt: stats.mtime.toISOString() });
+  }
+  return entries;
+}
+
+/**
+ * Files under `DATA_DIR/files`, by storage key. Nothing there is partial: bytes arrive in `incoming` first.
+ * A file is kept before its record is written, so it has an empty mark in `unconfirmed` until that record is seen.
+ */
 export async function openFileStore(dataDir) {
-  const root = path.join(dataDir, 'files');
-  const incoming = path.join(dataDir, 'incoming');
-  await Promise.all([root, incoming].map((folder) => fs.mkdir(folder, { recursive: true })));
+  const folders = ['files', 'incoming', 'unconfirmed'].map((name) => path.join(dataDir, name));
+  await Promise.all(folders.map((folder) => fs.mkdir(folder, { recursive: true })));
+  const [root, incoming, unconfirmed] = folders;
+  const markOf = (storageKey) => path.join(unconfirmed, path.basename(storageKey));
+  const confirm = (storageKey) => fs.rm(markOf(storageKey), { force: true });
   const pathOf = (storageKey) => path.join(root, storageKey);
 
   return {
     root,
     incoming,
+    unconfirmed,
     pathOf,
+    confirm,
 
     /** Writes a stream, or a list of buffers, to a temporary file: `{path, sizeBytes, sha256}`. Then `keep` or `discard` it. */
     async receive(source) {
@@ -58,9 +77,9 @@ export async function openFileStore(dataDir) {
 
     /** Resolves to `{storageKey, sizeBytes, sha256}` once the file would survive a power cut. */
     async keep({ path: temporary, sizeBytes, sha256 }) {
-      const name = path.basename(temporary);
-      const storageKey = `${name.slice(0, 2)}/${name}`;
+      const storageKey = keyOf(path.basename(temporary));
       const folder = path.dirname(pathOf(storageKey));
+      await fs.writeFile(markOf(storageKey), '');
       await syncToDisk(temporary);
       if (await fs.mkdir(folder, { recursive: true })) await syncToDisk(root);
       await fs.rename(temporary, pathOf(storageKey));
@@ -70,15 +89,21 @@ export async function openFileStore(dataDir) {
 
     /** Removes what a server that was killed left half received: whatever was last written before `instant`. */
     async discardAbandoned(instant) {
-      for (const name of await fs.readdir(incoming)) {
-        const file = { path: path.join(incoming, name) };
-        // A live upload may finish meanwhile.
-        const stats = await fs.stat(file.path).catch(() => null);
-        if (stats?.mtime < new Date(instant)) await fs.rm(file.path, { force: true, recursive: true });
-      }
+      for (const { name, writtenAt } of await listFolder(incoming))
+        if (writtenAt < instant) await fs.rm(path.join(incoming, name), { force: true, recursive: true });
     },
 
+    listUnconfirmed: async () =>
+      (await listFolder(unconfirmed)).map(({ name, writtenAt }) => ({
+        storageKey: keyOf(name),
+        keptAt: writtenAt,
+      })),
+
     discard: (file) => fs.rm(file.path, { force: true }),
-    remove: (storageKey) => fs.rm(pathOf(storageKey), { force: true }),
+
+    async remove(storageKey) {
+      await fs.rm(pathOf(storageKey), { force: true });
+      await confirm(storageKey);
+    },
   };
 }
