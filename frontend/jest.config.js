@@ -7,7 +7,9 @@ const projectFor = (platform) => ({
   roots: ['<rootDir>/tests'],
   moduleNameMapper: { '^#common/(.*)$': '<rootDir>/../common/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeModules.js'],
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace('.pnpm', '@shopify')),
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('.pnpm', '@shopify|uuid'),
+  ),
   clearMocks: true,
 });
 

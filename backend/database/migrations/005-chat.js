@@ -33,7 +33,8 @@ export async function up({ table, unique }) {
     deletedAt: 'text?',
     erasedFileIds: 'text?',
   });
-  await unique('messages', ['senderId', 'clientId']);
+  // The app's ids rise with time, so with them first, everyone's new messages share a page of this index.
+  await unique('messages', ['clientId', 'senderId']);
   await unique('messages', ['threadId', 'sentAt']);
   // Only a deletion moves `changedAt` past `sentAt`, so a send need not write to this index.
   await unique('messages', ['threadId', 'changedAt'], sql`"deletedAt" is not null`);

@@ -14,9 +14,9 @@ jest.mock(
 );
 
 jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = require('node:crypto');
+  const { createHash, randomFillSync } = require('node:crypto');
   return {
-    randomUUID,
+    getRandomValues: randomFillSync,
     CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
     digest: async (algorithm, bytes) => Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
   };

@@ -42,7 +42,7 @@ function stampedRow({
 export async function appendMessages(tx, drafts) {
   const rows = drafts.map(stampedRow);
   const inserted = await insertRows(tx, 'messages', rows, (query) =>
-    query.onConflict((conflict) => conflict.columns(['senderId', 'clientId']).doNothing()).returning('id'),
+    query.onConflict((conflict) => conflict.columns(['clientId', 'senderId']).doNothing()).returning('id'),
   );
   const insertedIds = new Set(idsOf(inserted));
 
