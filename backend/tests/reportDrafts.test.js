@@ -225,3 +225,20 @@ test('the board lists every property by status, and finds them by name or owner'
     { id: draft.id, version: 1, income: 0, expense: 3, net: -3 },
   ]);
 });
+
+test('the board counts what it lists, with archived properties and retracted reports among them', async () => {
+  const office = await server.addManager();
+  const [owner, other] = [await server.addOwner(office), await server.addOwner(office, '田中 一郎')];
+  const publishedIn = async (name, when) =>
+    publishReport(office, await addProperty(office, owner, name), when, [['rent', 5]]);
+  for (const sold of [await publishedIn('売却 今月', month), await publishedIn('売却 先月', '2025-02')])
+    await office.delete(`/properties/${sold.propertyId}`);
+  const mistaken = await publishedIn('誤り', month);
+  await office.post(`/reports/${mistaken.id}/retract`, { reason: '別の物件でした' });
+  await draftReport(office, await addProperty(office, other, 'メゾン'), month, []);
+
+  const countsOf = async (query) => (await office.get('/reports/board', { month, ...query })).counts;
+  assert.deepEqual(await countsOf(), { not_started: 1, draft: 1, published: 1 });
+  assert.deepEqual(await countsOf({ q: '売却' }), { not_started: 0, draft: 0, published: 1 });
+  assert.deepEqual(await countsOf({ ownerId: other.user.id }), { not_started: 0, draft: 1, published: 0 });
+});

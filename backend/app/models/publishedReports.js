@@ -29,6 +29,16 @@ export function selectPublished(ctx, actor, { ownerId, propertyId }, months) {
   return query;
 }
 
+/** `{category, amount}` for each category that has lines in any of some report rows. */
+export function storedCategories(reports) {
+  const sums = {};
+  for (const { categories } of reports) {
+    const stored = JSON.parse(categories);
+    for (const category in stored) sums[category] = (sums[category] ?? 0) + stored[category];
+  }
+  return Object.entries(sums).map(([category, amount]) => ({ category, amount }));
+}
+
 const edgeMonth = (eb, order) =>
   eb
     .selectFrom('reports as edge')

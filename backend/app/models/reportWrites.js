@@ -30,7 +30,8 @@ export const withLines = (reports) =>
 /** The columns of a report that follow from its content. A detail that is absent stays as in `before`. */
 export function contentColumns(content, before) {
   const { income, expense } = totalsOf(content.lines);
-  const columns = { income, expense, categories: JSON.stringify(categoriesOf(content.lines)) };
+  const sums = categoriesOf(content.lines).map(({ category, amount }) => [category, amount]);
+  const columns = { income, expense, categories: JSON.stringify(Object.fromEntries(sums)) };
   for (const name of DETAILS)
     columns[name] = (content[name] === undefined ? before?.[name] : content[name]) ?? null;
   return columns;

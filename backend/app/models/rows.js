@@ -75,6 +75,10 @@ export const among = (ctx, column, values) =>
 export const contains = (ctx, column, word) =>
   sql`${sql.raw(ctx.engine === 'postgres' ? 'strpos' : 'instr')}(${sql.ref(column)}, ${word}) > 0`;
 
-/** Keeps the rows whose `searchTextOf` column holds every word of `q`. */
-export const searching = (ctx, query, column, q) =>
-  searchWords(q).reduce((narrowed, word) => narrowed.where(contains(ctx, column, word)), query);
+/** Keeps the rows in which every word of `q` is in one of these `searchTextOf` columns. Takes one column or a list. */
+export const searching = (ctx, query, columns, q) =>
+  searchWords(q).reduce(
+    (narrowed, word) =>
+      narrowed.where((eb) => eb.or([columns].flat().map((column) => contains(ctx, column, word)))),
+    query,
+  );

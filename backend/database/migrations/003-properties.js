@@ -15,6 +15,7 @@ export async function up({ table, index, unique }) {
   });
   await index('properties', ['companyId', 'ownerId', 'sortKey', 'id']);
   await index('properties', ['companyId', 'sortKey', 'id']);
+  await index('properties', ['companyId'], sql`"archivedAt" is not null`);
 
   await table('rooms', {
     ...OWNED,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { OWNED } from '../schemaBuilder.js';
 
 export async function up({ table, index, unique }) {
-  // A row describes the report's latest revision, with its totals. `categories` is JSON from `categoriesOf`.
+  // A row describes the report's latest revision, with its totals. `categories` is JSON: each category's sum.
   // `status` is draft, published or retracted; a retracted row stays as history, and its month can have a new one.
   // `version` rises with every change by a manager. `draftPdf` is JSON: an attachment with its stored `file`.
   // `statementDue` is set while the latest revision waits for a generated statement.
@@ -30,7 +30,7 @@ export async function up({ table, index, unique }) {
   await unique('reports', ['month', 'propertyId'], sql`status <> 'retracted'`);
   await index('reports', ['propertyId', 'month']);
   await index('reports', ['companyId', 'ownerId', 'status', 'month', 'propertyId', 'income', 'expense']);
-  await index('reports', ['companyId', 'month']);
+  await index('reports', ['companyId', 'month', 'status', 'propertyId']);
 
   // One row for each revision that was published.
   await table(

@@ -4,7 +4,12 @@ import { groupBy } from '#common/collections.js';
 import { coverageOf } from '#common/reportCoverage.js';
 import { CHART_MONTHS } from '#common/reportScope.js';
 import { categoriesOf, sumTotals, totalsOf } from '#common/reportTotals.js';
-import { resolveScope, selectPublished, selectReportable } from '../../models/publishedReports.js';
+import {
+  resolveScope,
+  selectPublished,
+  selectReportable,
+  storedCategories,
+} from '../../models/publishedReports.js';
 import { among } from '../../models/rows.js';
 
 const byMonth = (rows) => groupBy(rows, ({ month }) => month);
@@ -21,7 +26,7 @@ async function storedFigures(ctx, actor, scope, months) {
   const monthly = byMonth(sums);
   return {
     totalsIn: (month) => sumTotals(monthly.get(month) ?? []),
-    amounts: reports.flatMap(({ categories }) => JSON.parse(categories)),
+    amounts: storedCategories(reports),
     reportedIds: reports.map(({ propertyId }) => propertyId),
   };
 }

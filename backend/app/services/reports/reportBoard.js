@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { BOARD_STATUSES } from '#common/enums.js';
 import { MAX_BULK_PUBLISH } from '#common/limits.js';
 import { readPage } from '../../models/pages.js';
 import { NOT_RETRACTED } from '../../models/reportWrites.js';
@@ -7,12 +6,13 @@ import { searching } from '../../models/rows.js';
 import { visible } from '../../models/visibility.js';
 
 const STATUS = sql`coalesce(reports.status, 'not_started')`;
-const SEARCHED = sql`properties."searchText" || ' ' || users."searchText"`;
+const SEARCHED = ['properties.searchText', 'users.searchText'];
+
+const withOwners = (properties) => properties.innerJoin('users', 'users.id', 'properties.ownerId');
 
 /** Each property beside its report for the month. An archived property is listed only if it has one. */
 function selectBoard(ctx, actor, { month, ownerId, q }) {
-  const rows = visible(ctx, actor, 'properties', ownerId)
-    .innerJoin('users', 'users.id', 'properties.ownerId')
+  const rows = searching(ctx, withOwners(visible(ctx, actor, 'properties', ownerId)), SEARCHED, q)
     .leftJoin('reports', (join) =>
       join
         .onRef('reports.propertyId', '=', 'properties.id')
@@ -32,9 +32,8 @@ function selectBoard(ctx, actor, { month, ownerId, q }) {
       'reports.income',
       'reports.expense',
       STATUS.as('status'),
-      SEARCHED.as('searchText'),
     ]);
-  return searching(ctx, ctx.db.selectFrom(rows.as('board')), 'searchText', q);
+  return ctx.db.selectFrom(rows.as('board'));
 }
 
 const figuresOf = ({ reportId, version, income, expense }) => ({
@@ -54,14 +53,30 @@ const boardItem = (row) => ({
   report: row.reportId && { ...figuresOf(row), revision: row.revision },
 });
 
-async function countStatuses(board) {
-  const counts = Object.fromEntries(BOARD_STATUSES.map((status) => [status, 0]));
-  const rows = await board
-    .select((eb) => ['status', eb.fn.countAll().as('count')])
-    .groupBy('status')
-    .execute();
-  for (const { status, count } of rows) counts[status] = count;
-  return counts;
+/** Reports and properties are counted apart, each from one index. Joining them takes twenty times as long. */
+async function countStatuses(ctx, actor, { month, ownerId, q }) {
+  let properties = visible(ctx, actor, 'properties', ownerId);
+  let reports = visible(ctx, actor, 'reports', ownerId).where('month', '=', month);
+  const of = (some) => reports.where('propertyId', 'in', some.select('properties.id'));
+  if (q) {
+    properties = searching(ctx, withOwners(properties), SEARCHED, q);
+    reports = of(properties);
+  }
+  const archived = properties.where('archivedAt', 'is not', null);
+  const counted = {
+    properties,
+    archived,
+    draft: reports.where('status', '=', 'draft'),
+    published: reports.where('status', '=', 'published'),
+    ofArchived: of(archived).where('status', 'in', ['draft', 'published']),
+  };
+  const { draft, published, ...counts } = await ctx.db
+    .selectNoFrom(({ fn }) =>
+      Object.entries(counted).map(([name, rows]) => rows.select(fn.countAll().as('count')).as(name)),
+    )
+    .executeTakeFirstOrThrow();
+  const listed = counts.properties - counts.archived + counts.ofArchived;
+  return { not_started: listed - draft - published, draft, published };
 }
 
 /** A page of properties. The first page also has `counts` by status, for all that match the search. */
@@ -72,7 +87,7 @@ export async function readBoard(ctx, actor, { status, limit, cursor, ...filter }
     { limit, cursor },
     { by: ['sortKey', 'id'], toItem: boardItem },
   );
-  return cursor ? page : { ...page, counts: await countStatuses(board) };
+  return cursor ? page : { ...page, counts: await countStatuses(ctx, actor, filter) };
 }
 
 /** The drafts that match the search, as many as can be published at once. */

@@ -1,6 +1,6 @@
 import { monthsEndingAt, tokyoDay, tokyoMonth } from '#common/calendar.js';
 import { sumAmounts, sumTotals } from '#common/reportTotals.js';
-import { selectPublished } from '../../models/publishedReports.js';
+import { selectPublished, storedCategories } from '../../models/publishedReports.js';
 import { withLines } from '../../models/reportWrites.js';
 import { findVisible, visible } from '../../models/visibility.js';
 
@@ -12,7 +12,7 @@ async function recentResults(ctx, actor, request) {
     .limit(12)
     .execute();
   if (reports.length === 0) return null;
-  const categories = reports.flatMap((report) => JSON.parse(report.categories));
+  const categories = storedCategories(reports);
   return {
     months: reports.length,
     averageNet: Math.round(sumTotals(reports).net / reports.length),
