@@ -31,8 +31,6 @@ function openFile(file) {
   // In WAL mode only FULL syncs every commit, and an acknowledged write must be on disk.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  // Pages that are written again and again reach the main file once, at the cost of a 16 MB log.
-  database.pragma('wal_autocheckpoint = 4000');
   const statements = new LRUCache({
     max: 500,
     maxSize: 2_000_000,
