@@ -2,8 +2,8 @@
 import { MB } from '#common/limits.js';
 import { Refusal } from '../support/refusal.js';
 
-/** Where cameras note the place. Playing needs none of them: rotation is in the track's header. */
-const NOTES = ['udta', 'meta', 'uuid'];
+/** Where cameras note the place, padding included. Playing needs none of them: rotation is in the track's header. */
+const NOTES = ['udta', 'meta', 'uuid', 'free', 'skip'];
 /** The boxes that may hold notes, from the outside in. */
 const PARENTS = ['moov', 'trak', 'mdia'];
 

@@ -50,5 +50,10 @@ export function makeVideo({ seconds = 3, frameBytes = 100 } = {}) {
   );
   const header = box('mvhd', words(...clock, ONE, 0, 0, 0, ...matrix, 0, 0, 0, 0, 0, 0, 2));
   const notes = box('udta', box('©xyz', words(VIDEO_LOCATION.length * ONE), VIDEO_LOCATION));
-  return Buffer.concat([fileType, box('mdat', Buffer.alloc(frameBytes)), box('moov', header, track, notes)]);
+  return Buffer.concat([
+    fileType,
+    box('mdat', Buffer.alloc(frameBytes)),
+    box('moov', header, track, notes),
+    box('free', VIDEO_LOCATION),
+  ]);
 }
