@@ -61,3 +61,23 @@ test('a replayed send leaves the list of threads as it was', async () => {
   await sendMessage(first, first, send);
   assert.deepEqual(await manager.all('/threads'), threads);
 });
+
+test('history comes a page at a time, from the newest back, each page oldest first', async () => {
+  const owner = await server.addOwner(manager);
+  for (const text of '一二三四五') await sendMessage(owner, owner, { text });
+  const path = `/threads/${owner.threadId}/messages`;
+  const newest = (await owner.get(path, { limit: 2 })).items;
+  const earlier = (await owner.get(path, { limit: 2, before: newest[0].sentAt })).items;
+  assert.equal([...earlier, ...newest].map(({ text }) => text).join(''), '二三四五');
+  assert.equal(await owner.statusOf('GET', `${path}?limit=201`), 422);
+});
+
+test('the other side hears that a thread was read', async () => {
+  const owner = await server.addOwner(manager);
+  const { sentAt } = await sendMessage(manager, owner, { text: 'ご確認ください' });
+  const socket = await manager.openSocket();
+  await owner.post(`/threads/${owner.threadId}/read`, { upTo: sentAt });
+  const { id, unreadOwner } = await socket.received('thread.read');
+  socket.close();
+  assert.deepEqual([id, unreadOwner], [owner.threadId, 0]);
+});

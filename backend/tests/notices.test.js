@@ -13,7 +13,7 @@ import {
   sendMessage,
   sendRequest,
 } from './support/records.js';
-import { useServer } from './support/server.js';
+import { anyEmail, useServer } from './support/server.js';
 
 const server = await useServer();
 const RENT = [['rent', 80000]];
@@ -91,6 +91,19 @@ test('a due date is mailed the morning before and after, unless the request was 
     await lettersTo(owner);
   }
   assert.deepEqual((await subjectsOf(owner)).slice(2), ['A request is due soon', 'A request is overdue']);
+});
+
+test('a decision goes to the whole office once the manager who asked has left', async () => {
+  const { manager, owner, send } = await setUp();
+  const request = await send();
+  const colleagues = [];
+  for (const email of [anyEmail(), anyEmail()]) colleagues.push(await manager.post('/colleagues', { email }));
+  await manager.delete('/me');
+  await decideRequest(owner, request, 'approved');
+  const counts = await Promise.all(
+    [manager, ...colleagues].map(async (one) => (await lettersTo(one)).length),
+  );
+  assert.deepEqual(counts, [0, 1, 1]);
 });
 
 test('a manager can remind once a day', async () => {

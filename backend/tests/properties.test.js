@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addContract, addProperty, sendDocument } from './support/records.js';
+import { addContract, addProperty, draftReport, publishReport, sendDocument } from './support/records.js';
 import { useServer } from './support/server.js';
 
 const server = await useServer();
@@ -72,4 +72,35 @@ test('a property never changes owner', async () => {
   const { id } = await addProperty(manager, owner, 'G');
   const other = await server.addOwner(manager);
   assert.equal(await manager.statusOf('PATCH', `/properties/${id}`, { ownerId: other.user.id }), 409);
+});
+
+test('a property or room with an active contract is not deleted, even once its end date has passed', async () => {
+  const { id, rooms } = await addProperty(manager, owner, 'H', ['101']);
+  await addContract(manager, rooms[101], { endDate: '2024-12-31' });
+  for (const path of [`/properties/${id}`, `/rooms/${rooms[101].id}`])
+    assert.equal(await manager.statusOf('DELETE', path), 409);
+  const { status, contract } = await owner.get(`/rooms/${rooms[101].id}`);
+  assert.deepEqual([status, contract.status], ['occupied', 'active']);
+});
+
+test('a room with no contract is set either way, and an archived one leaves occupancy but not the figures', async () => {
+  const property = await addProperty(manager, owner, 'I', ['101', '102', '103', '104']);
+  const rooms = Object.values(property.rooms);
+  const occupancy = async () => (await owner.get(`/properties/${property.id}`)).occupancy;
+  for (const { id } of rooms) await manager.patch(`/rooms/${id}`, { status: 'occupied' });
+  await manager.patch(`/rooms/${rooms[0].id}`, { status: 'vacant' });
+  assert.equal(await occupancy(), 75);
+
+  await publishReport(manager, property, '2025-03', [['rent', 80000, rooms[0]]]);
+  assert.deepEqual(await manager.delete(`/rooms/${rooms[0].id}`), { archived: true });
+  assert.equal(await occupancy(), 100);
+  const { totals } = await owner.get('/reports/summary', { month: '2025-03', roomId: rooms[0].id });
+  assert.equal(totals.net, 80000);
+});
+
+test('a draft is a report too, so its property is archived and the draft is not lost', async () => {
+  const property = await addProperty(manager, owner, 'J');
+  const draft = await draftReport(manager, property, '2025-03', [['rent', 80000]]);
+  assert.deepEqual(await manager.delete(`/properties/${property.id}`), { archived: true });
+  assert.equal((await manager.post(`/reports/${draft.id}/publish`)).net, 80000);
 });

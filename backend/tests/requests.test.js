@@ -252,6 +252,24 @@ test("an application is weighed against the room's rents", async () => {
   assert.deepEqual((await owner.get(`/requests/${id}/figures`)).room, { askingRent: 80000, lastRent: 78000 });
 });
 
+test('an application’s documents are filed as such, and approving it creates no contract or expense', async () => {
+  const { owner, property, send } = await setUp();
+  const roomId = property.rooms[101].id;
+  const request = await send({
+    type: 'occupancy_application',
+    roomId,
+    documents: [await attachPdf(manager)],
+  });
+  const { history } = await decideRequest(owner, request, 'approved');
+  assert.deepEqual(
+    history.map(({ name }) => name),
+    [manager.user.displayName, '佐藤 花子'],
+  );
+  assert.equal((await owner.get(`/documents/${request.documentIds[0]}`)).docType, 'application');
+  const { status, contracts } = await owner.get(`/rooms/${roomId}`);
+  assert.deepEqual([status, contracts, (await owner.get('/home')).latest], ['vacant', [], null]);
+});
+
 test('a request is sent again only once, even by two managers at the same time', async () => {
   const { owner, property, send } = await setUp();
   const { id: replacesId } = await manager.post(`/requests/${(await send()).id}/withdraw`);

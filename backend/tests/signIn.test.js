@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { test } from 'node:test';
 import { DAY, instantIn } from '#common/calendar.js';
 import { Client } from './support/client.js';
@@ -82,4 +83,27 @@ test('with mail down, asking for a code says so', async () => {
   const { status, body } = await visitor.request('POST', '/auth/request-code', { email: anyEmail() });
   mailbox.down = false;
   assert.deepEqual([status, body.code], [503, 'mail_unavailable']);
+});
+
+test('three codes in a row are mailed, each as its letter’s only six digits and with no link', async () => {
+  const email = anyEmail();
+  for (const language of ['en', 'ja', 'en']) {
+    const asker = Object.assign(new Client(server.origin), { headers: { 'accept-language': language } });
+    await asker.post('/auth/request-code', { email });
+  }
+  const letters = mailbox.lettersTo(email);
+  assert.deepEqual(
+    letters.map(({ text }) => text.match(/\d{6}|:\/\//g).length),
+    [1, 1, 1],
+  );
+  assert.equal((await verify({ email, code: await mailbox.takeCode(email) })).status, 200);
+});
+
+test('signing out ends that session and its socket, and no other', async () => {
+  const phone = await server.signIn();
+  const desk = await server.signIn(phone.email);
+  const closed = once(await phone.openSocket(), 'close');
+  await phone.post('/auth/sign-out');
+  assert.equal((await closed)[0], 4401);
+  assert.deepEqual([await phone.statusOf('GET', '/me'), await desk.statusOf('GET', '/me')], [401, 200]);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { WebSocket } from 'ws';
+import { instantIn, SECOND } from '#common/calendar.js';
 import { MB } from '#common/limits.js';
 import { createSockets, PING_EVERY } from '../app/http/socket.js';
 import { actorOfToken } from '../app/services/accounts/sessions.js';
@@ -13,6 +14,7 @@ const server = await useServer();
 const manager = await server.addManager();
 const owner = await server.addOwner(manager);
 
+const openWith = (token) => new WebSocket(`${server.origin.replace('http', 'ws')}/ws?token=${token}`);
 const closeCodeOf = async (socket) => (await once(socket, 'close'))[0];
 
 /** A client's socket, and the server's end of it. */
@@ -25,9 +27,20 @@ async function openBothEnds(client) {
 
 test('a socket token opens one socket, even when used twice at once', async () => {
   const { token } = await owner.post('/auth/socket-token');
-  const open = () => new WebSocket(`${server.origin.replace('http', 'ws')}/ws?token=${token}`);
-  const outcomes = await Promise.allSettled([open(), open(), open()].map((socket) => once(socket, 'open')));
+  const outcomes = await Promise.allSettled([1, 2, 3].map(() => once(openWith(token), 'open')));
   assert.deepEqual(outcomes.map(({ status }) => status).sort(), ['fulfilled', 'rejected', 'rejected']);
+});
+
+test('a socket token lasts 30 seconds, and a session’s own token opens no socket', async () => {
+  const { token } = await owner.post('/auth/socket-token');
+  const expired = await server.ctx.db
+    .updateTable('socketTokens')
+    .set({ expiresAt: instantIn(-1) })
+    .where('expiresAt', '<=', instantIn(30 * SECOND))
+    .returning('tokenHash')
+    .execute();
+  assert.equal(expired.length, 1);
+  for (const refused of [token, owner.token]) await assert.rejects(once(openWith(refused), 'open'), /401/);
 });
 
 test('a frame that is unreadable or too large ends the socket', async () => {

@@ -66,6 +66,11 @@ test('pages, data and refusals all carry the security headers', async () => {
   }
 });
 
+test('the bare address leads to the web app', async () => {
+  const { statusCode, headers } = await server.app.inject('/');
+  assert.deepEqual([statusCode, headers.location], [302, '/app/']);
+});
+
 test('only a large reply is compressed', async () => {
   const owner = await server.addOwner(await server.addManager());
   const encoding = async () =>

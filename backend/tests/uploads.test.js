@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import http from 'node:http';
 import { test } from 'node:test';
+import { MINUTE } from '#common/calendar.js';
 import { MAX_UPLOAD_BYTES } from '#common/limits.js';
 import { uploadBody } from './support/client.js';
 import { eventually } from './support/eventually.js';
@@ -99,3 +100,20 @@ for (const [how, stop] of [
     await eventually(() => countFiles() === before);
     assert.equal((await owner.upload(pdfOfSize(400_000), { clientId })).sizeBytes, 400_000);
   });
+
+test('a photo or video that says it is over its limit is refused before it is read', async () => {
+  for (const [purpose, mime] of Object.entries({ photo: 'image/jpeg', video: 'video/mp4' })) {
+    const form = uploadBody(pdfOfSize(100), { mime, size: MAX_UPLOAD_BYTES[purpose] + 1 });
+    const { status, body } = await owner.request('POST', '/media', form);
+    assert.deepEqual([status, body.code], [413, `${purpose}_too_large`]);
+  }
+});
+
+test('a link needs no header, cannot be altered, and expires', async (t) => {
+  const { url } = await owner.get(`/media/${(await owner.upload(pdfOfSize(100))).id}`);
+  const open = (path) => server.visitor.statusOf('GET', path);
+  assert.deepEqual([await open(url), await open(`${url}x`)], [200, 404]);
+  const later = Date.now() + 16 * MINUTE;
+  t.mock.method(Date, 'now', () => later);
+  assert.equal(await open(url), 410);
+});

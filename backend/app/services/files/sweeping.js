@@ -2,9 +2,10 @@
 // Otherwise a server that was started on the wrong database would erase them all.
 import { setImmediate } from 'node:timers/promises';
 import { DAY, HOUR, instantIn } from '#common/calendar.js';
-import { chunks, idsOf } from '#common/collections.js';
+import { idsOf } from '#common/collections.js';
 import { readPage } from '../../models/pages.js';
 import { among } from '../../models/rows.js';
+import { inTurns } from '../../support/turns.js';
 
 /** Long enough for a form that was left open. The outbox uploads again whatever has gone. */
 const KEEP_UNUSED = 7 * DAY;
@@ -20,7 +21,7 @@ const keysOf = (rows) => rows.map(({ storageKey }) => storageKey);
 /** Those of `keys` that a record names. */
 async function findHeld(ctx, keys) {
   const held = [];
-  for (const batch of chunks(keys, AT_ONCE))
+  for await (const batch of inTurns(keys, AT_ONCE))
     for (const table of HOLDERS)
       held.push(
         ...(await ctx.db
