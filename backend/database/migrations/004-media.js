@@ -22,5 +22,6 @@ export async function up({ table, index, unique }) {
     usedAt: 'text?',
   });
   await unique('media', ['uploaderId', 'clientId']);
+  await index('media', ['storageKey']);
   await index('media', ['createdAt'], sql`"usedAt" is null`);
 }

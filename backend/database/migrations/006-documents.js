@@ -49,6 +49,7 @@ export async function up({ db, engine, table, index }) {
   await index('documents', ['companyId', 'createdAt', 'id', 'searchText'], FILED);
   await index('documents', ['companyId', 'ownerId', 'propertyId', 'docType', 'createdAt', 'id'], FILED);
   await index('documents', ['propertyId']);
+  await index('documents', ['storageKey']);
   await index('documents', ['sha256', 'companyId', 'ownerId', 'createdAt', 'id']);
   await index('documents', ['companyId', 'recalledAt', 'id'], sql`"recalledAt" is not null`);
   await index('documents', ['requestId'], sql`"requestId" is not null`);
