@@ -221,3 +221,16 @@ test('old previews are swept, and their file with the last of them', async () =>
   }
   assert.deepEqual([await fileOutlives(first), await fileOutlives(second)], [true, false]);
 });
+
+test('管理費 is asked about for rooms and for the building, and another company’s rows can be left out', async () => {
+  const { preview, answer } = await addExampleCompany(server);
+  const found = await preview([
+    HEADINGS,
+    ['さくらハイツ', '101', MONTH, '管理費', '5000', '長'.repeat(201)],
+    ['さくらハイツ', '', MONTH, '管理費', '8250'],
+    ['他社ビル', '101', MONTH, '家賃', '90000'],
+  ]);
+  const settled = await answer(found, ['common_fee', 'management_fee', 'skip']);
+  assert.deepEqual(figuresOf(settled), [['さくらハイツ', MONTH, 5000, 8250, -3250]]);
+  assert.deepEqual([settled.problems, settled.setAside.map(({ row }) => row)], [[], [2, 4]]);
+});

@@ -68,6 +68,13 @@ test('a property with history is archived, and one without is deleted', async ()
   assert.deepEqual([await namesOf({}), await namesOf({ includeArchived: true })], [[], ['E']]);
 });
 
+test('a room with no history is deleted, with its ended contracts', async () => {
+  const { rooms } = await addProperty(manager, owner, 'K', ['101']);
+  await addContract(manager, rooms[101], { status: 'ended' });
+  assert.deepEqual(await manager.delete(`/rooms/${rooms[101].id}`), { archived: false });
+  assert.equal(await owner.statusOf('GET', `/rooms/${rooms[101].id}`), 404);
+});
+
 test('a property never changes owner', async () => {
   const { id } = await addProperty(manager, owner, 'G');
   const other = await server.addOwner(manager);

@@ -8,6 +8,7 @@ import { createSockets, PING_EVERY } from '../app/http/socket.js';
 import { actorOfToken } from '../app/services/accounts/sessions.js';
 import { allMessages } from './support/deployment.js';
 import { eventually } from './support/eventually.js';
+import { sendMessage } from './support/records.js';
 import { useServer } from './support/server.js';
 
 const server = await useServer();
@@ -41,6 +42,16 @@ test('a socket token lasts 30 seconds, and a session’s own token opens no sock
     .execute();
   assert.equal(expired.length, 1);
   for (const refused of [token, owner.token]) await assert.rejects(once(openWith(refused), 'open'), /401/);
+});
+
+test('a socket opened before the invitation was accepted hears the thread afterwards', async () => {
+  const newcomer = await server.signIn();
+  const socket = await newcomer.openSocket();
+  await newcomer.post('/invitations/accept', await manager.post('/invitations', { ownerName: '鈴木 一郎' }));
+  const [{ id: threadId }] = await newcomer.all('/threads');
+  const { id } = await sendMessage(manager, { threadId }, { text: 'ようこそ' });
+  assert.equal((await socket.received('message.created')).id, id);
+  socket.close();
 });
 
 test('a frame that is unreadable or too large ends the socket', async () => {
