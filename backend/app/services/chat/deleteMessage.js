@@ -1,7 +1,7 @@
 import { isDeletable } from '#common/messages.js';
 import { among, contains } from '../../models/rows.js';
 import { transact } from '../../models/transaction.js';
-import { findVisible } from '../../models/visibility.js';
+import { findVisible, ownershipOf } from '../../models/visibility.js';
 import { messageResource } from '../../resources/message.js';
 import { notFound, Refusal } from '../../support/refusal.js';
 import { recallDocuments } from '../documents/recall.js';
@@ -14,13 +14,15 @@ const readMessage = async (tx, id) =>
 
 /** Makes photos and videos unused uploads again, to be swept away, unless another message or a request shows them. */
 async function unshareMedia(tx, thread, ids) {
-  const holders = (table) =>
+  const holders = (table, ofThread) =>
     tx.db
       .selectFrom(table)
       .select('media')
-      .where('threadId', '=', thread.id)
+      .where((eb) => eb.and(ofThread))
       .where((eb) => eb.or(ids.map((id) => contains(tx, 'media', id))));
-  const held = await holders('messages').unionAll(holders('requests')).execute();
+  const held = await holders('messages', { threadId: thread.id })
+    .unionAll(holders('requests', ownershipOf(thread)))
+    .execute();
   const unused = ids.filter((id) => !held.some(({ media }) => media.includes(id)));
   await tx.db
     .updateTable('media')
