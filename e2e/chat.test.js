@@ -149,14 +149,18 @@ test('a document goes through the filing sheet, and a question keeps its request
   );
 });
 
-test('a tab badge follows its notification toggle', async () => {
+test('tab badges show even when every email is turned off', async () => {
   const { manager, owner } = await addPair();
   const property = await addProperty(manager, owner);
-  owner.user = await owner.patch('/me', { notifyMessages: false });
+  owner.user = await owner.patch('/me', {
+    notifyMessages: false,
+    notifyRequests: false,
+    notifyReports: false,
+  });
   const phone = await app.open(owner);
   await sendRequest(manager, owner, property);
   await phone.sees('1', 'badge-requests');
-  assert.equal(await phone.byId('badge-chat').count(), 0);
+  await phone.sees('1', 'badge-chat');
 
   await publishReport(manager, property, '2025-03', [['rent', 80000]]);
   await phone.sees('1', 'badge-reports');
