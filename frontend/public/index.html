@@ -13,6 +13,8 @@
       }
       body {
         overflow: hidden;
+        /* No line starts with a small kana or a long vowel mark. */
+        line-break: strict;
       }
       #root {
         display: flex;

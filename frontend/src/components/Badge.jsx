@@ -7,13 +7,13 @@ import { Text } from './Text';
 
 /** A pill. Give it a `status` from STATUS_TONES, or a `tone`. */
 export function Badge({ label, status, tone = STATUS_TONES[status] ?? 'grey', icon, style, ...props }) {
-  const backgroundColor = useTheme().tones[tone].fill;
+  const { tones, textScale } = useTheme();
   return (
     <Row
       gap="xs"
       style={[
         {
-          backgroundColor,
+          backgroundColor: tones[tone].fill,
           borderRadius: radius.md,
           paddingHorizontal: space.sm,
           paddingVertical: 2,
@@ -23,7 +23,7 @@ export function Badge({ label, status, tone = STATUS_TONES[status] ?? 'grey', ic
       ]}
       {...props}
     >
-      {icon && <Icon name={icon} tone={tone} size={16} />}
+      {icon && <Icon name={icon} tone={tone} size={16 * textScale} />}
       <Text size="small" bold tone={tone} style={{ flexShrink: 1 }}>
         {label}
       </Text>

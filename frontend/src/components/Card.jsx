@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
+import { usePhrases } from '../hooks/usePhrases';
 import { useStyles } from './Card.styles';
 import { Icon, IconTile } from './Icon';
 import { Column, Divider, Row } from './Layout';
@@ -31,14 +32,17 @@ export function Group({ children, ...props }) {
 export function ListRow({ icon, tone, title, subtitle, trailing, onPress, children, ...props }) {
   const styles = useStyles();
   const { cramped } = useLayout();
+  const phrases = usePhrases();
   const Box = onPress ? Touchable : View;
   return (
     <Box onPress={onPress} style={styles.row} {...props}>
       {icon && !cramped && <IconTile name={icon} tone={tone} size={40} />}
       <Column grow gap="xs">
-        <Text bold>{title}</Text>
+        <Text bold style={phrases}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
-          <Text size="small" color="secondary">
+          <Text size="small" color="secondary" style={phrases}>
             {subtitle}
           </Text>
         )}

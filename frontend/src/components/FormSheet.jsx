@@ -5,13 +5,14 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
-/** A short `useSchemaForm` in a sheet. It closes once `onSave` succeeds, and asks before dropping what was typed. */
-export function FormSheet({ title, form, submitLabel, danger, onSave, onClose, children }) {
+/** A short `useSchemaForm` in a sheet. It closes once `onSave` succeeds, then calls `onSaved`, and asks before dropping what was typed. */
+export function FormSheet({ title, form, submitLabel, danger, onSave, onSaved, onClose, children, testID }) {
   const { t } = useText();
   const confirm = useConfirm();
   const save = form.submit(async (values) => {
     await onSave(values);
     onClose();
+    onSaved?.();
   });
   async function close() {
     if (!form.dirty || (await confirm(discardQuestion(t)))) onClose();
@@ -20,18 +21,21 @@ export function FormSheet({ title, form, submitLabel, danger, onSave, onClose, c
     <Sheet
       title={title}
       onClose={close}
+      testID={testID}
       footer={
-        <Button
-          variant={danger ? 'danger' : 'primary'}
-          label={submitLabel ?? t('app.save')}
-          busy={form.busy}
-          onPress={save}
-          testID="sheet-save"
-        />
+        <>
+          <Notice tone="red" message={form.failure} />
+          <Button
+            variant={danger ? 'danger' : 'primary'}
+            label={submitLabel ?? t('app.save')}
+            busy={form.busy}
+            onPress={save}
+            testID="sheet-save"
+          />
+        </>
       }
     >
       {children}
-      <Notice tone="red" message={form.failure} />
     </Sheet>
   );
 }

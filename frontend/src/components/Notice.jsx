@@ -1,4 +1,5 @@
 import { useTheme } from '../contexts/PreferencesContext';
+import { useLayout } from '../hooks/useLayout';
 import { radius, space } from '../styles/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -17,6 +18,7 @@ export function Notice({
   ...props
 }) {
   const backgroundColor = useTheme().tones[tone].fill;
+  const { cramped } = useLayout();
   if (!title && !message && !children) return null;
   return (
     <Row
@@ -25,7 +27,7 @@ export function Notice({
       style={[{ backgroundColor, borderRadius: radius.md, padding: space.md }, style]}
       {...props}
     >
-      <Icon name={icon} tone={tone} size={22} />
+      {!cramped && <Icon name={icon} tone={tone} size={22} />}
       <Column grow gap="xs">
         {Boolean(title) && (
           <Text bold tone={tone}>

@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useHostedQuestion } from '../contexts/DialogContext';
+import { useDialogHost } from '../contexts/DialogContext';
+import { useLayout } from '../hooks/useLayout';
+import { usePhrases } from '../hooks/usePhrases';
 import { useText } from '../hooks/useText';
 import { space } from '../styles/theme';
 import { Button } from './Button';
@@ -28,15 +30,21 @@ function TapShield({ active }) {
 function Dialog({ title, message, facts, confirmLabel, danger, answer }) {
   const styles = useStyles();
   const { t } = useText();
+  const { cramped } = useLayout();
+  const phrases = usePhrases();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
       <View style={[styles.scrim, styles.centred]}>
         <View style={styles.dialog} testID="dialog">
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            <Text heading size="title">
+            <Text heading size={cramped ? 'body' : 'title'} style={phrases}>
               {title}
             </Text>
-            {Boolean(message) && <Text color="secondary">{message}</Text>}
+            {Boolean(message) && (
+              <Text color="secondary" style={phrases}>
+                {message}
+              </Text>
+            )}
             {facts && <Facts items={facts} />}
           </ScrollView>
           <Row wrap style={styles.footer}>
@@ -72,9 +80,8 @@ const TOASTS = {
   info: (toast) => <ToastCard tone="blue" {...toast} />,
 };
 
-/** Shows confirm dialogs and toasts: once at the root, and again inside each sheet, which covers the root. */
-export function Overlays() {
-  const question = useHostedQuestion();
+/** A confirm dialog and toasts. Each Layer has its own, since it covers those at the root. */
+export function LayerOverlays({ question }) {
   const { top } = useSafeAreaInsets();
   return (
     <>
@@ -84,3 +91,5 @@ export function Overlays() {
     </>
   );
 }
+
+export const Overlays = () => <LayerOverlays question={useDialogHost().question} />;

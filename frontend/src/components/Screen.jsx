@@ -1,49 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useText } from '../hooks/useText';
 import { contentWidth } from '../styles/theme';
-import { IconButton } from './Button';
+import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { useStyles } from './Screen.styles';
-import { Text } from './Text';
-
-function Header({ title, subtitle, back, actions }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { t } = useText();
-  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
-  return (
-    <View role="banner" style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
-      <View style={styles.side}>
-        {back && (
-          <IconButton
-            icon="arrow-left"
-            label={t('app.back')}
-            color="onBrand"
-            onPress={goBack}
-            testID="back"
-          />
-        )}
-      </View>
-      <View style={styles.titles}>
-        <Text heading aria-level={1} size="heading" color="onBrand" align="center" numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text size="caption" color="onBrand" align="center" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      <View style={styles.side}>
-        {actions.filter(Boolean).map((action) => (
-          <IconButton key={action.icon} color="onBrand" {...action} />
-        ))}
-      </View>
-    </View>
-  );
-}
 
 /**
  * Every screen's frame. `actions` are the header's `{icon, label, onPress}`. `toolbar` and `footer` stay in
@@ -63,7 +24,7 @@ export function Screen({ title, subtitle, actions = [], toolbar, footer, scroll 
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
       testID={`screen-${name}`}
     >
-      <Header title={title} subtitle={subtitle} back={!inTabs} actions={actions} />
+      <Header title={title} subtitle={subtitle} back={!inTabs} actions={actions.filter(Boolean)} />
       <OfflineBanner />
       {toolbar && (
         <View style={styles.toolbar}>

@@ -1,5 +1,5 @@
 import { themedStyles } from '../hooks/useStyles';
-import { space, TOUCH } from '../styles/theme';
+import { space } from '../styles/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
@@ -9,7 +9,8 @@ export const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.brand,
     paddingHorizontal: space.xs,
   },
-  side: { flexDirection: 'row', minWidth: TOUCH },
+  actions: { flexDirection: 'row' },
+  longTitles: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   titles: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: space.xs },
   width: { width: '100%', alignSelf: 'center' },
   body: { flex: 1 },

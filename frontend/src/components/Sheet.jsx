@@ -1,10 +1,10 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../hooks/useLayout';
 import { useText } from '../hooks/useText';
 import { IconButton } from './Button';
+import { Layer } from './Layer';
 import { Row } from './Layout';
-import { Overlays } from './Overlays';
 import { useStyles } from './Overlays.styles';
 import { Text } from './Text';
 
@@ -15,16 +15,10 @@ import { Text } from './Text';
 export function Sheet({ title, onClose, footer, scroll = true, children, testID = 'sheet' }) {
   const styles = useStyles();
   const { t } = useText();
-  const { desk } = useLayout();
+  const { desk, cramped } = useLayout();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer transparent title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, desk && styles.centred]}>
         <View
           aria-hidden
@@ -37,7 +31,7 @@ export function Sheet({ title, onClose, footer, scroll = true, children, testID 
           testID={testID}
         >
           <Row style={styles.header}>
-            <Text heading size="heading" style={styles.fill}>
+            <Text heading size={cramped ? 'body' : 'heading'} style={styles.fill}>
               {title}
             </Text>
             <IconButton
@@ -62,7 +56,6 @@ export function Sheet({ title, onClose, footer, scroll = true, children, testID 
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      <Overlays />
-    </Modal>
+    </Layer>
   );
 }

@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
+import { usePhrases } from '../hooks/usePhrases';
 import { useText } from '../hooks/useText';
 import { Button } from './Button';
-import { Card } from './Card';
+import { Card, ListRow } from './Card';
 import { IconTile } from './Icon';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { useStyles } from './States.styles';
 import { Text } from './Text';
 
 /** `action` is `{label, onPress}`. */
 export function EmptyState({ icon, tone = 'green', title, hint, action, ...props }) {
   return (
-    <Column style={useStyles().state} {...props}>
+    <Column style={[useStyles().state, usePhrases()]} {...props}>
       <IconTile name={icon} tone={tone} size={72} round />
       <Text heading size="heading" align="center">
         {title}
@@ -34,30 +35,28 @@ export function Skeleton({ rows = 4 }) {
   useEffect(() => {
     const fade = (toValue) =>
       Animated.timing(opacity, { toValue, duration: 800, useNativeDriver: Platform.OS !== 'web' });
-    const pulse = Animated.loop(Animated.sequence([fade(0.4), fade(1)]));
+    const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
     pulse.start();
     return () => pulse.stop();
   }, [opacity]);
 
   return (
-    <Animated.View
-      role="progressbar"
-      aria-label={t('app.loading')}
-      testID="skeleton"
-      style={[styles.skeleton, { opacity }]}
-    >
+    <View role="progressbar" aria-label={t('app.loading')} testID="skeleton" style={styles.skeleton}>
       {Array.from({ length: rows }, (_, index) => (
         <Card key={index}>
-          <Row gap="md">
+          <Animated.View style={[styles.row, { opacity }]}>
             <View style={styles.tile} />
             <Column grow gap="sm">
               <View style={[styles.bar, { width: '70%' }]} />
               <View style={[styles.bar, { width: '40%' }]} />
             </Column>
-          </Row>
+          </Animated.View>
         </Card>
       ))}
-    </Animated.View>
+      <Text size="small" color="secondary" align="center">
+        {t('app.loading')}
+      </Text>
+    </View>
   );
 }
 
@@ -84,7 +83,22 @@ export function Loaded({ query, rows, children }) {
       tone="red"
       title={t('app.loadFailed')}
       hint={error.message}
-      action={{ label: t('app.retry'), onPress: () => refetch() }}
+      action={{ icon: 'refresh', label: t('app.retry'), onPress: () => refetch() }}
+    />
+  );
+}
+
+/** A row in place of a record that is not here yet. One that failed to load is asked for again when tapped. */
+export function AbsentRow({ query: { isPaused, isError, isFetching, refetch }, ...row }) {
+  const { t } = useText();
+  const failed = isError && !isFetching && !isPaused;
+  const waiting = t(isPaused ? 'app.availableOnline' : 'app.loading');
+  return (
+    <ListRow
+      tone="grey"
+      subtitle={failed ? t('app.tapToRetry') : waiting}
+      onPress={failed ? () => refetch() : undefined}
+      {...row}
     />
   );
 }

@@ -30,13 +30,17 @@ export function DialogProvider({ children }) {
 /** `await confirm({title, message?, facts?: [[label, value]], confirmLabel, danger?})` gives true or false. */
 export const useConfirm = () => useContext(AskContext);
 
-/** The open question, for the host mounted last. iOS shows a modal over a sheet only from inside that sheet. */
-export function useHostedQuestion() {
+/**
+ * For the root and each modal over it. Only the topmost gets the open `question`, since iOS shows a modal over a
+ * sheet only from inside that sheet. `covered` says that a dialog or another modal lies over this one.
+ */
+export function useDialogHost() {
   const { question, hosts, setHosts } = useContext(HostContext);
   const id = useId();
   useEffect(() => {
     setHosts((current) => [...current, id]);
     return () => setHosts((current) => current.filter((host) => host !== id));
   }, [id, setHosts]);
-  return hosts.at(-1) === id ? question : null;
+  const topmost = hosts.at(-1) === id;
+  return { question: topmost ? question : null, covered: topmost ? Boolean(question) : hosts.includes(id) };
 }

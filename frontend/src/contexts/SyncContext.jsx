@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { useSession } from './SessionContext';
 
-export const SyncContext = createContext(null);
+const SyncContext = createContext(null);
 
 /** Gives the signed-in user's screens their cache, outbox and socket. */
 export function SyncProvider({ children }) {

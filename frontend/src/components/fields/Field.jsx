@@ -5,7 +5,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useStyles } from './Field.styles';
+import { boxOf, useStyles } from './Field.styles';
 
 /** Binds a control (`as`) to one name of a `useSchemaForm`. Every control takes `label`, `value`, `onChange` and `error`. */
 export function Field({ form, name, as: Control, onChange, ...props }) {
@@ -60,17 +60,22 @@ export function FieldFrame({ label, optional, bare, hint, error, style, children
 }
 
 /** The face of a control that opens a picker. */
-export function PickerFace({ label, text, placeholder, icon = 'chevron-down', error, focused, ...props }) {
+export function PickerFace({
+  label,
+  text,
+  placeholder,
+  icon = 'chevron-down',
+  error,
+  focused,
+  textStyle,
+  ...props
+}) {
   const styles = useStyles();
   const { t } = useText();
   const shown = text ?? placeholder ?? t('app.choose');
   return (
-    <Touchable
-      aria-label={`${label}: ${shown}`}
-      style={[styles.box, focused && styles.focused, error && styles.invalid]}
-      {...props}
-    >
-      <Text color={text ? 'text' : 'muted'} style={styles.value}>
+    <Touchable aria-label={`${label}: ${shown}`} style={boxOf(styles, { focused, error })} {...props}>
+      <Text color={text ? 'text' : 'muted'} style={[styles.value, textStyle]}>
         {shown}
       </Text>
       {icon && <Icon name={icon} />}

@@ -14,7 +14,8 @@ export const useStyles = themedStyles(({ colors, font, textScale }) => ({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.brandText, boxShadow: `0 0 0 1.5px ${colors.brandText}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  invalidFocused: { boxShadow: `0 0 0 2.5px ${colors.danger}` },
   input: {
     ...font.regular,
     flex: 1,
@@ -54,12 +55,23 @@ export const useStyles = themedStyles(({ colors, font, textScale }) => ({
   },
   search: { padding: space.lg },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  switchTrack: { width: 52, padding: 3, borderRadius: radius.pill, backgroundColor: colors.fieldBorder },
+  switchOn: { alignItems: 'flex-end', backgroundColor: colors.brand },
+  switchThumb: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.onScrim,
+  },
   track: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,
@@ -68,3 +80,11 @@ export const useStyles = themedStyles(({ colors, font, textScale }) => ({
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
   month: { flexBasis: '30%' },
 }));
+
+/** The outline of a field in its present state. */
+export const boxOf = (styles, { focused, error }) => [
+  styles.box,
+  focused && styles.focused,
+  error && styles.invalid,
+  error && focused && styles.invalidFocused,
+];

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { monthOf, shiftMonth } from '#common/calendar.js';
+import { useTheme } from '../../contexts/PreferencesContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
+import { widthOfText } from '../../styles/textWidth';
+import { fontSize, TOUCH } from '../../styles/theme';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
 import { Sheet } from '../Sheet';
@@ -55,10 +58,28 @@ function MonthSheet({ title, value, onChange, onClose }) {
   );
 }
 
+/** The arrows, the field's own padding and the page's margins, with a little to spare. */
+const AROUND_THE_MONTH = 2 * TOUCH + 84;
+
+/** The month on one line: under large text it is abbreviated, and then set as large as fits. */
+function useMonthFace(value) {
+  const { t, month, shortMonth } = useText();
+  const { width, scale, cramped } = useLayout();
+  const { textScale } = useTheme();
+  if (!cramped) return { text: month(value), icon: 'calendar-month-outline' };
+  const text = t('app.monthOfYear', { month: shortMonth(value), year: value.slice(0, 4) });
+  const fitting = (width - AROUND_THE_MONTH) / widthOfText(text, scale);
+  return {
+    text,
+    icon: null,
+    textStyle: { fontSize: Math.min(fontSize.body, fitting) * textScale, textAlign: 'center' },
+  };
+}
+
 /** Steps a month at a time, or opens a year's grid. The system date picker has no month mode. */
 export function MonthField({ value, onChange, testID = 'month', ...frame }) {
-  const { t, month } = useText();
-  const { cramped } = useLayout();
+  const { t } = useText();
+  const face = useMonthFace(value);
   const [open, setOpen] = useState(false);
   return (
     <FieldFrame {...frame}>
@@ -70,13 +91,7 @@ export function MonthField({ value, onChange, testID = 'month', ...frame }) {
           testID={`${testID}-previous`}
         />
         <Column grow>
-          <PickerFace
-            label={frame.label}
-            text={month(value)}
-            icon={cramped ? null : 'calendar-month-outline'}
-            onPress={() => setOpen(true)}
-            testID={testID}
-          />
+          <PickerFace {...face} label={frame.label} onPress={() => setOpen(true)} testID={testID} />
         </Column>
         <IconButton
           icon="chevron-right"

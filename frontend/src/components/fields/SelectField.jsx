@@ -17,7 +17,7 @@ import { SearchField } from './TextField';
 /** Longer lists get a search box. */
 const SHORT_LIST = 9;
 
-export function ChoiceSheet({ title, options, value, onChange, onClose }) {
+function ChoiceSheet({ title, options, value, onChange, onClose }) {
   const styles = useStyles();
   const { t } = useText();
   const [query, setQuery] = useState('');

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { groupDigits, parseYen } from '#common/yen.js';
 import { useTheme } from '../../contexts/PreferencesContext';
-import { MAX_TEXT_SCALE } from '../../hooks/useLayout';
+import { MAX_TEXT_SCALE, useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { FieldFrame } from './Field';
-import { useStyles } from './Field.styles';
+import { boxOf, useStyles } from './Field.styles';
 
 export function TextField({
   label,
@@ -31,7 +31,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame {...{ label, optional, bare, hint, error, style }}>
-      <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
+      <View style={boxOf(styles, { focused, error })}>
         {before}
         <TextInput
           ref={inputRef}
@@ -83,7 +83,7 @@ export function SearchField({ label, value, onChange, ...props }) {
     <TextField
       bare
       {...{ label, value, onChange }}
-      placeholder={label}
+      placeholder={useLayout().cramped ? t('app.search') : label}
       maxLength={200}
       enterKeyHint="search"
       autoCapitalize="none"

@@ -1,28 +1,24 @@
-import { Switch } from 'react-native';
-import { useTheme } from '../../contexts/PreferencesContext';
+import { TOUCH } from '../../styles/theme';
 import { Icon } from '../Icon';
-import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { TOUCH } from '../../styles/theme';
 import { useStyles } from './Field.styles';
+import { SwitchFace } from './SwitchFace';
 
-export function Toggle({ label, value, onChange, style, testID }) {
-  const { colors } = useTheme();
+/** The whole row is the switch, since the switch alone is too small for a thumb. */
+export function Toggle({ label, value, onChange, testID }) {
+  const styles = useStyles();
   return (
-    <Row gap="md" style={[{ minHeight: TOUCH }, style]}>
-      <Text style={useStyles().value}>{label}</Text>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ true: colors.brand, false: colors.fieldBorder }}
-        thumbColor={colors.onScrim}
-        activeThumbColor={colors.onScrim}
-        style={{ height: 28 }}
-        testID={testID}
-      />
-    </Row>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.toggle}
+      testID={testID}
+    >
+      <Text style={styles.value}>{label}</Text>
+      <SwitchFace value={value} />
+    </Touchable>
   );
 }
 

@@ -14,9 +14,11 @@ export function LeaveButtons() {
   const count = useOutbox().items.length;
   const deletion = useAction(deleteMe, { onSuccess: signOut });
 
-  const asking = (label, hint, leave) => async () => {
-    const message = [count > 0 && t('settings.unsent', { count }), hint].filter(Boolean).join('\n\n');
-    if (await confirm({ title: label, message, confirmLabel: label, danger: true })) leave();
+  const asking = (action, confirmLabel, leave) => async () => {
+    const message = [count > 0 && t('settings.unsent', { count }), t(`settings.${action}Hint`)]
+      .filter(Boolean)
+      .join('\n\n');
+    if (await confirm({ title: t(`settings.${action}Title`), message, confirmLabel, danger: true })) leave();
   };
 
   return (
@@ -25,14 +27,14 @@ export function LeaveButtons() {
         variant="secondary"
         icon="logout"
         label={t('app.signOut')}
-        onPress={asking(t('app.signOut'), t('settings.signOutHint'), signOut)}
+        onPress={asking('signOut', t('app.signOut'), signOut)}
         testID="sign-out"
       />
       <Button
         variant="dangerOutline"
         label={t('settings.deleteSignIn')}
         busy={deletion.isPending}
-        onPress={asking(t('settings.deleteSignIn'), t('settings.deleteSignInHint'), deletion.mutate)}
+        onPress={asking('deleteSignIn', t('settings.deleteSignIn'), deletion.mutate)}
         testID="delete-sign-in"
       />
     </>

@@ -1,13 +1,12 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { savedName } from '#common/files.js';
 import { IconButton } from '../../components/Button';
+import { Layer } from '../../components/Layer';
 import { Row } from '../../components/Layout';
-import { Overlays } from '../../components/Overlays';
 import { Text } from '../../components/Text';
 import { usePicture, useVideoUri } from '../../hooks/useFiles';
 import { useText } from '../../hooks/useText';
@@ -53,7 +52,7 @@ export function MediaViewer({ media, onClose }) {
   const title = t(`files.${media.purpose}`);
   const Viewer = media.purpose === 'video' ? Video : Photo;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer title={title} onClose={onClose}>
       <GestureHandlerRootView style={[styles.page, { paddingBottom: bottom }]} testID="media-viewer">
         <Row style={[styles.header, { paddingTop: top }]}>
           <IconButton
@@ -69,7 +68,6 @@ export function MediaViewer({ media, onClose }) {
         </Row>
         <Viewer media={media} title={title} name={savedName(`${title}-${media.id.slice(-6)}`, media.mime)} />
       </GestureHandlerRootView>
-      <Overlays />
-    </Modal>
+    </Layer>
   );
 }

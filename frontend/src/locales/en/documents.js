@@ -1,4 +1,5 @@
 export default {
+  document: 'Document',
   title: 'Title',
   property: 'Property',
   type: 'Type',

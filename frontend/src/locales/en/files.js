@@ -28,14 +28,4 @@ export default {
   unlock: 'Open',
   unreadable: 'This file cannot be shown here',
   unreadableHint: 'Save it and try another app, or ask the sender to send it again.',
-  server: {
-    title: 'Connect to your management company',
-    hint: 'Enter the address that your management company gave you. You do this only once.',
-    address: 'Address',
-    connect: 'Connect',
-    change: 'Change the company’s address',
-    invalid: 'Enter an address such as owners.example.co.jp',
-    insecure: 'This address is not encrypted. Please use one that begins with https://',
-    unreachable: 'Nothing answered at that address. Please check its spelling and your connection.',
-  },
 };

@@ -5,5 +5,8 @@ export default {
   latestNet: 'Net for {{month}}, all properties',
   pendingRequests: 'Requests to answer',
   unread: 'Unread messages',
+  noReport: 'No reports yet',
+  noReportHint: 'Your figures appear here once the first report is published.',
+  nextUp: 'Waiting for you',
   settingsHint: 'Text size, notifications, language',
 };

@@ -1,4 +1,5 @@
 export default {
+  document: '書類',
   title: '書類名',
   property: '物件',
   type: '種類',

@@ -4,7 +4,7 @@ export default {
   sourceHints: {
     camera: 'カメラが起動します',
     gallery: '動画は{{minutes}}分まで',
-    files: 'PDF・JPEG・PNG（{{megabytes}} MBまで）。「書類」に自動で保管されます',
+    files: 'PDF・JPEG・PNG、{{megabytes}}MBまで。「書類」に自動で整理されます',
   },
   cameraDenied: 'カメラの使用が許可されていません。',
   libraryDenied: '写真へのアクセスが許可されていません。',
@@ -28,14 +28,4 @@ export default {
   unlock: '開く',
   unreadable: 'このファイルは表示できません',
   unreadableHint: '保存して別のアプリで開くか、送信者に再送をご依頼ください。',
-  server: {
-    title: '管理会社に接続',
-    hint: '管理会社からご案内のあった接続先アドレスを入力してください。入力は初回のみです。',
-    address: '接続先アドレス',
-    connect: '接続する',
-    change: '接続先を変更する',
-    invalid: 'owners.example.co.jp のような形式で入力してください',
-    insecure: 'このアドレスは通信が暗号化されません。https:// で始まるアドレスを入力してください。',
-    unreachable: '接続できませんでした。アドレスと通信状況をご確認ください。',
-  },
 };
