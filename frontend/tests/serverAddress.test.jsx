@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { getItem } from 'expo-secure-store';
-import { Text } from 'react-native';
 import { parseServer, serverUrl } from '../src/config/server';
-import { ServerGate } from '../src/core/ServerGate';
+import { SessionProvider } from '../src/contexts/SessionContext';
+import { SignInScreen } from '../src/core/SignInScreen';
 import { show } from './support/show';
 
 jest.mock('../src/config/server', () => {
@@ -35,9 +35,9 @@ test('a development build accepts plain HTTP', () => {
 test('a build with no address asks for one, and keeps it once it answers', async () => {
   const health = jest.spyOn(axios, 'get').mockRejectedValueOnce(new Error()).mockResolvedValue({});
   await show(
-    <ServerGate>
-      <Text>Sign in</Text>
-    </ServerGate>,
+    <SessionProvider>
+      <SignInScreen />
+    </SessionProvider>,
   );
   fireEvent.changeText(screen.getByLabelText('Address'), 'owners.example.test');
   const connect = () => act(() => fireEvent.press(screen.getByText('Connect')));
@@ -50,4 +50,7 @@ test('a build with no address asks for one, and keeps it once it answers', async
   expect(screen.getByText('Sign in')).toBeOnTheScreen();
   expect(health.mock.lastCall[0]).toBe('https://owners.example.test/health');
   expect([serverUrl(), getItem('serverUrl')]).toEqual(Array(2).fill('https://owners.example.test'));
+
+  fireEvent.press(screen.getByText('Change the company’s address'));
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('https://owners.example.test');
 });

@@ -1,7 +1,7 @@
 import { themedStyles } from '../hooks/useStyles';
-import { radius, space } from '../styles/theme';
+import { fontSize, radius, space } from '../styles/theme';
 
-export const useStyles = themedStyles(({ colors }) => ({
+export const useStyles = themedStyles(({ colors, font, textScale }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   banner: {
     alignItems: 'center',
@@ -11,5 +11,12 @@ export const useStyles = themedStyles(({ colors }) => ({
     paddingBottom: 64,
   },
   body: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: space.lg, marginTop: -40 },
-  card: { borderRadius: radius.dialog, padding: space.xl, gap: space.lg },
+  card: { borderRadius: radius.dialog, gap: space.lg },
+  roomy: { padding: space.xl },
+  code: {
+    ...font.bold,
+    fontSize: Math.max(24, fontSize.body * textScale),
+    letterSpacing: 2,
+    textAlign: 'center',
+  },
 }));

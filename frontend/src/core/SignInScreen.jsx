@@ -1,77 +1,103 @@
 import { useState } from 'react';
 import { codeCheck, codeRequest } from '#common/schemas/accounts.js';
 import { Button } from '../components/Button';
-import { Field } from '../components/fields/Field';
-import { TextField } from '../components/fields/TextField';
 import { Notice } from '../components/Notice';
+import { ASKS_FOR_SERVER, serverUrl } from '../config/server';
 import { useSession } from '../contexts/SessionContext';
 import { showError, showSuccess } from '../hooks/useAction';
-import { useSchemaForm } from '../hooks/useSchemaForm';
 import { useText } from '../hooks/useText';
 import { requestCode, verifyCode } from '../services/accounts';
+import { EntryForm } from './EntryForm';
 import { EntryPage } from './EntryPage';
+import { ServerStep } from './ServerStep';
 
-function EmailStep({ email, onSent }) {
+function EmailStep({ email, onSent, onChangeServer }) {
   const { t } = useText();
   const { expired } = useSession();
-  const form = useSchemaForm(codeRequest, { email });
-  const submit = form.submit(async (values) => {
-    await requestCode(values);
-    onSent(values.email);
-  });
   return (
-    <EntryPage title={t('entry.signIn')} hint={t('entry.emailHint')}>
+    <EntryPage
+      welcome
+      title={t('entry.signIn')}
+      hint={t('entry.emailHint')}
+      below={
+        ASKS_FOR_SERVER && (
+          <Button
+            variant="plain"
+            icon="swap-horizontal"
+            label={t('entry.server.change')}
+            onPress={onChangeServer}
+          />
+        )
+      }
+    >
       <Notice tone="amber" message={expired && t('entry.expired')} />
-      <Field
-        form={form}
+      <EntryForm
+        schema={codeRequest}
+        values={{ email }}
+        onSubmit={(values) => requestCode(values).then(() => onSent(values.email))}
+        button={{ label: t('entry.sendCode'), testID: 'sign-in-submit' }}
         name="email"
-        as={TextField}
         label={t('entry.email')}
         inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={submit}
         testID="sign-in-email"
       />
-      <Notice tone="red" message={form.failure} />
-      <Button label={t('entry.sendCode')} busy={form.busy} onPress={submit} testID="sign-in-submit" />
     </EntryPage>
+  );
+}
+
+/** Each code voids the one before, so a second tap must not ask for another. */
+function ResendButton({ email }) {
+  const { t } = useText();
+  const [busy, setBusy] = useState(false);
+  async function resend() {
+    setBusy(true);
+    await requestCode({ email }).then(() => showSuccess(t('entry.resent')), showError);
+    setBusy(false);
+  }
+  return (
+    <Button
+      variant="secondary"
+      label={t('entry.resend')}
+      busy={busy}
+      onPress={resend}
+      testID="sign-in-resend"
+    />
   );
 }
 
 function CodeStep({ email, onBack }) {
   const { t } = useText();
   const { signIn } = useSession();
-  const form = useSchemaForm(codeCheck, { email, code: '' });
-  const submit = form.submit(async (values) => signIn(await verifyCode(values)));
-  const resend = () => requestCode({ email }).then(() => showSuccess(t('entry.resent')), showError);
   return (
-    <EntryPage title={t('entry.enterCode')} hint={t('entry.codeHint', { email })}>
-      <Field
-        form={form}
+    <EntryPage title={t('entry.enterCode')} email={email} hint={t('entry.codeHint')}>
+      <EntryForm
+        code
+        schema={codeCheck}
+        values={{ email, code: '' }}
+        onSubmit={async (values) => signIn(await verifyCode(values))}
+        button={{ label: t('entry.signIn'), testID: 'sign-in-submit' }}
         name="code"
-        as={TextField}
         label={t('entry.code')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={submit}
         testID="sign-in-code"
       />
-      <Notice tone="red" message={form.failure} />
-      <Button label={t('entry.signIn')} busy={form.busy} onPress={submit} testID="sign-in-submit" />
-      <Button variant="secondary" label={t('entry.resend')} onPress={resend} testID="sign-in-resend" />
+      <ResendButton email={email} />
       <Button variant="plain" label={t('entry.changeEmail')} onPress={onBack} />
     </EntryPage>
   );
 }
 
 export function SignInScreen() {
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
-  return sent ? (
-    <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
-  ) : (
-    <EmailStep email={email} onSent={(address) => setStep({ email: address, sent: true })} />
-  );
+  const [step, setStep] = useState(serverUrl() ? 'email' : 'server');
+  const [email, setEmail] = useState('');
+  function onSent(address) {
+    setEmail(address);
+    setStep('code');
+  }
+  if (step === 'server') return <ServerStep onDone={() => setStep('email')} />;
+  if (step === 'code') return <CodeStep email={email} onBack={() => setStep('email')} />;
+  return <EmailStep email={email} onSent={onSent} onChangeServer={() => setStep('server')} />;
 }

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { usePreferences } from '../contexts/PreferencesContext';
 import { useSession } from '../contexts/SessionContext';
 import { SyncProvider } from '../contexts/SyncContext';
-import { ServerGate } from '../core/ServerGate';
 import { SignInScreen } from '../core/SignInScreen';
 import { WaitingScreen } from '../core/WaitingScreen';
 import { useAccountSync } from '../hooks/useAccountSync';
@@ -29,11 +28,7 @@ export function Root() {
   return (
     <>
       <StatusBar style={theme.dark ? 'dark' : 'light'} />
-      {user === null && (
-        <ServerGate>
-          <SignInScreen />
-        </ServerGate>
-      )}
+      {user === null && <SignInScreen />}
       {user && (
         <SyncProvider key={user.id}>
           <SignedIn user={user} />

@@ -6,9 +6,9 @@ import { api } from './api';
 /** Makes a typed address the app's server, once it has answered. Throws an error that is ready to show. */
 export async function chooseServer(text) {
   const { origin, problem } = parseServer(text);
-  if (problem) throw new Error(i18n.t(`files.server.${problem}`));
+  if (problem) throw new Error(i18n.t(`entry.server.${problem}`));
   await axios.get(`${origin}/health`, { timeout: api.defaults.timeout }).catch(() => {
-    throw new Error(i18n.t('files.server.unreachable'));
+    throw new Error(i18n.t('entry.server.unreachable'));
   });
   setServerUrl(origin);
 }
