@@ -164,7 +164,7 @@ async function misfileAndRecall({ office, phone }) {
   await phone.sees('Inspection');
 
   await office.tapText('青葉荘 点検報告書');
-  await tapAll(office, 'document-details', 'document-refile', 'filing-type-contract', 'refile-save');
+  await tapAll(office, 'document-details', 'document-refile', 'filing-type-contract', 'sheet-save');
   await phone.sees('Contract');
   await office.byId('refile-sheet').waitFor({ state: 'detached' });
   await tapAll(office, 'document-recall', 'dialog-confirm');

@@ -36,7 +36,7 @@ export function useFolders(forOwnerId, options) {
 }
 
 /** The newest of one owner's documents, or of the company's. */
-export function useNewestDocuments(forOwnerId, options) {
+function useNewestDocuments(forOwnerId, options) {
   const { ownerId, kept } = useScope(forOwnerId);
   return usePagedQuery({
     queryKey: [...LISTS_KEY, 'newest', { ownerId }],
@@ -44,6 +44,10 @@ export function useNewestDocuments(forOwnerId, options) {
     ...options,
   });
 }
+
+/** Those among the newest that the other side sent and this side has not opened. */
+export const useUnopenedDocuments = (ownerId) =>
+  (useNewestDocuments(ownerId).data ?? []).filter(({ isNew }) => isNew);
 
 function useDocumentList(filter, options) {
   const params = { ...filter, ownerId: useScope(filter.ownerId).ownerId };

@@ -15,11 +15,12 @@ export const useProperties = ({ ownerId, includeArchived = false, enabled } = {}
   });
 
 /** With `rooms`, each with its active `contract`. */
-export const useProperty = (id) =>
+export const useProperty = (id, options) =>
   useQuery({
     queryKey: ['properties', 'detail', id],
     queryFn: () => fetchProperty(id),
     enabled: Boolean(id),
+    ...options,
   });
 
 /** A room that was never opened still shows offline, from its property's record. */

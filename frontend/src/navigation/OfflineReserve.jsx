@@ -9,7 +9,8 @@ import { useThreadOf, useThreads } from '../hooks/useThreads';
 const PROPERTIES_KEPT = 50;
 
 function PropertyReserve({ id }) {
-  useProperty(id);
+  // Catching up refetches these, so mounting need not.
+  useProperty(id, { refetchOnMount: false, notifyOnChangeProps: [] });
   return null;
 }
 

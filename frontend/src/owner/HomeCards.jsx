@@ -1,8 +1,9 @@
 import { describeMissing, describePartial } from '#common/reportWording.js';
-import { Card, Facts } from '../components/Card';
+import { Card, Facts, Group, ListRow } from '../components/Card';
 import { Icon, IconTile } from '../components/Icon';
 import { Divider, Row } from '../components/Layout';
 import { Notice } from '../components/Notice';
+import { EmptyState } from '../components/States';
 import { Text, Yen } from '../components/Text';
 import { useTheme } from '../contexts/PreferencesContext';
 import { useLayout } from '../hooks/useLayout';
@@ -20,10 +21,12 @@ export function CountCard({ icon, tone, count, label, ...props }) {
       style={[styles.count, { flexBasis: 130 * scale }, lit && { backgroundColor: tones[lit].fill }]}
       {...props}
     >
-      <IconTile name={icon} tone={tone} />
-      <Text size="figure" bold tone={lit}>
-        {count}
-      </Text>
+      <Row>
+        <IconTile name={icon} tone={tone} size={40} />
+        <Text size="figure" bold tone={lit}>
+          {count}
+        </Text>
+      </Row>
       <Text size="small" bold color="secondary" tone={lit} align="center">
         {label}
       </Text>
@@ -56,5 +59,17 @@ export function LatestCard({ latest, onPress }) {
         <Notice tone="amber" title={describePartial(t, latest)} message={describeMissing(t, latest, 5)} />
       )}
     </Card>
+  );
+}
+
+/** Stands in for the latest month. `untouched` says that the company has sent nothing at all. */
+export function NoFigures({ untouched }) {
+  const { t } = useText();
+  if (untouched)
+    return <EmptyState icon="home-city-outline" title={t('home.empty')} hint={t('home.emptyHint')} />;
+  return (
+    <Group>
+      <ListRow icon="chart-bar" title={t('home.noReport')} subtitle={t('home.noReportHint')} />
+    </Group>
   );
 }

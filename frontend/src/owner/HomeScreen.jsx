@@ -1,13 +1,14 @@
 import { Group, ListRow } from '../components/Card';
 import { Row } from '../components/Layout';
 import { Screen } from '../components/Screen';
-import { EmptyState, Loaded } from '../components/States';
+import { Loaded } from '../components/States';
 import { useUser } from '../contexts/SessionContext';
+import { occupancyText, sumOccupancy } from '../features/properties/occupancyText';
 import { useHome } from '../hooks/useHome';
 import { useProperties } from '../hooks/useProperties';
 import { useText } from '../hooks/useText';
-import { occupancyText, sumOccupancy } from '../features/properties/occupancyText';
-import { CountCard, LatestCard } from './HomeCards';
+import { CountCard, LatestCard, NoFigures } from './HomeCards';
+import { NextUp } from './NextUp';
 
 export function HomeScreen({ navigation }) {
   const { t } = useText();
@@ -28,9 +29,7 @@ export function HomeScreen({ navigation }) {
             {latest ? (
               <LatestCard latest={latest} onPress={() => openMonth(latest.month)} />
             ) : (
-              unread + pendingRequests + properties.length === 0 && (
-                <EmptyState icon="home-city-outline" title={t('home.empty')} hint={t('home.emptyHint')} />
-              )
+              <NoFigures untouched={unread + pendingRequests + properties.length === 0} />
             )}
             <Row wrap gap="md" align="stretch">
               <CountCard
@@ -53,6 +52,7 @@ export function HomeScreen({ navigation }) {
           </>
         )}
       </Loaded>
+      <NextUp />
       <Group>
         <ListRow
           icon="office-building-outline"

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatBytes } from '#common/format.js';
-import { Group } from '../../components/Card';
+import { Group, ListRow } from '../../components/Card';
 import { Icon, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { AbsentRow } from '../../components/States';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDocument } from '../../hooks/useDocuments';
@@ -11,12 +12,6 @@ import { useText } from '../../hooks/useText';
 import { useStyles } from './DocumentCard.styles';
 import { DocumentBadges } from './DocumentRow';
 import { folderParams, folderPath, TYPE_LOOKS } from './folders';
-
-function absenceOf({ gone, isPaused, isError }) {
-  if (gone) return 'documents.recalledCard';
-  if (isPaused) return 'app.availableOnline';
-  return isError ? 'app.loadFailed' : 'app.loading';
-}
 
 /** A document wherever it was sent. It reads the live record, so it follows a rename, a move and a recall. */
 export function DocumentCard({ documentId }) {
@@ -30,12 +25,11 @@ export function DocumentCard({ documentId }) {
   if (!document)
     return (
       <Group testID="document-card">
-        <Row style={[styles.part, styles.file]}>
-          <IconTile name={query.gone ? 'file-cancel-outline' : 'file-outline'} tone="grey" size={40} />
-          <Text color="secondary" style={styles.fill}>
-            {t(absenceOf(query))}
-          </Text>
-        </Row>
+        {query.gone ? (
+          <ListRow icon="file-cancel-outline" tone="grey" title={t('documents.recalledCard')} />
+        ) : (
+          <AbsentRow icon="file-outline" title={t('documents.document')} query={query} />
+        )}
       </Group>
     );
 
@@ -64,7 +58,7 @@ export function DocumentCard({ documentId }) {
         onPress={() => navigation.navigate('Folder', folderParams(document))}
         testID="document-folder"
       >
-        <Icon name="folder-outline" color="brandText" size={20} />
+        {!cramped && <Icon name="folder-outline" color="brandText" size={20} />}
         <Text size="small" color="brandText" style={styles.fill}>
           {t('documents.filedIn', { folder: folderPath(t, document) })}
         </Text>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatBytes } from '#common/format.js';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
+import { usePhrases } from '../../hooks/usePhrases';
 import { useText } from '../../hooks/useText';
 import { space } from '../../styles/theme';
 import { folderPath, TYPE_LOOKS } from './folders';
@@ -35,7 +35,7 @@ export function DocumentRow({ document, showFolder, ownerName, q }) {
       <Row gap="md">
         {!cramped && <IconTile name={icon} tone={tone} size={40} />}
         <Column grow gap="xs">
-          <Highlighted bold text={document.title} q={q} />
+          <Highlighted bold text={document.title} q={q} style={usePhrases()} />
           {Boolean(document.excerpt) && <Highlighted size="small" text={`…${document.excerpt}…`} q={q} />}
           {showFolder && (
             <Text size="small" color="brandText">
@@ -44,13 +44,11 @@ export function DocumentRow({ document, showFolder, ownerName, q }) {
           )}
           <Row wrap gap="xs" style={{ columnGap: space.md }}>
             <DocumentBadges document={document} />
-            {[instantDay(document.createdAt), formatBytes(document.sizeBytes), document.senderName].map(
-              (fact, index) => (
-                <Text key={index} size="small" color="secondary" style={{ flexShrink: 1 }}>
-                  {fact}
-                </Text>
-              ),
-            )}
+            {[instantDay(document.createdAt), document.senderName].map((fact, index) => (
+              <Text key={index} size="small" color="secondary" style={{ flexShrink: 1 }}>
+                {fact}
+              </Text>
+            ))}
           </Row>
         </Column>
         <Icon name="chevron-right" color="muted" />

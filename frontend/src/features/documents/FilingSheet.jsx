@@ -16,7 +16,7 @@ import { discardQuestion } from '../../hooks/useDiscardGuard';
 import { useText } from '../../hooks/useText';
 import { FolderFields } from './FolderFields';
 import { folderPath } from './folders';
-import { TwinNotice } from './twins';
+import { TwinNotice } from './TwinNotice';
 import { useFilingDrafts } from './useFilingDrafts';
 
 function Draft({ file, document, twin, reading, change, properties, onRemove }) {

@@ -32,26 +32,28 @@ export function FolderScreen({ route, navigation }) {
           testID: 'archive',
         },
       ]}
-      toolbar={
-        folder && (
-          <Row gap="md" wrap>
-            <YearField
-              bare
-              folders={[folder]}
-              value={year}
-              onChange={(chosen) => navigation.setParams({ year: chosen })}
-              style={{ flexGrow: 1 }}
-              testID="folder-year"
-            />
-            <Text color="secondary">{t('documents.total', { count: folder.count })}</Text>
-          </Row>
-        )
-      }
       scroll={false}
     >
       <List
         query={files}
-        header={Boolean(cutShort) && <Notice message={t('documents.olderOnline')} />}
+        header={
+          <>
+            {folder && (
+              <Row gap="md" wrap>
+                <YearField
+                  bare
+                  folders={[folder]}
+                  value={year}
+                  onChange={(chosen) => navigation.setParams({ year: chosen })}
+                  style={{ flexGrow: 1 }}
+                  testID="folder-year"
+                />
+                <Text color="secondary">{t('documents.total', { count: folder.count })}</Text>
+              </Row>
+            )}
+            <Notice message={Boolean(cutShort) && t('documents.olderOnline')} />
+          </>
+        }
         empty={{
           icon: 'folder-open-outline',
           title: t(year ? 'documents.noneThatYear' : 'documents.folderEmpty'),

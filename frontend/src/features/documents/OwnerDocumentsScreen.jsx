@@ -1,16 +1,18 @@
 import { useMemo, useState } from 'react';
 import { shelvesOf } from '#common/folders.js';
 import { Button } from '../../components/Button';
+import { SearchField } from '../../components/fields/TextField';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../contexts/SessionContext';
-import { useFolders, useNewestDocuments } from '../../hooks/useDocuments';
+import { useFolders, useUnopenedDocuments } from '../../hooks/useDocuments';
 import { useOwners } from '../../hooks/useOwners';
+import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
 import { space } from '../../styles/theme';
 import { ArchiveSheet } from './ArchiveSheet';
 import { NewDocuments } from './NewDocuments';
-import { SearchResults, useSearchField } from './SearchResults';
+import { SearchResults } from './SearchResults';
 import { Shelf } from './Shelf';
 
 /** One owner's folders: an owner's own tab, and what a manager opens for any owner. */
@@ -19,11 +21,11 @@ export function OwnerDocumentsScreen({ route }) {
   const { t } = useText();
   const { role } = useUser();
   const owner = useOwners({ enabled: role === 'manager' }).data?.find(({ id }) => id === ownerId);
-  const { q, field } = useSearchField(t('documents.search'));
+  const { q, field } = useSearch();
   const [archiving, setArchiving] = useState(false);
   const folders = useFolders(ownerId);
   const shelves = useMemo(() => shelvesOf(folders.data ?? []), [folders.data]);
-  const unopened = (useNewestDocuments(ownerId).data ?? []).filter(({ isNew }) => isNew);
+  const unopened = useUnopenedDocuments(ownerId);
 
   const archive = {
     icon: 'folder-download-outline',
@@ -34,7 +36,7 @@ export function OwnerDocumentsScreen({ route }) {
     <Screen
       title={t('app.tabs.documents')}
       subtitle={owner?.displayName}
-      toolbar={field}
+      toolbar={<SearchField label={t('documents.search')} {...field} />}
       actions={[shelves.length > 0 && { ...archive, testID: 'archive' }]}
       scroll={false}
     >

@@ -5,9 +5,9 @@ import { suggestFiling } from '#common/filing.js';
 import { TRANSIENT } from '../../config/queryClient';
 import { useUser } from '../../contexts/SessionContext';
 import { useProperties } from '../../hooks/useProperties';
+import { useTwins } from '../../hooks/useTwins';
 import { fetchSuggestion } from '../../services/documents';
 import { uploadMedia } from '../../services/media';
-import { useTwins } from './twins';
 
 const NONE = [];
 

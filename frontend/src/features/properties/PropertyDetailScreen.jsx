@@ -1,4 +1,3 @@
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card, Facts } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -11,6 +10,7 @@ import { useUser } from '../../contexts/SessionContext';
 import { useProperty } from '../../hooks/useProperties';
 import { useText } from '../../hooks/useText';
 import { Occupancy } from './PropertyCard';
+import { RoomStatus } from './RoomStatus';
 import { contractSummary, roomSummary } from './roomText';
 
 function RoomRow({ room, onPress }) {
@@ -18,10 +18,12 @@ function RoomRow({ room, onPress }) {
   return (
     <Card onPress={onPress} testID={`room-${room.label}`}>
       <Row>
-        <Text bold size="heading" style={{ flex: 1 }}>
-          {room.label}
-        </Text>
-        <Badge status={room.status} label={text.t(`terms.roomStatus.${room.status}`)} />
+        <Row grow wrap spread>
+          <Text bold size="heading" style={{ flexShrink: 1 }}>
+            {room.label}
+          </Text>
+          <RoomStatus room={room} />
+        </Row>
         <Icon name="chevron-right" color="muted" />
       </Row>
       <Text color="secondary">{roomSummary(room)}</Text>

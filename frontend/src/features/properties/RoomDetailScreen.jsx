@@ -1,4 +1,3 @@
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card, Facts, Section } from '../../components/Card';
 import { Screen } from '../../components/Screen';
@@ -7,6 +6,7 @@ import { Text, Yen } from '../../components/Text';
 import { useUser } from '../../contexts/SessionContext';
 import { useProperty, useRoom } from '../../hooks/useProperties';
 import { useText } from '../../hooks/useText';
+import { RoomStatus } from './RoomStatus';
 import { areaText } from './roomText';
 
 const yen = (amount) => <Yen amount={amount} bold />;
@@ -39,7 +39,7 @@ function ContractCard({ contract, onEdit }) {
 
 function RoomFacts({ room }) {
   const { t } = useText();
-  const status = <Badge status={room.status} label={t(`terms.roomStatus.${room.status}`)} />;
+  const status = <RoomStatus room={room} />;
   return (
     <Card testID="room">
       <Facts

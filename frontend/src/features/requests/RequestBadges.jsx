@@ -6,10 +6,18 @@ import { useText } from '../../hooks/useText';
 import { useToday } from '../../hooks/useToday';
 import { EVENT_LOOKS, TYPE_LOOKS } from './looks';
 
+export function OverdueBadge({ request }) {
+  const { t } = useText();
+  return (
+    isOverdue(request, useToday()) && (
+      <Badge status="overdue" icon="alert-outline" label={t('terms.overdue')} />
+    )
+  );
+}
+
 /** A request's status and type. Every place that shows a status shows this, so they cannot disagree. */
 export function RequestBadges({ request }) {
   const { t } = useText();
-  const today = useToday();
   const queued = useQueuedDecision(request);
   const status = queued
     ? {
@@ -21,9 +29,7 @@ export function RequestBadges({ request }) {
   return (
     <Row wrap gap="xs">
       <Badge {...status} testID="request-status" />
-      {isOverdue(request, today) && (
-        <Badge status="overdue" icon="alert-outline" label={t('terms.overdue')} />
-      )}
+      <OverdueBadge request={request} />
       <Badge {...TYPE_LOOKS[request.type]} label={t(`terms.requestType.${request.type}`)} />
     </Row>
   );

@@ -1,4 +1,5 @@
-import { Card } from '../../components/Card';
+import { Group } from '../../components/Card';
+import { AbsentRow } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useUser } from '../../contexts/SessionContext';
 import { useQueuedDecision, useRequest } from '../../hooks/useRequests';
@@ -20,18 +21,17 @@ function Prompt({ request }) {
 /** A request in chat. It holds only the id and reads the live record. */
 export function RequestCard({ requestId }) {
   const { t } = useText();
-  const { data: request, isPaused, isError } = useRequest(requestId);
+  const query = useRequest(requestId);
+  const request = query.data;
   if (request)
     return (
       <RequestRow request={request} testID="request-card">
         <Prompt request={request} />
       </RequestRow>
     );
-  const absence = isError ? 'app.loadFailed' : 'app.loading';
   return (
-    <Card testID="request-card">
-      <Text bold>{t('requests.request')}</Text>
-      <Text color="secondary">{t(isPaused ? 'app.availableOnline' : absence)}</Text>
-    </Card>
+    <Group testID="request-card">
+      <AbsentRow icon="clipboard-check-outline" title={t('requests.request')} query={query} />
+    </Group>
   );
 }

@@ -1,9 +1,9 @@
 import { Screen } from '../../components/Screen';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
-import { RequestNotices } from './Outcome';
 import { RequestFigures } from './RequestFigures';
 import { RequestHistory } from './RequestHistory';
+import { RequestNotices } from './RequestNotices';
 import { RequestSummary } from './RequestSummary';
 
 /** The detail that both roles see. `footer` is pinned, unless large text would leave no room to read. */

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
 import { Row } from '../../components/Layout';
@@ -10,6 +8,7 @@ import { useUser } from '../../contexts/SessionContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useOwners } from '../../hooks/useOwners';
 import { useRequestCounts, useRequests, useUnsentDecisions } from '../../hooks/useRequests';
+import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
 import { EVENT_LOOKS } from './looks';
 import { RefusedDecision } from './RefusedDecision';
@@ -33,8 +32,7 @@ export function RequestsScreen({ route, navigation }) {
   const styles = useStyles();
   const { role } = useUser();
   const { ownerId, status = 'pending' } = route.params ?? {};
-  const [typed, setTyped] = useState('');
-  const [q] = useDebounce(typed.trim(), 250);
+  const { q, field } = useSearch();
   const query = useRequests({ status, ownerId, q });
   const { data: counts } = useRequestCounts({ ownerId, q });
   const { refused } = useUnsentDecisions();
@@ -68,12 +66,7 @@ export function RequestsScreen({ route, navigation }) {
             ))}
             {manager && (
               <Row wrap>
-                <SearchField
-                  label={t('requests.search')}
-                  value={typed}
-                  onChange={setTyped}
-                  style={styles.search}
-                />
+                <SearchField label={t('requests.search')} {...field} style={styles.search} />
                 <Button grow icon="plus" {...compose} testID="request-new" />
               </Row>
             )}

@@ -25,7 +25,7 @@ export function StatusFilter({ value, counts, onChange }) {
             onPress={() => onChange(status)}
             style={[
               styles.filter,
-              width / scale < ROOM_FOR_FOUR && styles.filterWide,
+              width / scale < ROOM_FOR_FOUR && [styles.filterWide, { flexBasis: 130 * scale }],
               chosen && styles.filterChosen,
             ]}
             testID={`filter-${status}`}

@@ -22,7 +22,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space.xs,
   },
   filterWide: {
-    flexBasis: 'auto',
+    flexShrink: 1,
     minWidth: '45%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,11 +13,12 @@ import { TextField } from '../../components/fields/TextField';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { TwinNotice, useTwins } from '../../features/documents/twins';
+import { TwinNotice } from '../../features/documents/TwinNotice';
 import { AttachSheet } from '../../features/viewer/AttachSheet';
 import { MediaThumb } from '../../features/viewer/MediaThumb';
 import { showError } from '../../hooks/useAction';
 import { useText } from '../../hooks/useText';
+import { useTwins } from '../../hooks/useTwins';
 
 function DocumentFields({ form, name, file, onRemove }) {
   const { t } = useText();

@@ -1,11 +1,8 @@
 import { onlineManager, useQueries, useQueryClient } from '@tanstack/react-query';
-import { Notice } from '../../components/Notice';
-import { TRANSIENT } from '../../config/queryClient';
-import { useText } from '../../hooks/useText';
-import { sha256Of } from '../../services/device/digest';
-import { fetchDocuments } from '../../services/documents';
-import { findSavedDocument } from '../../sync/savedDocuments';
-import { folderPath } from './folders';
+import { TRANSIENT } from '../config/queryClient';
+import { sha256Of } from '../services/device/digest';
+import { fetchDocuments } from '../services/documents';
+import { findSavedDocument } from '../sync/savedDocuments';
 
 /** The owner's document that has this file's bytes, or null. Offline, only the saved lists can tell. */
 async function findTwin(queryClient, ownerId, file) {
@@ -31,22 +28,4 @@ export function useTwins(ownerId, files) {
       ...TRANSIENT,
     })),
   });
-}
-
-export function TwinNotice({ twin }) {
-  const { t, instantDay } = useText();
-  return (
-    twin && (
-      <Notice
-        tone="amber"
-        title={t('documents.alreadySent')}
-        message={t('documents.alreadySentAs', {
-          title: twin.title,
-          day: instantDay(twin.createdAt),
-          folder: folderPath(t, twin),
-        })}
-        testID="filing-twin"
-      />
-    )
-  );
 }
