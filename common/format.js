@@ -8,7 +8,12 @@ const PATTERNS = {
   ja: { month: 'yyyy年M月', shortMonth: 'M月', day: 'yyyy年M月d日' },
 };
 
-const calendarText = (pattern) => (value, language) => format(parseISO(value), PATTERNS[language][pattern]);
+/** Each text is worked out once, since a chart or a list asks for the same few at every draw. */
+function calendarText(pattern) {
+  const known = { en: {}, ja: {} };
+  return (value, language) =>
+    (known[language][value] ??= format(parseISO(value), PATTERNS[language][pattern]));
+}
 
 export const formatMonth = calendarText('month');
 export const formatShortMonth = calendarText('shortMonth');

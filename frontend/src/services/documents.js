@@ -7,9 +7,6 @@ export const fetchDocument = (id) => api.get(`/documents/${id}`);
 export const fetchRecalls = (since) => getAll('/documents/recalls', { since });
 export const fetchSuggestion = (body) => api.post('/documents/suggestions', body);
 
-/** `{url, name}`. */
-export const fetchArchiveLink = (params) => api.get('/documents/archive', { params });
-
 export const changeDocument = (id, changes) => api.patch(`/documents/${id}`, changes);
 export const markOpened = (id) => api.post(`/documents/${id}/opened`);
 export const recallDocument = (id) => api.post(`/documents/${id}/recall`);

@@ -8,7 +8,8 @@ const WRITE_DELAY = 200;
 /** Raise this when a query's data changes shape, so that an updated app drops what the old one kept. */
 const FORMAT = 1;
 
-const bytesOf = (text) => new TextEncoder().encode(text).length;
+/** At least the size in UTF-8, at a fraction of the cost of encoding. */
+const bytesOf = (text) => text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
 /**
  * Keeps each query's data in its own row, dropping the longest unused past the budget. A query's
@@ -18,9 +19,9 @@ export async function openOfflineCache(queryClient, storage) {
   const rows = new LRUCache({
     maxSize: BUDGET_BYTES,
     maxEntrySize: ROW_BYTES,
-    sizeCalculation: (bytes) => bytes,
+    sizeCalculation: ({ bytes }) => bytes,
     noDisposeOnSet: true,
-    dispose: (bytes, hash) => storage.remove(hash),
+    dispose: (row, hash) => storage.remove(hash),
   });
 
   const saved = (await storage.entries()).map(([hash, text]) => ({
@@ -31,7 +32,7 @@ export async function openOfflineCache(queryClient, storage) {
   for (const { hash, bytes, format, queryKey, data, updatedAt } of saved.sort(
     (a, b) => a.updatedAt - b.updatedAt,
   )) {
-    rows.set(hash, bytes);
+    rows.set(hash, { bytes, data });
     if (format === FORMAT) queryClient.setQueryData(queryKey, data, { updatedAt });
     else rows.delete(hash);
   }
@@ -42,13 +43,15 @@ export async function openOfflineCache(queryClient, storage) {
   let writing = null;
 
   function save({ queryHash, queryKey, state, meta }) {
+    // Each connect refetches everything, and a reply that brings no change keeps the same object.
+    if (rows.get(queryHash)?.data === state.data) return null;
     const text = JSON.stringify({
       format: FORMAT,
       queryKey,
       data: meta?.persist?.(state.data) ?? state.data,
       updatedAt: state.dataUpdatedAt,
     });
-    rows.set(queryHash, bytesOf(text));
+    rows.set(queryHash, { bytes: bytesOf(text), data: state.data });
     return rows.has(queryHash)
       ? storage.writeText(queryHash, text).catch(() => rows.delete(queryHash))
       : storage.remove(queryHash);

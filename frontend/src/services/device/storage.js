@@ -5,7 +5,7 @@ import { watchOtherTabs } from './tabs';
 const closedUsers = new Set();
 
 /** The part of the device's storage whose keys begin with `prefix`. */
-export function storageArea(prefix, userId) {
+function storageArea(prefix, userId) {
   const keys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const writeText = async (key, text) => closedUsers.has(userId) || AsyncStorage.setItem(prefix + key, text);
   return {
