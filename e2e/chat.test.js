@@ -204,6 +204,23 @@ test('an upload shows its progress and can be cancelled, and a refused one says 
   assert.equal((await stored()).length, 1);
 });
 
+test('a thread shows a message again after its only one was cancelled', async () => {
+  const { owner } = await addPair();
+  const phone = await app.open(owner, { path: 'chat' });
+  await phone.sees('No messages yet');
+  await phone.setOffline(true);
+  await phone.fill('chat-input', '書き間違い');
+  await phone.tap('chat-send');
+  await phone.tap('message-cancel');
+  await phone.confirm();
+  await phone.sees('No messages yet');
+  await phone.fill('chat-input', '書き直しました');
+  await phone.tap('chat-send');
+  await phone.sees('書き直しました', 'message-unsent');
+  await phone.setOffline(false);
+  await phone.sees('書き直しました', 'message');
+});
+
 test('a call that hangs shows a skeleton, then a retry, and recovers by itself', async () => {
   const manager = await app.addManager();
   const phone = await app.open(manager);

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { EmptyState, Loaded } from '../../components/States';
 import { useUser } from '../../contexts/SessionContext';
 import { useMarkRead, useMessages } from '../../hooks/useMessages';
@@ -25,7 +25,7 @@ export function Conversation({ thread, messageId, ...composer }) {
       {history.items.length + unsent.length > 0 ? (
         <MessageList threadId={thread.id} history={history} unsent={unsent} messageId={messageId} />
       ) : (
-        <View style={styles.blank}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.blank}>
           <Loaded query={query}>
             {() => (
               <EmptyState
@@ -35,7 +35,7 @@ export function Conversation({ thread, messageId, ...composer }) {
               />
             )}
           </Loaded>
-        </View>
+        </ScrollView>
       )}
       <Composer thread={thread} {...composer} />
     </View>

@@ -89,15 +89,14 @@ function TimeAndDelete({ message }) {
   );
 }
 
-/** One row of `storedRows`. A manager's side is the company's, so a colleague's message is on it too. */
-export const Message = memo(function Message({ row, marked }) {
+/** A stored message. A manager's side is the company's, so a colleague's message is on it too. */
+export const Message = memo(function Message({ message, previous, marked }) {
   const styles = useStyles();
   const { instantDay } = useText();
   const { cramped } = useLayout();
-  const { message, previous } = row;
   const mine = message.senderRole === useUser().role;
   const side = mine ? styles.mine : styles.theirs;
-  const newDay = startsDay(row);
+  const newDay = startsDay(message, previous);
   const named = message.senderRole === 'manager' && (newDay || previous.senderId !== message.senderId);
   const parts = partsOf(message, mine);
   const stamp =

@@ -5,7 +5,7 @@ const TAIL = 4;
 
 export const useStyles = themedStyles(({ colors, tones, shadow }) => ({
   fill: { flex: 1 },
-  blank: { flex: 1, justifyContent: 'center', padding: space.lg, overflow: 'hidden' },
+  blank: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
   list: { paddingBottom: space.md },
   older: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
   toEnd: {

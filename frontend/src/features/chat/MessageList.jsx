@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { useTheme } from '../../contexts/PreferencesContext';
@@ -63,6 +63,16 @@ function Rows({ history, unsent, older, messageId, startIndex }) {
     followed.current = lastUnsentId;
   }, [lastUnsentId, toEnd]);
 
+  const renderRow = useCallback(
+    ({ item: { message, previous, unsent: item } }) =>
+      item ? (
+        <UnsentMessage item={item} />
+      ) : (
+        <Message message={message} previous={previous} marked={message.id === messageId} />
+      ),
+    [messageId],
+  );
+
   return (
     <View style={styles.fill}>
       <FlashList
@@ -70,13 +80,7 @@ function Rows({ history, unsent, older, messageId, startIndex }) {
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        renderItem={({ item }) =>
-          item.unsent ? (
-            <UnsentMessage item={item.unsent} />
-          ) : (
-            <Message row={item} marked={item.message.id === messageId} />
-          )
-        }
+        renderItem={renderRow}
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={FROM_BOTTOM}
         onStartReached={() => !history.complete && !older.isPending && older.mutate()}

@@ -15,5 +15,5 @@ export function withUnsent(rows, items, senderId) {
   return [...rows, ...waiting.filter(({ key }) => !stored.has(key))];
 }
 
-export const startsDay = ({ message, previous }) =>
+export const startsDay = (message, previous) =>
   !previous || tokyoDay(previous.sentAt) !== tokyoDay(message.sentAt);
