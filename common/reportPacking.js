@@ -1,6 +1,6 @@
 // A year of reports, small enough to keep on a phone. Most lines repeat every month, so each distinct line and
 // each distinct text is written once, and referred to by its position.
-import { totalsOf } from './reportTotals.js';
+import { DIRECTIONS, totalsOf } from './reportTotals.js';
 
 // Fields that are usually null come last, where they take no room.
 const LINE_TEXTS = ['category', 'roomId', 'label', 'memo', 'requestId'];
@@ -35,6 +35,7 @@ export function packReports(reports) {
     lines: lines.values,
     reports: reports.map((report) => [
       report.lines.map(packLine),
+      DIRECTIONS.map((side) => totalsOf(report.lines)[side]),
       report.corrections,
       report.pdfDocumentId,
       report.remittedAmount,
@@ -43,15 +44,28 @@ export function packReports(reports) {
   };
 }
 
+/** A report's lines are unpacked when first read, since a screen needs only the totals of most. */
 export function unpackReports({ texts, lines, reports }) {
   function withTexts(record, fields, positions) {
     fields.forEach((field, index) => (record[field] = texts[positions[index] ?? 0]));
     return record;
   }
-  const distinct = lines.map(([amount, ...positions]) => withTexts({ amount }, LINE_TEXTS, positions));
-  return reports.map(([linePositions, corrections, pdfDocumentId, remittedAmount, ...positions]) => {
-    const own = linePositions.map((position) => distinct[position]);
-    const report = { lines: own, totals: totalsOf(own), corrections, pdfDocumentId, remittedAmount };
+  function unpackLine(position) {
+    const [amount, ...positions] = lines[position];
+    return withTexts({ amount }, LINE_TEXTS, positions);
+  }
+  return reports.map(([linePositions, sums, corrections, pdfDocumentId, remittedAmount, ...positions]) => {
+    const [income, expense] = sums;
+    let unpacked = null;
+    const report = {
+      get lines() {
+        return (unpacked ??= linePositions.map(unpackLine));
+      },
+      totals: { income, expense, net: income - expense },
+      corrections,
+      pdfDocumentId,
+      remittedAmount,
+    };
     return withTexts(report, REPORT_TEXTS, positions);
   });
 }

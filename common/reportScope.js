@@ -3,13 +3,13 @@
 import { monthsEndingAt, shiftMonth } from './calendar.js';
 import { groupBy, indexBy } from './collections.js';
 import { coverageOf, isExpected } from './reportCoverage.js';
-import { categoriesOf, sumTotals, totalsOf } from './reportTotals.js';
+import { categoriesOf, sumAmounts, sumTotals, totalsOf } from './reportTotals.js';
 
 export const CHART_MONTHS = 12;
 
 function forRoom(report, roomId) {
   const lines = report.lines.filter((line) => line.roomId === roomId);
-  return { ...report, lines, totals: totalsOf(lines), allLines: report.lines };
+  return { ...report, lines, totals: totalsOf(lines) };
 }
 
 /** The part of a ledger that lies in a scope. */
@@ -65,6 +65,14 @@ export function splitByProperty(properties, { month, reports }) {
     .map((property) => ({ property, report: byProperty.get(property.id) }))
     .filter(({ property, report }) => report || isExpected(property, month));
 }
+
+/** What a property's reports have billed for a request, in any room, up to and including `month`. */
+export const billedUpTo = ({ reports }, { propertyId, month }, requestId) =>
+  sumAmounts(
+    reports
+      .filter((report) => report.propertyId === propertyId && report.month <= month)
+      .flatMap(({ lines }) => lines.filter((line) => line.requestId === requestId)),
+  );
 
 /** `{room, totals}` for each room, and last for the whole building, whose `room` is null. They sum to the report. */
 export function splitByRoom(rooms, lines) {

@@ -70,6 +70,47 @@ test('a publication and a correction appear live', async () => {
   await device.sees(/Rent.*¥999,999.*¥60,000/s, 'report-change');
 });
 
+test('a new month is never called "No report" while its figures are on their way', async () => {
+  const { device, manager, sakura } = await openExample();
+  await device.page.route('**/reports/ledger/2025*', async (route) => {
+    await device.byId('skeleton').waitFor();
+    await route.continue();
+  });
+  await publishReport(manager, sakura, '2025-04', [['rent', 77000]]);
+  await device.sees('¥77,000', 'report-net');
+});
+
+test('the scope and month survive a reload, also after a visit to another tab', async () => {
+  const { device } = await openExample();
+  await device.tap('scope-property');
+  await device.choose('scope-property-picker', 'コーポ青葉');
+  await device.tap('chart-previous');
+  await device.sees('¥60,000', 'report-net');
+  await device.tap('tab-home');
+  await device.tap('tab-reports');
+  await device.page.waitForURL(/reports\?.*month=2025-02/);
+  await device.page.reload();
+  await device.sees('¥60,000', 'report-net');
+  await device.sees('コーポ青葉', 'scope-property-picker');
+
+  await device.tap('tab-home');
+  await device.tap('home-net');
+  await device.sees('¥23,750', 'report-net');
+});
+
+test('the tables of one scope are never seen under the totals of another', async () => {
+  const { device } = await openExample();
+  await device.sees('¥240,000', 'category-rent');
+  const rentSeen = await device.page.evaluate(async () => {
+    const find = (id) => document.querySelector(`[data-testid="${id}"]`);
+    find('scope-room').click();
+    await Promise.resolve();
+    const rent = find('category-rent');
+    return rent?.checkVisibility({ opacityProperty: true }) ? rent.textContent : '';
+  });
+  assert.doesNotMatch(rentSeen, /¥240,000/);
+});
+
 test('an old month loads on demand, and a year names its gaps and exports', async () => {
   const { device } = await openExample((manager, { sakura }) =>
     publishReport(manager, sakura, '2021-06', [['rent', 55000]]),

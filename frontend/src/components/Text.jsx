@@ -44,16 +44,18 @@ export function Text({ size = 'body', color = 'text', tone, bold, align, heading
   );
 }
 
-/** The widest digits, as a share of the font size, and the room that a nested card's padding takes. */
+/** The widest digits, as a share of the font size. */
 const DIGIT_WIDTH = 0.72;
-const PADDING = 112;
 
-/** An amount, right-aligned. A negative one is red as well as signed. One too long for the screen shrinks, and never breaks in two. */
-export function Yen({ amount, size = 'body', style, ...props }) {
+/**
+ * An amount, right-aligned. A negative one is red as well as signed. One too long for the screen shrinks, and never
+ * breaks in two. `inset` is the width that paddings take beside it; the default suits a row in a nested card.
+ */
+export function Yen({ amount, size = 'body', inset = 112, style, ...props }) {
   const { width, scale } = useLayout();
   const { textScale } = useTheme();
   const text = formatYen(amount);
-  const fitting = (width - PADDING) / (text.length * DIGIT_WIDTH * scale);
+  const fitting = (width - inset) / (text.length * DIGIT_WIDTH * scale);
   const shrunk = fitting < fontSize[size] && { fontSize: fitting * textScale };
   return (
     <Text

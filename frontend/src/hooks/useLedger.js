@@ -24,6 +24,8 @@ const yearQuery = (ownerId, year) => ({
   queryKey: ['reports', 'ledger', ownerId ?? null, year],
   queryFn: ({ client, queryKey }) => fetchLedgerYear(ownerId, year, client.getQueryData(queryKey)),
   structuralSharing: false,
+  // Events and each connect mark a year stale. Age does not, or choosing a month would make a request.
+  staleTime: Infinity,
 });
 
 const unpacked = new WeakMap();
@@ -53,9 +55,10 @@ export function useLedgerIndex(anyOwnerId) {
 
 /**
  * A query for the ledger between two months: `{properties, reports, requests}`. Years that are not on the device
- * load now.
+ * load now. `sources` are the queries that it comes from.
  */
-export function useLedger({ ownerId, query: { data: index } }, from, to) {
+export function useLedger({ ownerId, query }, from, to) {
+  const index = query.data;
   const results = useQueries({
     queries: yearsBetween(from, to, index).map((year) => yearQuery(ownerId, year)),
   });
@@ -70,5 +73,18 @@ export function useLedger({ ownerId, query: { data: index } }, from, to) {
       requests: indexBy(years.flatMap(({ requests }) => requests)),
     };
   }, [index, earlier, later]);
-  return waiting ?? { data };
+  return waiting ?? { data, sources: [query, ...results] };
+}
+
+/**
+ * The ledger for a month, with its chart and comparisons. A month newer than any on the device may just have been
+ * published, so it has no data, rather than "No report", while that is being checked or the index says so.
+ */
+export function useMonthLedger(index, month) {
+  const ledger = useLedger(index, shiftMonth(month, -12), month);
+  const { data, sources } = ledger;
+  if (!data || data.reports.at(-1)?.month >= month) return ledger;
+  if (sources.some(({ isFetching }) => isFetching)) return {};
+  if (month !== index.query.data.last) return ledger;
+  return { ...sources.find(({ isPaused, isError }) => isPaused || isError), data: undefined };
 }

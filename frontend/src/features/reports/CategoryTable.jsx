@@ -7,12 +7,11 @@ import { useStyles } from './reports.styles';
 import { AmountRow, PagedRows } from './Rows';
 import { SIDE_TONES } from './TotalsCard';
 
-function CategoryRow({ sum, detailsOf, renderDetail, startOpen }) {
+function CategoryRow({ sum, hasDetails, detailsOf, renderDetail, startOpen }) {
   const styles = useStyles();
   const { t } = useText();
   const [open, setOpen] = useState(startOpen);
-  const details = detailsOf(sum);
-  const opens = details.length > 0 && {
+  const opens = (hasDetails?.(sum) ?? true) && {
     onPress: () => setOpen(!open),
     icon: open ? 'chevron-up' : 'chevron-down',
     'aria-expanded': open,
@@ -25,12 +24,15 @@ function CategoryRow({ sum, detailsOf, renderDetail, startOpen }) {
         testID={`category-${sum.category}`}
         {...opens}
       />
-      {opens && open && <PagedRows items={details} renderItem={renderDetail} style={styles.lines} />}
+      {opens && open && <PagedRows items={detailsOf(sum)} renderItem={renderDetail} style={styles.lines} />}
     </View>
   );
 }
 
-/** Income and expense by category. A category opens to `detailsOf(category)`, each drawn by `renderDetail`. */
+/**
+ * Income and expense by category. A category opens to `detailsOf(category)`, each drawn by `renderDetail`, unless
+ * `hasDetails(category)` is false.
+ */
 export function CategoryTable({ totals, categories, startOpen = false, ...details }) {
   const styles = useStyles();
   const { t } = useText();

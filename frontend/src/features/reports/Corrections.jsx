@@ -88,7 +88,8 @@ export function Corrections({ property, corrections, withName }) {
         />
       </Notice>
       {open && (
-        <Sheet title={property.name} onClose={() => setOpen(false)} testID="changes">
+        <Sheet title={t('reports.changes')} onClose={() => setOpen(false)} testID="changes">
+          <Text bold>{property.name}</Text>
           {corrections.map((correction, index) => (
             <Correction key={index} property={property} correction={correction} />
           ))}

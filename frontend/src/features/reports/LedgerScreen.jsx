@@ -5,10 +5,11 @@ import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 
 /** A report screen's frame. `children` gets the owner's index, once there is a report to show. */
-export function LedgerScreen({ index, children, ...screen }) {
+export function LedgerScreen({ index, subtitle, children, ...screen }) {
   const { t } = useText();
+  const { desk, cramped } = useLayout();
   return (
-    <Screen wide={useLayout().desk} {...screen}>
+    <Screen wide={desk} subtitle={!cramped && subtitle} {...screen}>
       <Loaded query={index.query}>
         {(data) =>
           data.last ? (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { sumAmounts } from '#common/reportTotals.js';
+import { billedUpTo } from '#common/reportScope.js';
 import { formatYen } from '#common/yen.js';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Layout';
@@ -9,7 +9,7 @@ import { CategoryTable } from './CategoryTable';
 import { AmountRow, TextLink } from './Rows';
 import { roomName } from './scope';
 
-/** What the owner approved, beside all that the month's report bills for it. */
+/** What the owner approved, beside all that has been billed for it so far. */
 function Approval({ request, billed }) {
   const navigation = useNavigation();
   const { t } = useText();
@@ -36,8 +36,11 @@ function Approval({ request, billed }) {
   );
 }
 
-/** A month by category, opening to its lines. `parts` are `{property, report}`, in the order to list them. */
-export function LineTable({ parts, requests, withNames, ...table }) {
+/**
+ * A month by category, opening to its lines. `parts` are `{property, report}`, in the order to list them. With a
+ * `ledger`, a line that bills a request shows its approval.
+ */
+export function LineTable({ parts, ledger, withNames, ...table }) {
   const { t } = useText();
   const linesIn = ({ category }) =>
     parts.flatMap(({ property, report }) =>
@@ -46,7 +49,7 @@ export function LineTable({ parts, requests, withNames, ...table }) {
 
   function renderLine({ line, property, report }, index) {
     const room = roomName(t, property, line.roomId);
-    const request = requests?.get(line.requestId);
+    const request = ledger?.requests.get(line.requestId);
     return (
       <AmountRow
         key={index}
@@ -55,14 +58,7 @@ export function LineTable({ parts, requests, withNames, ...table }) {
         amount={line.amount}
         testID="report-line"
       >
-        {request && (
-          <Approval
-            request={request}
-            billed={sumAmounts(
-              (report.allLines ?? report.lines).filter(({ requestId }) => requestId === request.id),
-            )}
-          />
-        )}
+        {request && <Approval request={request} billed={billedUpTo(ledger, report, request.id)} />}
       </AmountRow>
     );
   }

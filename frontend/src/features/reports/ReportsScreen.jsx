@@ -1,8 +1,8 @@
-import { shiftMonth } from '#common/calendar.js';
+import { useCallback } from 'react';
 import { month as monthRule } from '#common/schemas/fields.js';
 import { MonthField } from '../../components/fields/MonthField';
 import { Loaded } from '../../components/States';
-import { useLedger, useLedgerIndex } from '../../hooks/useLedger';
+import { useLedgerIndex, useMonthLedger } from '../../hooks/useLedger';
 import { useText } from '../../hooks/useText';
 import { LedgerScreen } from './LedgerScreen';
 import { MonthReport } from './MonthReport';
@@ -12,7 +12,7 @@ import { useView } from './useView';
 
 function Month({ index, month, ...report }) {
   return (
-    <Loaded query={useLedger(index, shiftMonth(month, -12), month)}>
+    <Loaded query={useMonthLedger(index, month)}>
       {(ledger) => <MonthReport ledger={ledger} month={month} {...report} />}
     </Loaded>
   );
@@ -21,18 +21,18 @@ function Month({ index, month, ...report }) {
 /** The owner's tab, and the same view on the stack for either role. Until a month is chosen it follows the latest. */
 export function ReportsScreen({ navigation, route }) {
   const { t, month: monthName } = useText();
-  const [view, change] = useView(route.params);
+  const [view, change] = useView({ navigation, route });
   const index = useLedgerIndex(view.ownerId);
   const { properties = [], last } = index.query.data ?? {};
   const scope = resolveScope(properties, view);
   const month = monthRule.safeParse(view.month).data ?? last;
   const { propertyId, roomId } = scope;
+  const { ownerId } = index;
 
-  const onMonth = (chosen) => change({ month: chosen });
-  // A new page starts at the top, where the figures of the row that was tapped now are.
-  const onOpen = (opened) => change({ roomId: undefined, ...opened, page: (view.page ?? 0) + 1 });
-  const onYearly = () =>
-    navigation.push('YearlyReport', { ownerId: index.ownerId, propertyId, roomId, year: month.slice(0, 4) });
+  const onYearly = useCallback(
+    () => navigation.push('YearlyReport', { ownerId, propertyId, roomId, year: month.slice(0, 4) }),
+    [navigation, ownerId, propertyId, roomId, month],
+  );
 
   return (
     <LedgerScreen
@@ -45,9 +45,14 @@ export function ReportsScreen({ navigation, route }) {
       {() => (
         <>
           <ScopeFields properties={properties} scope={scope} onChange={change}>
-            <MonthField bare label={t('reports.month')} value={month} onChange={onMonth} />
+            <MonthField
+              bare
+              label={t('reports.month')}
+              value={month}
+              onChange={(chosen) => change({ month: chosen })}
+            />
           </ScopeFields>
-          <Month latest={last} {...{ index, scope, month, onMonth, onOpen, onYearly }} />
+          <Month latest={last} onChange={change} {...{ index, propertyId, roomId, month, onYearly }} />
         </>
       )}
     </LedgerScreen>

@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Text, Yen } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
+import { space } from '../../styles/theme';
 import { useStyles } from './reports.styles';
 
 export const NAMES_SHOWN = 5;
@@ -118,6 +119,7 @@ export function TotalsCard({ period, name, totals, coverage, comparisons = {}, b
         <>
           <Yen
             amount={totals.net}
+            inset={4 * space.lg}
             size={cramped ? 'body' : 'figure'}
             bold
             aria-live="polite"

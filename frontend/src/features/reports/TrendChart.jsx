@@ -1,143 +1,79 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { axisTicks, formatTick } from '#common/chartAxis.js';
-import { isPartial } from '#common/reportCoverage.js';
-import { FIGURES } from '#common/reportTotals.js';
-import { describePartial } from '#common/reportWording.js';
-import { formatYen } from '#common/yen.js';
-import { Button } from '../../components/Button';
+import { startTransition, useState } from 'react';
+import { shiftMonth } from '#common/calendar.js';
+import { Button, IconButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useTheme } from '../../contexts/PreferencesContext';
+import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
-import { fontSize } from '../../styles/theme';
+import { Afterwards } from './Afterwards';
 import { MonthBreakdown } from './Breakdowns';
-import { ChartPlot } from './ChartPlot';
-import { PLOT_HEIGHT, useStyles } from './TrendChart.styles';
+import { Chart } from './Chart';
+import { useStyles } from './reports.styles';
 
-// Twelve columns cannot grow with the text size. The same figures open as a list, which does.
-const LABEL_SIZE = fontSize.caption;
-const LABEL = { fontSize: LABEL_SIZE, lineHeight: 20 };
-const NAMED_MONTH_WIDTH = 36;
-
-const MARKS = {
-  partial: <Icon name="circle-half-full" tone="amber" size={14} />,
-  none: <Icon name="close" color="muted" size={14} />,
-};
-
-function MonthColumn({ point, chosen, named, onPress }) {
+/** A phone's columns are narrower than a thumb, so these move the chart too, and mend a tap that missed. */
+function MonthSteps({ from, to, onChoose }) {
   const styles = useStyles();
-  const { t, month, shortMonth } = useText();
-  const { totals } = point;
-  const number = Number(point.month.slice(5));
-  const figures = totals
-    ? t('reports.chartMonth', {
-        month: month(point.month),
-        ...Object.fromEntries(FIGURES.map((figure) => [figure, formatYen(totals[figure])])),
-      })
-    : `${month(point.month)}: ${t('terms.noReport')}`;
+  const { t, month } = useText();
+  const { cramped } = useLayout();
+  const range = (
+    <Text size="small" color="secondary" align="center" style={styles.shrink}>
+      {t('reports.range', { from: month(from), to: month(to) })}
+    </Text>
+  );
   return (
-    <Touchable
-      role="radio"
-      aria-checked={chosen}
-      aria-label={isPartial(point) ? `${figures} (${describePartial(t, point)})` : figures}
-      onPress={onPress}
-      style={[styles.month, number % 2 === 1 && styles.banded, chosen && styles.chosen]}
-      testID={`chart-${point.month}`}
-    >
-      <Text bold={chosen} color={chosen ? 'text' : 'secondary'} allowFontScaling={false} style={LABEL}>
-        {named ? shortMonth(point.month) : number}
-      </Text>
-      <View style={styles.mark}>{totals ? isPartial(point) && MARKS.partial : MARKS.none}</View>
-    </Touchable>
+    <>
+      {cramped && range}
+      <Row spread gap="xs">
+        <IconButton
+          icon="chevron-left"
+          label={t('app.previousMonth')}
+          onPress={() => onChoose(shiftMonth(to, -1))}
+          testID="chart-previous"
+        />
+        {!cramped && range}
+        <IconButton
+          icon="chevron-right"
+          label={t('app.nextMonth')}
+          onPress={() => onChoose(shiftMonth(to, 1))}
+          testID="chart-next"
+        />
+      </Row>
+    </>
   );
 }
 
-function Legend({ series }) {
+/** Twelve months, ending at the chosen one. `subject` is as for `Afterwards`. */
+export function TrendChart({ series, subject, onMonth }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { t } = useText();
-  const entries = [
-    ...FIGURES.map((figure) => [
-      t(`terms.${figure}`),
-      <View key={figure} style={[styles.swatch, { backgroundColor: colors[figure] }]} />,
-    ]),
-    series.some(isPartial) && [t('reports.partial'), MARKS.partial],
-    series.some(({ totals }) => !totals) && [t('terms.noReport'), MARKS.none],
-  ];
-  return (
-    <Row wrap gap="xs" style={styles.legend}>
-      {entries.filter(Boolean).map(([label, mark]) => (
-        <Row key={label} gap="xs">
-          {mark}
-          <Text size="small" color="secondary">
-            {label}
-          </Text>
-        </Row>
-      ))}
-    </Row>
-  );
-}
-
-/** Twelve months, ending at the chosen one. */
-export function TrendChart({ series, onChoose }) {
-  const styles = useStyles();
-  const { t, month, language } = useText();
-  const [width, setWidth] = useState(0);
   const [listed, setListed] = useState(false);
-  const ticks = axisTicks(series.flatMap(({ totals }) => (totals ? Object.values(totals) : [])));
-  const longestTick = Math.max(...ticks.map((tick) => formatTick(tick, language).length));
-  const axisWidth = (longestTick + 1) * LABEL_SIZE * 0.72;
-
+  // A transition draws the page in one go, so the chart does not blink under the finger.
+  const onChoose = (month) => startTransition(() => onMonth(month));
   return (
     <Section title={t('reports.chart')}>
-      <Card style={styles.card}>
-        <Text size="small" color="secondary" style={styles.inset}>
-          {t('reports.range', { from: month(series[0].month), to: month(series.at(-1).month) })}
-        </Text>
-        <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID="report-chart">
-          <View
-            role="radiogroup"
-            aria-label={t('reports.chart')}
-            style={[styles.months, { marginLeft: axisWidth }]}
-          >
-            {series.map((point) => (
-              <MonthColumn
-                key={point.month}
-                point={point}
-                chosen={point === series.at(-1)}
-                named={(width - axisWidth) / series.length >= NAMED_MONTH_WIDTH}
-                onPress={() => onChoose(point.month)}
-              />
-            ))}
-          </View>
-          {width > 0 && (
-            <View aria-hidden style={styles.plot}>
-              <ChartPlot
-                {...{ series, ticks, width, axisWidth }}
-                height={PLOT_HEIGHT}
-                labelSize={LABEL_SIZE}
-              />
-            </View>
-          )}
-        </View>
-        <Legend series={series} />
-        <Text size="caption" color="secondary" align="center">
-          {t('reports.chartHint')}
-        </Text>
-        <Button
-          variant="plain"
-          icon={listed ? 'chevron-up' : 'chevron-down'}
-          label={t(listed ? 'reports.hideFigures' : 'reports.showFigures')}
-          aria-expanded={listed}
-          onPress={() => setListed(!listed)}
-          testID="chart-figures"
-        />
+      <Card style={styles.snug}>
+        <MonthSteps from={series[0].month} to={series.at(-1).month} onChoose={onChoose} />
+        <Afterwards subject={subject} gap="sm">
+          <Chart series={series} onChoose={onChoose} />
+          <Text size="caption" color="secondary" align="center">
+            {t('reports.chartHint')}
+          </Text>
+          <Button
+            variant="plain"
+            icon={listed ? 'chevron-up' : 'chevron-down'}
+            label={t(listed ? 'reports.hideFigures' : 'reports.showFigures')}
+            aria-expanded={listed}
+            onPress={() => setListed(!listed)}
+            testID="chart-figures"
+          />
+        </Afterwards>
       </Card>
-      {listed && <MonthBreakdown months={[...series].reverse()} onChoose={onChoose} />}
+      {listed && (
+        <Afterwards subject={subject}>
+          <MonthBreakdown months={[...series].reverse()} onChoose={onChoose} />
+        </Afterwards>
+      )}
     </Section>
   );
 }

@@ -42,7 +42,7 @@ function YearExport({ params, name }) {
 }
 
 /** A category whose lines have no label has nothing more to show. */
-const labelsOf = ({ items }) => (items.some(({ label }) => label) ? items : []);
+const hasLabels = ({ items }) => items.some(({ label }) => label);
 
 export function YearReport({ ledger, ownerId, scope, year, onMonth }) {
   const { t, language } = useText();
@@ -72,7 +72,8 @@ export function YearReport({ ledger, ownerId, scope, year, onMonth }) {
           <YearExport params={{ ownerId, propertyId, roomId, year }} name={name} />
           <CategoryTable
             startOpen
-            detailsOf={labelsOf}
+            hasDetails={hasLabels}
+            detailsOf={({ items }) => items}
             renderDetail={renderLabel}
             {...{ totals, categories }}
           />

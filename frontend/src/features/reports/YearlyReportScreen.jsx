@@ -24,7 +24,7 @@ function Year({ index, year, ...report }) {
 
 export function YearlyReportScreen({ navigation, route }) {
   const { t } = useText();
-  const [view, change] = useView(route.params);
+  const [view, change] = useView({ navigation, route });
   const index = useLedgerIndex(view.ownerId);
   const { properties = [], first, last } = index.query.data ?? {};
   const scope = resolveScope(properties, view);

@@ -4,8 +4,6 @@ import { radius, space } from '../../styles/theme';
 export const PLOT_HEIGHT = 190;
 
 export const useStyles = themedStyles(({ colors }) => ({
-  card: { paddingHorizontal: space.sm, paddingVertical: space.md },
-  inset: { paddingHorizontal: space.sm },
   plot: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   months: { flexDirection: 'row' },
   month: { flex: 1, minWidth: 0, alignItems: 'center', paddingTop: PLOT_HEIGHT, borderRadius: radius.sm },
@@ -13,5 +11,5 @@ export const useStyles = themedStyles(({ colors }) => ({
   chosen: { backgroundColor: colors.tint },
   mark: { height: 18, justifyContent: 'center' },
   swatch: { width: 14, height: 14, borderRadius: 3 },
-  legend: { gap: space.md, justifyContent: 'center' },
+  legend: { columnGap: space.md, justifyContent: 'center' },
 }));
