@@ -45,6 +45,8 @@ const keptFileCounts = ({ page }) =>
   });
 
 async function sendPhoto(device) {
+  // A tab in the background draws once a second, and each click and the photo's encoding wait for that.
+  await device.page.bringToFront();
   await device.tap('chat-attach');
   await device.pickFiles('attach-gallery', PHOTO);
   await device.byId('chat-picked').waitFor();

@@ -70,13 +70,14 @@ test('a publication and a correction appear live', async () => {
   await device.sees(/Rent.*¥999,999.*¥60,000/s, 'report-change');
 });
 
-test('a new month is never called "No report" while its figures are on their way', async () => {
+test('a new month is never called "No report" before its figures have come', async () => {
   const { device, manager, sakura } = await openExample();
-  await device.page.route('**/reports/ledger/2025*', async (route) => {
-    await device.byId('skeleton').waitFor();
-    await route.continue();
-  });
+  await device.page.route('**/reports/ledger/2025*', (route) => route.abort());
   await publishReport(manager, sakura, '2025-04', [['rent', 77000]]);
+  await device.sees('April 2025', 'month');
+  assert.equal(await device.byId('report-net').count(), 0);
+  await device.page.unrouteAll();
+  await device.page.reload();
   await device.sees('¥77,000', 'report-net');
 });
 
