@@ -67,6 +67,24 @@ test('a video is measured and loses its location', async () => {
   assert.equal(video.received.includes(VIDEO_LOCATION), false);
 });
 
+test('a track that records the route is erased, and the pictures and other tracks stay', async () => {
+  const receivedWith = async (route) => (await deliver(makeVideo({ route }), 'video')).received;
+  for (const route of ['gpmd', 'tx3g', 'mebxcom.apple.quicktime.location.ISO6709']) {
+    const received = await receivedWith(route);
+    assert.equal(received.includes(VIDEO_LOCATION), false, route);
+    assert.ok(received.includes('f'.repeat(100)));
+  }
+  assert.ok((await receivedWith('mebxcom.apple.quicktime.video-orientation')).includes('video-orientation'));
+});
+
+test('a video whose route cannot be found in it is refused', async () => {
+  const fragmented = Buffer.concat([makeVideo({ route: 'gpmd' }), Buffer.from('\0\0\0\x08moof')]);
+  const astray = makeVideo({ route: 'gpmd' });
+  astray.writeUInt32BE(astray.length, astray.lastIndexOf('stco') + 12);
+  for (const video of [fragmented, astray])
+    assert.deepEqual(await refusalOf(video, 'video'), [415, 'video_route']);
+});
+
 test('a video that is over five minutes, cut short or not a video is refused', async () => {
   assert.deepEqual(await refusalOf(makeVideo({ seconds: 301 }), 'video'), [413, 'video_too_long']);
   for (const length of [20, 60, -40])

@@ -76,6 +76,8 @@ export default {
     document_type: 'A document must be a PDF, JPEG or PNG file.',
     photo_type: 'This file is not a photo that can be read.',
     video_type: 'This file is not a video that can be read.',
+    video_route:
+      'This video holds a route that cannot be removed. Export it without location data and try again.',
     file_empty: 'This file is empty.',
     video_too_long: 'A video can be at most {{limit}} minutes long.',
     too_many_files: 'At most {{limit}} files can be sent at once.',

@@ -77,6 +77,8 @@ export default {
     document_type: '書類はPDF・JPEG・PNG形式のみ送信できます。',
     photo_type: '写真として読み込めないファイルです。',
     video_type: '動画として読み込めないファイルです。',
+    video_route:
+      'この動画には削除できない位置情報が含まれています。位置情報なしで書き出してから、もう一度お試しください。',
     file_empty: 'ファイルの中身が空です。',
     video_too_long: '動画は{{limit}}分以内のものを送信できます。',
     too_many_files: '一度に送信できるファイルは{{limit}}件までです。',

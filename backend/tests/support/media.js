@@ -24,36 +24,59 @@ function box(type, ...parts) {
 
 export const VIDEO_LOCATION = '+35.6586+139.7454/';
 
-/** An MP4 with true headers and a location, whose one 640×360 frame is `frameBytes` of nothing. */
-export function makeVideo({ seconds = 3, frameBytes = 100 } = {}) {
-  const ONE = 0x10000;
-  const matrix = [ONE, 0, 0, 0, ONE, 0, 0, 0, 0x40000000];
-  const clock = [0, 0, 0, 1000, seconds * 1000];
+const ONE = 0x10000;
+const MATRIX = [ONE, 0, 0, 0, ONE, 0, 0, 0, 0x40000000];
+const clockOf = (seconds) => [0, 0, 0, 1000, seconds * 1000];
+
+const trackOf = (id, seconds, handler, ...tables) =>
+  box(
+    'trak',
+    box('tkhd', words(3, 0, 0, id, 0, seconds * 1000, 0, 0, 0, 0, ...MATRIX, 640 * ONE, 360 * ONE)),
+    box(
+      'mdia',
+      box('mdhd', words(...clockOf(seconds), 0)),
+      box('hdlr', words(0, 0), handler, Buffer.alloc(13)),
+      box('minf', box('stbl', ...tables)),
+    ),
+  );
+
+/** Three samples that each hold the location: two in a chunk at `start`, and one in a chunk after a frame. */
+const routeTrack = (format, seconds, start, frameBytes, { length } = VIDEO_LOCATION) =>
+  trackOf(
+    2,
+    seconds,
+    'meta',
+    box('stsd', words(0, 1), box(format.slice(0, 4), words(0, 1), format.slice(4))),
+    box('stts', words(0, 1, 3, 1)),
+    box('stsc', words(0, 2, 1, 2, 1, 2, 1, 1)),
+    box('stsz', words(0, 0, 3, length, length, length)),
+    box('stco', words(0, 2, start, start + 2 * length + frameBytes)),
+  );
+
+/**
+ * An MP4 with true headers and a location, whose one 640×360 frame is `frameBytes` of the letter f. `route` adds a
+ * track that holds the location too, and is that track's format followed by its keys.
+ */
+export function makeVideo({ seconds = 3, frameBytes = 100, route } = {}) {
   const fileType = box('ftyp', 'mp42', words(0), 'isom');
-  const samples = box(
-    'stbl',
+  const start = fileType.length + 8;
+  const place = route ? VIDEO_LOCATION : '';
+  const pictures = trackOf(
+    1,
+    seconds,
+    'vide',
     box('stsd', words(0, 1), box('mp4v', words(0, 1, 0, 0, 0, 0, 640 * ONE + 360), Buffer.alloc(50))),
     box('stts', words(0, 1, 1, seconds * 1000)),
     box('stsc', words(0, 1, 1, 1, 1)),
     box('stsz', words(0, frameBytes, 1)),
-    box('stco', words(0, 1, fileType.length + 8)),
+    box('stco', words(0, 1, start + 2 * place.length)),
   );
-  const track = box(
-    'trak',
-    box('tkhd', words(3, 0, 0, 1, 0, seconds * 1000, 0, 0, 0, 0, ...matrix, 640 * ONE, 360 * ONE)),
-    box(
-      'mdia',
-      box('mdhd', words(...clock, 0)),
-      box('hdlr', words(0, 0), 'vide', Buffer.alloc(13)),
-      box('minf', samples),
-    ),
-  );
-  const header = box('mvhd', words(...clock, ONE, 0, 0, 0, ...matrix, 0, 0, 0, 0, 0, 0, 2));
+  const header = box('mvhd', words(...clockOf(seconds), ONE, 0, 0, 0, ...MATRIX, 0, 0, 0, 0, 0, 0, 3));
   const notes = box('udta', box('©xyz', words(VIDEO_LOCATION.length * ONE), VIDEO_LOCATION));
   return Buffer.concat([
     fileType,
-    box('mdat', Buffer.alloc(frameBytes)),
-    box('moov', header, track, notes),
+    box('mdat', place, place, Buffer.alloc(frameBytes, 'f'), place),
+    box('moov', header, pictures, route ? routeTrack(route, seconds, start, frameBytes) : '', notes),
     box('free', VIDEO_LOCATION),
   ]);
 }
