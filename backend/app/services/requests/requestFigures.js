@@ -1,6 +1,6 @@
 import { monthsEndingAt, tokyoDay, tokyoMonth } from '#common/calendar.js';
-import { sumAmounts, sumTotals } from '#common/reportTotals.js';
-import { selectPublished, storedCategories } from '../../models/publishedReports.js';
+import { sumTotals } from '#common/reportTotals.js';
+import { selectPublished } from '../../models/publishedReports.js';
 import { withLines } from '../../models/reportWrites.js';
 import { findVisible, visible } from '../../models/visibility.js';
 
@@ -12,11 +12,10 @@ async function recentResults(ctx, actor, request) {
     .limit(12)
     .execute();
   if (reports.length === 0) return null;
-  const categories = storedCategories(reports);
   return {
     months: reports.length,
     averageNet: Math.round(sumTotals(reports).net / reports.length),
-    repairs: sumAmounts(categories.filter(({ category }) => category === 'repair')),
+    repairs: reports.reduce((sum, { categories }) => sum + (JSON.parse(categories).repair ?? 0), 0),
   };
 }
 
