@@ -178,3 +178,21 @@ test('a request turns overdue at midnight in Tokyo on a phone abroad, and is app
   await phone.sees('¥187,000', 'billed-line');
   await phone.sees('¥7,000 more than approved');
 });
+
+test('a card in chat that failed to load is asked for again when tapped', async () => {
+  const { owner, request } = await setUp();
+  let failing = true;
+  const phone = await app.open(owner, {
+    path: 'chat',
+    serviceWorkers: 'block',
+    prepare: (context) =>
+      context.route(
+        ({ pathname }) => pathname.startsWith('/requests'),
+        (route) => (failing ? route.fulfill({ status: 503 }) : route.continue()),
+      ),
+  });
+  await phone.sees('Tap to try again', 'request-card');
+  failing = false;
+  await phone.tap('request-card');
+  await phone.sees(request.title);
+});

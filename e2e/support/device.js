@@ -23,11 +23,12 @@ function storageFor(origin, client, textScale) {
 export class Device {
   errors = [];
 
+  /** `prepare` gets the browser context before its first page opens. */
   static async open(
     browser,
     origin,
     client,
-    { path = '', viewport = PHONE, language = 'en', dark = false, textScale = 1, ...options } = {},
+    { path = '', viewport = PHONE, language = 'en', dark = false, textScale = 1, prepare, ...options } = {},
   ) {
     const context = await browser.newContext({
       viewport,
@@ -37,6 +38,7 @@ export class Device {
       ...options,
     });
     context.setDefaultTimeout(30_000);
+    await prepare?.(context);
     const device = Object.assign(new Device(), { origin, context, page: await context.newPage() });
     device.page.on('pageerror', (error) => device.errors.push(error.stack));
     await device.goTo(path);
