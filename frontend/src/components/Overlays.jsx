@@ -6,7 +6,7 @@ import { useDialogHost } from '../contexts/DialogContext';
 import { useLayout } from '../hooks/useLayout';
 import { usePhrases } from '../hooks/usePhrases';
 import { useText } from '../hooks/useText';
-import { space } from '../styles/theme';
+import { HEADER_HEIGHT, space } from '../styles/theme';
 import { Button } from './Button';
 import { Facts } from './Card';
 import { Row } from './Layout';
@@ -83,11 +83,13 @@ const TOASTS = {
 /** A confirm dialog and toasts. Each Layer has its own, since it covers those at the root. */
 export function LayerOverlays({ question }) {
   const { top } = useSafeAreaInsets();
+  // At a desk the header has room for a toast, and the toolbar below it is in use.
+  const offset = useLayout().desk ? space.xs : HEADER_HEIGHT + space.sm;
   return (
     <>
       <TapShield active={Boolean(question)} />
       {question && <Dialog {...question} />}
-      <Toast config={TOASTS} topOffset={top + 56 + space.sm} />
+      <Toast config={TOASTS} topOffset={top + offset} />
     </>
   );
 }

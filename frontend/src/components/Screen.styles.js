@@ -1,5 +1,5 @@
 import { themedStyles } from '../hooks/useStyles';
-import { space } from '../styles/theme';
+import { HEADER_HEIGHT, space } from '../styles/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
@@ -11,7 +11,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   actions: { flexDirection: 'row' },
   longTitles: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
-  titles: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: space.xs },
+  titles: { flex: 1, minHeight: HEADER_HEIGHT, justifyContent: 'center', paddingVertical: space.xs },
   width: { width: '100%', alignSelf: 'center' },
   body: { flex: 1 },
   content: { padding: space.lg, paddingBottom: space.xxl + space.lg, gap: space.lg },

@@ -1,5 +1,5 @@
 import { themedStyles } from '../hooks/useStyles';
-import { fontSize, radius, space } from '../styles/theme';
+import { fontSize, HEADER_HEIGHT, radius, space } from '../styles/theme';
 
 export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => ({
   bar: {
@@ -54,7 +54,7 @@ export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => (
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: space.lg,
     backgroundColor: colors.brand,
   },

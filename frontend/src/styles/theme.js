@@ -5,6 +5,8 @@ export const fontSize = { caption: 12, small: 14, body: 16, heading: 18, title: 
 /** The least size of anything that can be tapped. */
 export const TOUCH = 48;
 
+export const HEADER_HEIGHT = 56;
+
 /** From this width the app shows a side rail, and tables spread out. */
 export const DESK_WIDTH = 900;
 export const contentWidth = { normal: 760, wide: 1280 };
