@@ -23,7 +23,7 @@ export function Badge({ label, status, tone = STATUS_TONES[status] ?? 'grey', ic
       ]}
       {...props}
     >
-      {icon && <Icon name={icon} tone={tone} size={16 * textScale} />}
+      {icon && <Icon name={icon} tone={tone} size={textScale > 1 ? 20 : 16} />}
       <Text size="small" bold tone={tone} style={{ flexShrink: 1 }}>
         {label}
       </Text>

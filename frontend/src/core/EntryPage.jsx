@@ -7,7 +7,6 @@ import { Column } from '../components/Layout';
 import { Text } from '../components/Text';
 import { usePreferences } from '../contexts/PreferencesContext';
 import { useLayout } from '../hooks/useLayout';
-import { usePhrases } from '../hooks/usePhrases';
 import { useText } from '../hooks/useText';
 import { space } from '../styles/theme';
 import { useStyles } from './EntryPage.styles';
@@ -39,7 +38,7 @@ export function EntryPage({ welcome, title, email, hint, children, below }) {
           )}
         </View>
         <Column style={styles.body}>
-          <Card style={[styles.card, !cramped && styles.roomy, usePhrases()]}>
+          <Card style={[styles.card, !cramped && styles.roomy]}>
             <Text heading size={cramped ? 'heading' : 'title'}>
               {title}
             </Text>

@@ -12,7 +12,7 @@ const serverForm = z.object({ address: z.string() });
 export function ServerStep({ onDone }) {
   const { t } = useText();
   return (
-    <EntryPage title={t('entry.server.title')} hint={t('entry.server.hint')}>
+    <EntryPage welcome title={t('entry.server.title')} hint={t('entry.server.hint')}>
       <EntryForm
         schema={serverForm}
         values={{ address: serverUrl() ?? '' }}
@@ -20,7 +20,7 @@ export function ServerStep({ onDone }) {
         button={{ label: t('entry.server.connect') }}
         name="address"
         label={t('entry.server.address')}
-        placeholder="owners.example.co.jp"
+        hint={t('entry.server.example')}
         inputMode="url"
       />
       {serverUrl() && <Button variant="plain" label={t('app.cancel')} onPress={onDone} />}

@@ -4,6 +4,7 @@ import { fontSize, HEADER_HEIGHT, radius, space } from '../styles/theme';
 export const useStyles = themedStyles(({ colors, font, shadow, textScale }) => ({
   bar: {
     flexDirection: 'row',
+    paddingHorizontal: space.xs,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -19,6 +19,7 @@ export default {
     title: 'Connect to your management company',
     hint: 'Enter the address that your management company gave you. You do this only once.',
     address: 'Address',
+    example: 'For example, owners.example.co.jp',
     connect: 'Connect',
     change: 'Change the company’s address',
     invalid: 'Enter an address such as owners.example.co.jp',

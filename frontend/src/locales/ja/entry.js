@@ -19,6 +19,7 @@ export default {
     title: '管理会社に接続',
     hint: '管理会社からご案内のあった接続先アドレスを入力してください。入力は初回のみです。',
     address: '接続先アドレス',
+    example: '例：owners.example.co.jp',
     connect: '接続する',
     change: '接続先を変更する',
     invalid: 'owners.example.co.jp のような形式で入力してください',
