@@ -105,6 +105,8 @@ test('an offline approval stays queued across a restart, and keeps its comment w
   await phone.sees('This request was withdrawn', 'decision-refused');
   await phone.sees('Withdrawn', 'request-status');
 
+  await phone.goTo('');
+  await phone.sees('早めにお願いします', 'decision-refused');
   await phone.goTo('requests');
   await phone.sees('早めにお願いします', 'decision-refused');
   await phone.tap('refused-to-chat');

@@ -4,6 +4,7 @@ import { Screen } from '../components/Screen';
 import { Loaded } from '../components/States';
 import { useUser } from '../contexts/SessionContext';
 import { occupancyText, sumOccupancy } from '../features/properties/occupancyText';
+import { RefusedDecisions } from '../features/requests/RefusedDecision';
 import { useHome } from '../hooks/useHome';
 import { useProperties } from '../hooks/useProperties';
 import { useText } from '../hooks/useText';
@@ -23,6 +24,7 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen title={t('home.greeting', { name: user.displayName })} subtitle={user.companyName}>
+      <RefusedDecisions />
       <Loaded query={useHome()} rows={3}>
         {({ unread, pendingRequests, latest }) => (
           <>

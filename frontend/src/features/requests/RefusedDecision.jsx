@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useConfirm } from '../../contexts/DialogContext';
 import { useAction } from '../../hooks/useAction';
 import { useOutbox } from '../../hooks/useOutbox';
-import { useRequest } from '../../hooks/useRequests';
+import { useRequest, useUnsentDecisions } from '../../hooks/useRequests';
 import { useText } from '../../hooks/useText';
 
 /** Why the server refused a decision, with the owner's comment. It stays until they close it. `named` adds the request's title. */
@@ -71,3 +71,7 @@ export function RefusedDecision({ item: { id, payload, error }, named }) {
     </Notice>
   );
 }
+
+/** Every refused decision, for a page that is not about one request. */
+export const RefusedDecisions = () =>
+  useUnsentDecisions().refused.map((item) => <RefusedDecision key={item.id} item={item} named />);

@@ -7,11 +7,11 @@ import { Screen } from '../../components/Screen';
 import { useUser } from '../../contexts/SessionContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useOwners } from '../../hooks/useOwners';
-import { useRequestCounts, useRequests, useUnsentDecisions } from '../../hooks/useRequests';
+import { useRequestCounts, useRequests } from '../../hooks/useRequests';
 import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
 import { EVENT_LOOKS } from './looks';
-import { RefusedDecision } from './RefusedDecision';
+import { RefusedDecisions } from './RefusedDecision';
 import { RequestLine, RequestRow } from './RequestRow';
 import { useStyles } from './requests.styles';
 import { StatusFilter } from './StatusFilter';
@@ -35,7 +35,6 @@ export function RequestsScreen({ route, navigation }) {
   const { q, field } = useSearch();
   const query = useRequests({ status, ownerId, q });
   const { data: counts } = useRequestCounts({ ownerId, q });
-  const { refused } = useUnsentDecisions();
 
   const manager = role === 'manager';
   const wide = useLayout().desk && manager;
@@ -61,9 +60,7 @@ export function RequestsScreen({ route, navigation }) {
         }
         header={
           <>
-            {refused.map((item) => (
-              <RefusedDecision key={item.id} item={item} named />
-            ))}
+            <RefusedDecisions />
             {manager && (
               <Row wrap>
                 <SearchField label={t('requests.search')} {...field} style={styles.search} />

@@ -33,7 +33,7 @@ export default {
   unreachable: 'サーバーに接続できませんでした。通信状況をご確認のうえ、もう一度お試しください。',
   serverTrouble: 'サーバーが応答していません。しばらくしてからもう一度お試しください。',
   offline: 'オフラインです',
-  offlineSince: 'オフラインです（{{time}}時点の内容）',
+  offlineSince: 'オフラインです（{{time}}時点）',
   discardTitle: '保存せずに戻りますか？',
   discardHint: '入力した内容は失われます。',
   discard: '保存せずに戻る',
