@@ -25,6 +25,7 @@ program
   .description('create a company and its first manager')
   .requiredOption('--name <name>', 'the company name that owners see')
   .requiredOption('--manager <email>', 'the first manager’s email address')
+  .option('--manager-name <name>', 'the name that owners see for them; otherwise the app asks')
   .action(run('createCompany.js'));
 
 program

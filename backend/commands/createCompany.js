@@ -9,7 +9,8 @@ export default async function createCompanyCommand(options) {
   const { data, error } = newCompany.safeParse(options);
   if (error) {
     const [{ path, message }] = error.issues;
-    throw new Error(`--${path[0]}: ${describeIssue(translator('en'), message)}`);
+    const flag = path[0].replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+    throw new Error(`--${flag}: ${describeIssue(translator('en'), message)}`);
   }
   const ctx = await openContext(readSettings(process.env));
   try {

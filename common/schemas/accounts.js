@@ -34,7 +34,7 @@ export const invitationAcceptance = z.object({
   code: groupedCode.pipe(z.string().regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), 'inviteCode')),
 });
 
-export const newCompany = z.object({ name: line(), manager: email });
+export const newCompany = z.object({ name: line(), manager: email, managerName: line().optional() });
 
 export const newColleague = z.object({ email, displayName: optional(line()) });
 

@@ -17,12 +17,11 @@ export const listColleagues = (ctx, actor, page) =>
     toItem: personResource,
   });
 
-export const addColleague = (ctx, actor, { email, displayName }) =>
+export const addColleague = (ctx, actor, colleague) =>
   transact(ctx, async (tx) => {
     announceColleagues(tx, actor);
-    return personResource(
-      await addManager(tx, actor.companyId, { email, displayName: displayName ?? undefined }),
-    );
+    const company = { id: actor.companyId, name: actor.companyName };
+    return personResource(await addManager(tx, company, colleague));
   });
 
 /** The company always keeps one manager, even when two remove each other at once. */

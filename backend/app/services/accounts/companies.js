@@ -15,20 +15,21 @@ export async function releaseSignIn(tx, email) {
   return { authId, language: current?.language ?? null };
 }
 
-export async function addManager(tx, companyId, { email, displayName = email.split('@')[0] }) {
+/** Owners see the name, so a manager who has given none goes by the company's. */
+export async function addManager(tx, company, { email, displayName }) {
   const manager = await insertUser(tx, {
     ...(await releaseSignIn(tx, email)),
     role: 'manager',
-    companyId,
-    displayName,
+    companyId: company.id,
+    displayName: displayName ?? company.name,
   });
   updateSockets(tx, manager);
   return { ...manager, email };
 }
 
-export const createCompany = (ctx, { name, manager }) =>
+export const createCompany = (ctx, { name, manager, managerName }) =>
   transact(ctx, async (tx) => {
     const company = await insertRow(tx, 'companies', { id: newId(), name, createdAt: nowInstant() });
-    await addManager(tx, company.id, { email: manager });
+    await addManager(tx, company, { email: manager, displayName: managerName });
     return company;
   });
