@@ -7,7 +7,7 @@ import { run } from './steps.js';
 const onPath = (name) => which.sync(name, { nothrow: true });
 
 /** CHROMIUM_PATH, a browser on PATH, or the one that Playwright installed. */
-export const findChromium = () =>
+const findChromium = () =>
   [
     process.env.CHROMIUM_PATH,
     ...['chromium', 'chromium-browser', 'google-chrome'].map(onPath),

@@ -1,12 +1,12 @@
-import { once } from 'node:events';
 import path from 'node:path';
 import { readSettings } from '../config/settings.js';
 import { startServer } from '../server.js';
+import { stopSignal } from './stopSignal.js';
 
 export default async function serve() {
   const settings = readSettings(process.env);
   const { origin, stop } = await startServer(settings);
-  const signalled = Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));
+  const signalled = stopSignal();
   const command = path.basename(process.argv[1]) === 'cli.js' ? 'node backend/cli.js' : 'npx owner-messaging';
   console.log(`Owner Messaging is at ${origin}/app/
 
