@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { draftReport } from '../backend/tests/support/records.js';
+import { addProperty, draftReport } from '../backend/tests/support/records.js';
 import { samplePath, withSamples } from '../backend/tests/support/samples.js';
 import {
   addExampleCompany,
@@ -32,10 +32,10 @@ for (const name of SAMPLE_STATEMENTS)
 
     await desk.tap('import-save');
     await desk.sees('2 drafts saved');
-    await desk.tap('import-to-board');
-    await desk.tap('select-drafts');
-    await desk.tap('publish-selected');
-    await Promise.all([desk.page.waitForResponse(/reports\/publish$/), desk.confirm()]);
+    await desk.tap('import-publish');
+    await desk.sees('¥23,750', 'dialog');
+    await desk.confirm();
+    await desk.sees('Published 2', 'status-published');
 
     const phone = await app.open(owner, { path: 'reports' });
     await phone.sees('¥23,750', 'report-net');
@@ -108,4 +108,29 @@ test('a refusal stays on screen, the template saves, and a file with no month is
   );
   await device.tapText('Apply 1 answer');
   await device.sees(/March 2025.*¥80,000/, 'import-totals');
+});
+
+test('a file of two months publishes its own drafts and no other, and the board then shows them', async () => {
+  const { manager, owner } = await addExampleCompany(app);
+  const other = await draftReport(manager, await addProperty(manager, owner, '青葉荘'), '2025-03', [
+    ['rent', 1],
+  ]);
+  const desk = await app.open(manager, { path: 'reports?month=2025-03', viewport: DESK });
+  await desk.fill('search', '青葉');
+  await desk.tap('status-draft');
+  await desk.tap('open-import');
+  await desk.pickFiles(
+    'import-choose',
+    fileOf([HEADINGS, ...LINES, ['さくらハイツ', '101', '2025-02', '家賃', '80000', '']]),
+  );
+  await desk.tap('import-save');
+  await desk.tap('import-publish');
+  await desk.sees(/Publish 3 reports.*February 2025 to March 2025.*¥103,750/, 'dialog');
+  await desk.confirm();
+  await desk.sees(/さくらハイツ.*Published/, 'board-row');
+  assert.equal((await manager.get(`/reports/${other.id}`)).status, 'draft');
+
+  await desk.tap('tab-chat');
+  await desk.tap('tab-reports');
+  await desk.sees('March 2025', 'month');
 });

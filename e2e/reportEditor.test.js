@@ -73,8 +73,7 @@ test('the worked example, entered by hand, shows exactly to the owner', async ()
 
   const office = await app.open(manager, { path: `reports?month=${month}` });
   await office.tap('new-report');
-  await office.choose('place-owner', '佐藤 花子');
-  await office.choose('place-property', maison.name);
+  await office.choose('field-propertyId', maison.name);
   await office.tap('place-open');
   await enterLines(office, [
     ['income', 'Rent', 'Whole building', '100000'],
@@ -224,4 +223,21 @@ test('the board publishes the drafts that a search finds, and no others', async 
   await office.tap('status-draft');
   await office.stopsSeeing('コーポA');
   await office.sees('メゾンC', 'board-row');
+});
+
+test('Enter starts the next room’s rent, and after the last room the whole building’s', async () => {
+  const { manager, owner } = await addCompany();
+  const property = await addProperty(manager, owner, 'さくらハイツ', ['101', '102']);
+  const { id } = await draftReport(manager, property, month, [['rent', 1000, property.rooms[101]]]);
+  const desk = await openEditor(manager, property, { viewport: DESK });
+  for (const index of [0, 1]) {
+    await desk.byId(`line-${index}-amount`).press('Enter');
+    await desk.fill(`line-${index + 1}-amount`, '2000');
+  }
+  await publish(desk);
+  const { lines } = await manager.get(`/reports/${id}`);
+  assert.deepEqual(
+    lines.map(({ roomId }) => roomId),
+    [property.rooms[101].id, property.rooms[102].id, null],
+  );
 });

@@ -41,6 +41,7 @@ test('a manager adds and removes a colleague', async () => {
   const office = await app.open(manager, { path: 'settings' });
   await office.tap('colleagues');
   await office.tap('add-colleague');
+  await office.fill('field-displayName', '鈴木 一郎');
   await office.fill('field-email', email);
   await office.tap('sheet-save');
   await office.sees(email);

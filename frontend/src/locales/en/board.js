@@ -24,7 +24,8 @@ export default {
   publishedMany_other: 'Published {{number}} reports',
 
   choosePlace: 'Choose a property and month',
-  ownerHasNone: 'This owner has no properties yet.',
+  anyOwner: 'Choose by property',
+  addPropertyFirst: 'No properties yet. Add one under Owners first.',
   open: 'Open',
 
   unsaved: 'Unsaved changes',

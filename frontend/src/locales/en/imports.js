@@ -27,7 +27,7 @@ export default {
   moreProblems: 'More questions follow once these are answered.',
   answeredHint: 'These answers were used to read this file. You can change them.',
   fixInFile: 'Correct this in the file, then choose it again.',
-  remember: 'Remember answers about columns, items and names for next time',
+  remember: 'Remember column, item and name answers',
   forget: 'Forget this answer',
   apply_one: 'Apply {{count}} answer',
   apply_other: 'Apply {{count}} answers',
@@ -107,7 +107,7 @@ export default {
 
   saved_one: '{{count}} draft saved',
   saved_other: '{{count}} drafts saved',
-  savedHint: 'Owners do not see drafts. Publish them from Monthly reports.',
+  savedHint: 'Owners see nothing until you publish.',
   notSaved_one: '{{count}} report was not saved',
   notSaved_other: '{{count}} reports were not saved',
   skipped: {
@@ -116,11 +116,11 @@ export default {
     removed: '{{name}}, {{month}}: the property or one of its rooms was removed meanwhile.',
     full: '{{name}}, {{month}}: adding would give it too many lines.',
   },
-  toBoard: 'Go to Monthly reports',
+  toBoard: 'Review the drafts',
 
-  remembered: 'Remembered answers',
+  remembered: 'Saved answers',
   rememberedHint: 'What your company’s columns, items and names mean',
-  noneRemembered: 'Nothing remembered yet',
+  noneRemembered: 'No saved answers yet',
   noneRememberedHint:
     'When an import asks about a column, item or name, your answer is kept here for your whole company.',
   forgetTitle: 'Forget the answer for “{{subject}}”?',

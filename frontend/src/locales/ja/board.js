@@ -19,13 +19,14 @@ export default {
   publishedMany_other: '{{number}}件の収支報告を公開しました',
 
   choosePlace: '物件と対象月を選択',
-  ownerHasNone: 'このオーナー様の物件はまだ登録されていません。',
+  anyOwner: '物件から選ぶ',
+  addPropertyFirst: '物件がまだありません。先に「オーナー」から登録してください。',
   open: '開く',
 
   unsaved: '未保存の変更',
   unsavedHint: 'この端末にのみ残っています',
-  lastSaved: '{{time}} {{name}}さんが保存',
-  publishedBy: '{{time}} {{name}}さんが公開',
+  lastSaved: '{{time}}に保存（{{name}}）',
+  publishedBy: '{{time}}に公開（{{name}}）',
   retractedAt: '{{time}}に取り消しました',
   checkFields: '入力に誤りのある項目をご確認ください。',
   pdfGone: '添付したPDFが使えなくなりました。いったん外して、添付し直してください。',
@@ -38,7 +39,7 @@ export default {
   },
   startHint: {
     previous: '修繕費とメモを除く{{lines}}をコピーします',
-    contracts: '家賃{{lines}}を追加します',
+    contracts: '家賃の明細を{{lines}}追加します',
     retracted: '{{lines}}をコピーします',
   },
   lines: '明細',
@@ -71,13 +72,14 @@ export default {
   pdfPrivate: '公開するまでオーナー様には表示されません。',
   statementDue: '収支報告書（PDF）を作成しています。完成するとここに表示されます。',
 
-  preview: 'オーナー画面で確認',
+  preview: 'プレビュー',
   previewTitle: 'オーナー様に表示される内容',
   openOwnerView: 'オーナー様の収支画面を開く',
   save: '下書き保存',
   publish: '公開する',
   publishTitle: 'この収支報告を公開しますか？',
-  publishHint: '公開するとすぐにオーナー様に表示されます。公開後の変更は、訂正または取り消しになります。',
+  publishHint:
+    '公開するとすぐにオーナー様に表示されます。公開後に変更するには、訂正または取り消しが必要です。',
   remove: '下書きを削除',
   removeTitle: 'この下書きを削除しますか？',
   removeHint: '明細と添付したPDFは失われます。オーナー様には表示されていません。',
@@ -106,7 +108,7 @@ export default {
   conflict: {
     draft: '編集中に{{name}}さんがこの収支報告を保存しました',
     published: '編集中に{{name}}さんがこの収支報告を公開しました',
-    gone: '編集中にこの収支報告は削除または取り消しされました',
+    gone: '編集中にこの収支報告は削除されたか、取り消されました',
     compare: '内容を比べて選ぶ',
     title: 'どちらの内容を残しますか？',
     hint: '自分の入力で続けると、保存・公開したときに最新の内容を置き換えます。',

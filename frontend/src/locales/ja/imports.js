@@ -59,7 +59,7 @@ export default {
     memo: '備考',
   },
 
-  setAsideHint: '以下は取り込みません。',
+  setAsideHint: '次の内容は取り込みません。',
   moreAside_other: 'ほかに{{count}}件あります（表示を省略しています）。',
 
   fileTotals: '{{span}}分のファイル合計',
@@ -74,7 +74,7 @@ export default {
   draftExists: 'すでに下書きがあります',
   modes: { replace: '置き換える', add: '追加する' },
   modeHints: {
-    replace: 'ファイルにない明細は削除します。ご連絡欄とPDFは残ります。',
+    replace: 'ファイルにない明細は削除します。ご連絡事項とPDFは残ります。',
     add: '下書きの明細は残します。同じ明細を重ねて追加することはありません。',
   },
   effects: {
@@ -89,7 +89,7 @@ export default {
   save_other: '{{count}}件を下書きとして保存',
 
   saved_other: '{{count}}件の下書きを保存しました',
-  savedHint: '下書きはオーナー様には表示されません。月次の収支報告から公開してください。',
+  savedHint: '公開するまで、オーナー様には表示されません。',
   notSaved_other: '{{count}}件は保存していません',
   skipped: {
     published: '{{name}}（{{month}}分）：確認中に公開されました。',
@@ -98,7 +98,7 @@ export default {
     removed: '{{name}}（{{month}}分）：確認中に物件または部屋が削除されました。',
     full: '{{name}}（{{month}}分）：追加すると明細の上限を超えます。',
   },
-  toBoard: '月次の収支報告へ',
+  toBoard: '下書きを一覧で確認',
 
   remembered: '保存した回答',
   rememberedHint: '自社の列名・項目名・物件名の読み替え',

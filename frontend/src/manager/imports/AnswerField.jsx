@@ -39,9 +39,7 @@ function PropertyChoice(props) {
 
 function RoomChoice(props) {
   const rooms = useProperty(props.question.propertyId).data?.rooms ?? [];
-  const records = rooms
-    .filter(({ archivedAt }) => !archivedAt)
-    .map(({ id, label }) => ({ value: id, label }));
+  const records = rooms.map(({ id, label }) => ({ value: id, label }));
   return <Choice records={records} {...props} />;
 }
 

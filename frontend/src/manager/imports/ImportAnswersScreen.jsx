@@ -2,31 +2,19 @@ import { IconButton } from '../../components/Button';
 import { Group, ListRow } from '../../components/Card';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { useConfirm } from '../../contexts/DialogContext';
-import { useAction } from '../../hooks/useAction';
 import { useRememberedAnswers } from '../../hooks/useImports';
 import { useText } from '../../hooks/useText';
 import { forgetAnswer } from '../../services/imports';
+import { useConfirmedAction } from '../parts/useConfirmedAction';
 import { optionLabel } from './wording';
 
 export function ImportAnswersScreen() {
   const { t } = useText();
-  const confirm = useConfirm();
-  const forgetting = useAction(forgetAnswer, { refresh: ['importAnswers'] });
+  const forgetting = useConfirmedAction(forgetAnswer, { refresh: ['importAnswers'] });
 
   function renderAnswer({ key, code, subject, direction, answer, answerName }) {
     const title = t('imports.forgetTitle', { subject });
-    async function forget() {
-      if (
-        await confirm({
-          title,
-          message: t('imports.forgetHint'),
-          confirmLabel: t('app.delete'),
-          danger: true,
-        })
-      )
-        forgetting.mutate(key);
-    }
+    const question = { title, message: t('imports.forgetHint'), confirmLabel: t('app.delete'), danger: true };
     return (
       <Group testID="remembered-answer">
         <ListRow
@@ -34,10 +22,10 @@ export function ImportAnswersScreen() {
           subtitle={t(`imports.kinds.${code}`)}
           trailing={
             <IconButton
-              icon="delete-outline"
+              icon="trash-can-outline"
               color="danger"
               label={title}
-              onPress={forget}
+              onPress={() => forgetting.ask(question, key)}
               testID="forget-answer"
             />
           }

@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { shiftMonth, tokyoMonth } from '#common/calendar.js';
-import { month as monthRule } from '#common/schemas/fields.js';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { uploadImport } from '../../services/imports';
+import { closingMonth } from '../parts/closingMonth';
 import { FileStep } from './FileStep';
 import { PreviewStep } from './PreviewStep';
 import { SavedStep } from './SavedStep';
 
 /** Choose a file, check and answer its preview, save it as drafts. `month` is the one that the board showed. */
 export function ImportScreen({ route }) {
-  const month = monthRule.catch(shiftMonth(tokyoMonth(), -1)).parse(route.params?.month);
+  const month = closingMonth(route.params?.month);
   const { pickSpreadsheet } = useFilePicker();
   const [step, setStep] = useState({});
   const upload = useMutation({ mutationFn: uploadImport, onSuccess: (preview) => setStep({ preview }) });

@@ -10,6 +10,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { commitImport } from '../../services/imports';
+import { useDraftModes } from './draftModes';
 import { useStyles } from './Import.styles';
 import { QuestionList } from './QuestionList';
 import { ReportList } from './ReportList';
@@ -32,19 +33,12 @@ export function PreviewStep({ month, preview, onPreview, onSaved, onAnother }) {
   const answers = useAnswers(preview, month, onPreview);
   useDiscardGuard(answers.typed);
 
-  // A new preview starts on its first section. Whether a draft is added to is kept, by property and month.
+  // A new preview starts on its first section.
   const sections = sectionsOf(preview);
   const [chosen, setChosen] = useState({});
   const section = chosen.id === preview.id ? chosen.section : sections[0][0];
   const show = (next) => setChosen({ id: preview.id, section: next });
-  const [modes, setModes] = useState({ all: 'replace' });
-  const placeOf = (report) => `${report.propertyId} ${report.month}`;
-  const drafts = {
-    mode: modes.all,
-    modeOf: (report) => (report.draft ? (modes[placeOf(report)] ?? modes.all) : 'new'),
-    setAll: (all) => setModes({ all }),
-    set: (report, mode) => setModes({ ...modes, [placeOf(report)]: mode }),
-  };
+  const drafts = useDraftModes();
   const reportsIn = (mode) => preview.reports.filter((report) => drafts.modeOf(report) === mode);
 
   const saving = useAction(
@@ -98,6 +92,7 @@ export function PreviewStep({ month, preview, onPreview, onSaved, onAnother }) {
       }))}
       value={section}
       onChange={show}
+      style={styles.choices}
       testID="import-section"
     />
   );

@@ -1,43 +1,32 @@
 import { useState } from 'react';
-import { unique } from '#common/collections.js';
+import { sumTotals } from '#common/reportTotals.js';
 import { matchesSearch, searchTextOf } from '#common/text.js';
-import { Card } from '../../components/Card';
+import { Section } from '../../components/Card';
 import { SearchField } from '../../components/fields/TextField';
-import { Column } from '../../components/Layout';
-import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
-import { Figures, ModeField, ReportHeadings, ReportRow, TOTALS } from './ReportRow';
+import { Totals } from '../parts/Totals';
+import { ModeField } from './draftModes';
 import { ReportSheet } from './ReportSheet';
+import { ReportTable } from './ReportTable';
+import { monthsOf, periodLabel } from './wording';
 
 /** A longer list gets a search box. */
 const SHORT_LIST = 10;
 
 function FileTotals({ reports }) {
-  const { t, month } = useText();
-  const months = unique(reports.map((report) => report.month)).sort();
-  const span = unique([months[0], months.at(-1)])
-    .map(month)
-    .join(t('imports.through'));
-  const sumOf = (total) => [total, reports.reduce((sum, report) => sum + report[total], 0)];
+  const text = useText();
+  const title = text.t('imports.fileTotals', { span: periodLabel(text, monthsOf(reports)) });
   return (
-    <Card testID="import-totals">
-      <Column gap="sm">
-        <Text heading size="heading">
-          {t('imports.fileTotals', { span })}
-        </Text>
-        <Figures large totals={Object.fromEntries(TOTALS.map(sumOf))} />
-      </Column>
-    </Card>
+    <Section title={title} testID="import-totals">
+      <Totals totals={sumTotals(reports)} testID="import" />
+    </Section>
   );
 }
 
 /** `drafts` says, and changes, whether each report replaces its draft or adds to it. */
 export function ReportList({ preview, drafts, tabs }) {
   const { t } = useText();
-  const { desk } = useLayout();
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState(null);
   const { reports, problemCount, publishedCount, differingCount } = preview;
@@ -69,31 +58,12 @@ export function ReportList({ preview, drafts, tabs }) {
       {reports.length > SHORT_LIST && (
         <SearchField label={t('imports.search')} value={query} onChange={setQuery} />
       )}
-      {desk && matches.length > 0 && <ReportHeadings />}
     </>
   );
 
   return (
     <>
-      <List
-        query={{ data: matches }}
-        keyExtractor={({ position }) => String(position)}
-        extraData={drafts}
-        renderItem={(report) => (
-          <ReportRow report={report} mode={drafts.modeOf(report)} onPress={() => setOpened(report)} />
-        )}
-        header={header}
-        empty={
-          query
-            ? { icon: 'magnify', tone: 'grey', title: t('app.noMatches') }
-            : {
-                icon: 'file-table-outline',
-                tone: 'grey',
-                title: t('imports.nothing'),
-                hint: t('imports.nothingHint'),
-              }
-        }
-      />
+      <ReportTable reports={matches} searched={query} onOpen={setOpened} {...{ drafts, header }} />
       {opened && (
         <ReportSheet importId={preview.id} report={opened} drafts={drafts} onClose={() => setOpened(null)} />
       )}

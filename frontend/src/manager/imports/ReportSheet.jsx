@@ -6,8 +6,9 @@ import { Loaded } from '../../components/States';
 import { Text, Yen } from '../../components/Text';
 import { useImportedReport } from '../../hooks/useImports';
 import { useText } from '../../hooks/useText';
+import { Totals } from '../parts/Totals';
+import { ModeField } from './draftModes';
 import { useStyles } from './Import.styles';
-import { Figures, ModeField, totalsIn } from './ReportRow';
 
 const FATE_TONES = { removed: 'red', kept: 'grey', same: 'grey', added: 'green' };
 
@@ -57,8 +58,7 @@ export function ReportSheet({ importId, report, drafts, onClose }) {
           testID="report-mode"
         />
       )}
-      <Figures totals={totalsIn(report, mode)} />
-      <Divider />
+      <Totals totals={drafts.totalsOf(report)} testID="import-report" />
     </Column>
   );
   return (

@@ -1,3 +1,4 @@
+import { unique } from '#common/collections.js';
 import { CATEGORIES } from '#common/enums.js';
 import { directionOf } from '#common/reportTotals.js';
 
@@ -13,6 +14,14 @@ export function optionLabel(t, option, direction) {
     category: t(`terms.category.${option}`),
   });
 }
+
+/** Oldest first. */
+export const monthsOf = (reports) => unique(reports.map(({ month }) => month)).sort();
+
+export const periodLabel = ({ t, month }, months) =>
+  unique([months[0], months.at(-1)])
+    .map(month)
+    .join(t('imports.through'));
 
 export const placeLabel = (t, { sheet, row }) =>
   t(sheet ? 'imports.sheetRow' : 'imports.row', { sheet, row });

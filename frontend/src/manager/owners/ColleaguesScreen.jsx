@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { newColleague } from '#common/schemas/accounts.js';
+import { nameChange, newColleague } from '#common/schemas/accounts.js';
+import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
 import { Group, ListRow } from '../../components/Card';
 import { Field } from '../../components/fields/Field';
@@ -7,21 +8,24 @@ import { TextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/FormSheet';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
-import { useConfirm } from '../../contexts/DialogContext';
 import { useUser } from '../../contexts/SessionContext';
-import { useAction, useRefresh } from '../../hooks/useAction';
+import { useRefresh } from '../../hooks/useAction';
 import { useColleagues } from '../../hooks/useOwners';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
 import { addColleague, removeColleague } from '../../services/owners';
+import { useConfirmedAction } from '../parts/useConfirmedAction';
+
+const namedColleague = newColleague.extend(nameChange.shape);
 
 function AddSheet({ onClose }) {
   const { t } = useText();
   const refresh = useRefresh();
-  const form = useSchemaForm(newColleague, { email: '', displayName: '' });
+  const form = useSchemaForm(namedColleague, { email: '', displayName: '' });
   return (
     <FormSheet
       title={t('owners.addColleague')}
+      submitLabel={t('owners.add')}
       form={form}
       onSave={(values) => addColleague(values).then(() => refresh('colleagues'))}
       onClose={onClose}
@@ -37,7 +41,13 @@ function AddSheet({ onClose }) {
         autoCorrect={false}
         autoFocus
       />
-      <Field form={form} name="displayName" as={TextField} label={t('settings.name')} optional />
+      <Field
+        form={form}
+        name="displayName"
+        as={TextField}
+        label={t('owners.colleagueName')}
+        hint={t('owners.colleagueNameHint')}
+      />
     </FormSheet>
   );
 }
@@ -45,33 +55,24 @@ function AddSheet({ onClose }) {
 export function ColleaguesScreen() {
   const { t } = useText();
   const user = useUser();
-  const confirm = useConfirm();
   const [adding, setAdding] = useState(false);
-  const removal = useAction(removeColleague, { refresh: ['colleagues'] });
+  const removal = useConfirmedAction(removeColleague, { refresh: ['colleagues'] });
 
   function removeButton({ id, displayName }) {
-    const title = t('owners.removeColleague', { name: displayName });
-    async function remove() {
-      if (
-        await confirm({
-          title,
-          message: t('owners.removeColleagueHint'),
-          confirmLabel: t('app.delete'),
-          danger: true,
-        })
-      )
-        removal.mutate(id);
-    }
+    const question = {
+      title: t('owners.removeColleagueTitle', { name: displayName }),
+      message: t('owners.removeColleagueHint'),
+      confirmLabel: t('app.delete'),
+      danger: true,
+    };
     return (
-      id !== user.id && (
-        <IconButton
-          icon="account-remove-outline"
-          color="danger"
-          label={title}
-          onPress={remove}
-          testID="remove-colleague"
-        />
-      )
+      <IconButton
+        icon="account-remove-outline"
+        color="danger"
+        label={t('owners.removeColleague', { name: displayName })}
+        onPress={() => removal.ask(question, id)}
+        testID="remove-colleague"
+      />
     );
   }
 
@@ -96,7 +97,7 @@ export function ColleaguesScreen() {
                 icon="account-tie-outline"
                 title={person.displayName}
                 subtitle={person.email}
-                trailing={removeButton(person)}
+                trailing={person.id === user.id ? <Badge label={t('owners.you')} /> : removeButton(person)}
               />
             ))}
           </Group>

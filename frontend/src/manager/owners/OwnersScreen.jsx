@@ -1,90 +1,68 @@
-import { useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
-import { matchesSearch, searchTextOf } from '#common/text.js';
-import { Badge } from '../../components/Badge';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Group, ListRow } from '../../components/Card';
 import { Segmented } from '../../components/fields/Segmented';
 import { SearchField } from '../../components/fields/TextField';
-import { List } from '../../components/List';
+import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../contexts/SessionContext';
-import { PropertyCard } from '../../features/properties/PropertyCard';
-import { useOwners } from '../../hooks/useOwners';
-import { usePropertySearch } from '../../hooks/useProperties';
+import { useLayout } from '../../hooks/useLayout';
+import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
+import { toolbar } from '../parts/toolbar';
+import { OwnerList, PropertyList } from './Directory';
 import { InviteSheet } from './InviteSheet';
+import { isUnnamed, NamePrompt } from './NamePrompt';
 
-function OwnerList({ search, onOpen, onInvite }) {
-  const { t } = useText();
-  const query = useOwners();
-  const items = useMemo(
-    () =>
-      query.data?.filter(({ displayName, email }) => matchesSearch(searchTextOf(displayName, email), search)),
-    [query.data, search],
-  );
-  return (
-    <List
-      {...{ query, items }}
-      header={
-        <Button icon="account-plus-outline" label={t('owners.invite')} onPress={onInvite} testID="invite" />
-      }
-      empty={
-        search
-          ? { icon: 'magnify', title: t('app.noMatches') }
-          : { icon: 'account-group-outline', title: t('owners.none'), hint: t('owners.noneHint') }
-      }
-      renderItem={(owner) => (
-        <Group>
-          <ListRow
-            icon="account-outline"
-            title={owner.displayName}
-            subtitle={t('properties.count', { count: owner.propertyCount })}
-            trailing={!owner.authId && <Badge tone="amber" label={t('owners.notJoined')} />}
-            onPress={() => onOpen(owner.id)}
-            testID="owner"
-          />
-        </Group>
-      )}
-    />
-  );
-}
-
-function CompanyProperties({ search }) {
-  const { t } = useText();
-  const [q] = useDebounce(search, 250);
-  return (
-    <List
-      query={usePropertySearch(q)}
-      empty={
-        q
-          ? { icon: 'magnify', title: t('app.noMatches') }
-          : {
-              icon: 'office-building-outline',
-              title: t('properties.none'),
-              hint: t('owners.noPropertiesHint'),
-            }
-      }
-      renderItem={(property) => <PropertyCard property={property} subtitle={property.ownerName} />}
-    />
-  );
-}
+const LISTS = { owners: OwnerList, properties: PropertyList };
 
 export function OwnersScreen({ navigation }) {
   const { t } = useText();
+  const user = useUser();
+  const { desk, cramped } = useLayout();
   const [view, setView] = useState('owners');
-  const [search, setSearch] = useState('');
+  const { q, field } = useSearch();
   const [inviting, setInviting] = useState(false);
-  const open = (ownerId) => navigation.navigate('OwnerDetail', { ownerId });
-  const views = [
-    { value: 'owners', label: t('app.tabs.owners') },
-    { value: 'properties', label: t('properties.title') },
-  ];
+  const Directory = LISTS[view];
+
+  const invite = (
+    <Button
+      icon="account-plus-outline"
+      label={t('owners.invite')}
+      onPress={() => setInviting(true)}
+      testID="invite"
+    />
+  );
+  const filters = (
+    <Row wrap>
+      <Segmented
+        bare
+        label={t('owners.view')}
+        options={[
+          { value: 'owners', label: t('app.tabs.owners') },
+          { value: 'properties', label: t('properties.title') },
+        ]}
+        value={view}
+        onChange={setView}
+        style={toolbar.choice}
+        testID="view"
+      />
+      <SearchField label={t(`owners.search.${view}`)} {...field} style={toolbar.search} />
+      {desk && invite}
+    </Row>
+  );
+  const header = (!desk || isUnnamed(user)) && (
+    <>
+      {cramped && filters}
+      {!desk && view === 'owners' && invite}
+      {isUnnamed(user) && <NamePrompt />}
+    </>
+  );
 
   return (
     <Screen
+      wide={desk}
       title={t('app.tabs.owners')}
-      subtitle={useUser().companyName}
+      subtitle={user.companyName}
       scroll={false}
       actions={[
         {
@@ -94,26 +72,15 @@ export function OwnersScreen({ navigation }) {
           testID: 'open-settings',
         },
       ]}
-      toolbar={
-        <>
-          <Segmented
-            bare
-            label={t('owners.view')}
-            options={views}
-            value={view}
-            onChange={setView}
-            testID="view"
-          />
-          <SearchField label={t(`owners.search.${view}`)} value={search} onChange={setSearch} />
-        </>
-      }
+      toolbar={!cramped && filters}
     >
-      {view === 'owners' ? (
-        <OwnerList search={search} onOpen={open} onInvite={() => setInviting(true)} />
-      ) : (
-        <CompanyProperties search={search} />
+      <Directory {...{ q, header }} />
+      {inviting && (
+        <InviteSheet
+          onInvited={(ownerId) => navigation.navigate('OwnerDetail', { ownerId })}
+          onClose={() => setInviting(false)}
+        />
       )}
-      {inviting && <InviteSheet onInvited={open} onClose={() => setInviting(false)} />}
     </Screen>
   );
 }

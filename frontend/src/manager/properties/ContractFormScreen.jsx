@@ -4,9 +4,10 @@ import { DateField } from '../../components/fields/DateField';
 import { Field } from '../../components/fields/Field';
 import { Segmented } from '../../components/fields/Segmented';
 import { TextField, YenField } from '../../components/fields/TextField';
-import { useRoom } from '../../hooks/useProperties';
+import { useProperty, useRoom } from '../../hooks/useProperties';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
+import { SideBySide } from '../parts/SideBySide';
 import { RecordForm, RecordLoader } from './RecordForm';
 
 const schema = withContractTerm(contractFields);
@@ -22,6 +23,7 @@ function ContractForm({ room, id, title, navigation }) {
     deposit = 0,
     status = 'active',
   } = contract;
+  const { data: property } = useProperty(room.propertyId);
   const form = useSchemaForm(schema, {
     tenantLabel,
     startDate,
@@ -36,7 +38,7 @@ function ContractForm({ room, id, title, navigation }) {
       kind="contracts"
       {...{ id, form, title }}
       parent={{ roomId: room.id }}
-      subtitle={room.label}
+      subtitle={[property?.name, room.label].filter(Boolean).join(' ')}
       onSaved={back}
       onDeleted={back}
     >
@@ -46,11 +48,16 @@ function ContractForm({ room, id, title, navigation }) {
         as={TextField}
         label={t('properties.tenant')}
         hint={t('properties.tenantHint')}
+        autoFocus={!id}
       />
-      <Field form={form} name="startDate" as={DateField} label={t('properties.startDate')} />
-      <Field form={form} name="endDate" as={DateField} label={t('properties.endDate')} optional />
-      <Field form={form} name="rent" as={YenField} label={t('properties.contractRent')} />
-      <Field form={form} name="deposit" as={YenField} label={t('properties.deposit')} />
+      <SideBySide>
+        <Field form={form} name="startDate" as={DateField} label={t('properties.startDate')} />
+        <Field form={form} name="endDate" as={DateField} label={t('properties.endDate')} optional />
+      </SideBySide>
+      <SideBySide>
+        <Field form={form} name="rent" as={YenField} label={t('properties.contractRent')} />
+        <Field form={form} name="deposit" as={YenField} label={t('properties.deposit')} />
+      </SideBySide>
       <Field
         form={form}
         name="status"

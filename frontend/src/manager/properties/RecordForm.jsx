@@ -3,11 +3,11 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
-import { useConfirm } from '../../contexts/DialogContext';
-import { showSuccess, useAction, useRefresh } from '../../hooks/useAction';
+import { showSuccess, useRefresh } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useText } from '../../hooks/useText';
 import { deleteRecord, saveRecord } from '../../services/properties';
+import { useConfirmedAction } from '../parts/useConfirmedAction';
 
 /** A form starts from its record, so until that is here the screen shows the query's state. */
 export const RecordLoader = ({ title, query, children }) =>
@@ -36,7 +36,6 @@ export function RecordForm({
   children,
 }) {
   const { t } = useText();
-  const confirm = useConfirm();
   const refresh = useRefresh();
   const release = useDiscardGuard(form.dirty);
   const leaving = (go) => (result) => {
@@ -52,7 +51,7 @@ export function RecordForm({
       next(saved);
     });
 
-  const removal = useAction(() => deleteRecord(kind, id), {
+  const removal = useConfirmedAction(() => deleteRecord(kind, id), {
     refresh: ['properties', 'owners'],
     onSuccess: leaving((result) => {
       showSuccess(t(result?.archived ? 'properties.archived' : 'properties.deleted'));
@@ -60,15 +59,13 @@ export function RecordForm({
     }),
   });
 
-  async function remove() {
-    const question = {
+  const remove = () =>
+    removal.ask({
       title: t(`properties.remove.${kind}`),
       message: t(`properties.removeHint.${kind}`),
       confirmLabel: t('app.delete'),
       danger: true,
-    };
-    if (await confirm(question)) removal.mutate();
-  }
+    });
 
   const footer = (
     <>
@@ -99,14 +96,16 @@ export function RecordForm({
     <Screen {...{ title, subtitle, footer }}>
       {children}
       {id && (
-        <Button
-          variant="dangerOutline"
-          icon="trash-can-outline"
-          label={t('app.delete')}
-          busy={removal.isPending}
-          onPress={remove}
-          testID="delete"
-        />
+        <Row>
+          <Button
+            variant="dangerOutline"
+            icon="trash-can-outline"
+            label={t('app.delete')}
+            busy={removal.busy}
+            onPress={remove}
+            testID="delete"
+          />
+        </Row>
       )}
     </Screen>
   );

@@ -3,9 +3,10 @@ import { roomFields } from '#common/schemas/properties.js';
 import { Field } from '../../components/fields/Field';
 import { Segmented } from '../../components/fields/Segmented';
 import { TextField, YenField } from '../../components/fields/TextField';
-import { useRoom } from '../../hooks/useProperties';
+import { useProperty, useRoom } from '../../hooks/useProperties';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
+import { SideBySide } from '../parts/SideBySide';
 import { RecordForm, RecordLoader } from './RecordForm';
 
 /** 101 is followed by 102. A name with no number suggests nothing. */
@@ -17,6 +18,7 @@ const nextLabel = (label) =>
 function RoomForm({ room, navigation }) {
   const { t } = useText();
   const { id, propertyId, label = '', areaM2, layout, rent = '', status = 'vacant' } = room;
+  const { data: property } = useProperty(propertyId);
   const form = useSchemaForm(roomFields, { label, areaM2: areaM2 ?? '', layout: layout ?? '', rent, status });
   return (
     <RecordForm
@@ -24,6 +26,7 @@ function RoomForm({ room, navigation }) {
       {...{ id, form }}
       parent={{ propertyId }}
       title={t(id ? 'properties.editRoom' : 'properties.addRoom')}
+      subtitle={property?.name}
       onSaved={() =>
         id
           ? navigation.popTo('RoomDetail', { roomId: id })
@@ -32,25 +35,29 @@ function RoomForm({ room, navigation }) {
       onSavedMore={!id && ((saved) => form.reset({ ...form.getValues(), label: nextLabel(saved.label) }))}
       onDeleted={() => navigation.popTo('PropertyDetail', { propertyId })}
     >
-      <Field form={form} name="label" as={TextField} label={t('properties.roomLabel')} />
-      <Field
-        form={form}
-        name="layout"
-        as={TextField}
-        label={t('properties.layout')}
-        hint={t('properties.layoutHint')}
-        autoCapitalize="characters"
-        optional
-      />
-      <Field
-        form={form}
-        name="areaM2"
-        as={TextField}
-        label={t('properties.areaM2')}
-        inputMode="decimal"
-        optional
-      />
-      <Field form={form} name="rent" as={YenField} label={t('properties.askingRent')} />
+      <SideBySide>
+        <Field form={form} name="label" as={TextField} label={t('properties.roomLabel')} autoFocus={!id} />
+        <Field form={form} name="rent" as={YenField} label={t('properties.askingRent')} />
+      </SideBySide>
+      <SideBySide>
+        <Field
+          form={form}
+          name="layout"
+          as={TextField}
+          label={t('properties.layout')}
+          hint={t('properties.layoutHint')}
+          autoCapitalize="characters"
+          optional
+        />
+        <Field
+          form={form}
+          name="areaM2"
+          as={TextField}
+          label={t('properties.areaM2')}
+          inputMode="decimal"
+          optional
+        />
+      </SideBySide>
       {!room.contract && (
         <Field
           form={form}

@@ -1,21 +1,20 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
-import { shiftMonth, tokyoMonth } from '#common/calendar.js';
 import { BOARD_STATUSES } from '#common/enums.js';
-import { month as monthRule } from '#common/schemas/fields.js';
 import { groupDigits } from '#common/yen.js';
 import { Button } from '../../components/Button';
 import { MonthField } from '../../components/fields/MonthField';
 import { Segmented } from '../../components/fields/Segmented';
 import { SearchField } from '../../components/fields/TextField';
 import { Row } from '../../components/Layout';
-import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { useView } from '../../features/reports/useView';
 import { useBoard } from '../../hooks/useBoard';
 import { useLayout } from '../../hooks/useLayout';
+import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
-import { useStyles } from './Board.styles';
-import { BoardHeadings, BoardRow } from './BoardRow';
+import { closingMonth } from '../parts/closingMonth';
+import { toolbar } from '../parts/toolbar';
+import { BoardTable } from './BoardTable';
 import { PlaceSheet } from './PlaceSheet';
 import { PublishBar, useDraftSelection } from './PublishBar';
 
@@ -29,30 +28,37 @@ function statusOptions(t, counts) {
   }));
 }
 
-/** Opens on last month, which is the one that an office is closing. */
 export function BoardScreen({ navigation, route }) {
-  const styles = useStyles();
   const { t } = useText();
   const { desk, cramped } = useLayout();
-  const month = monthRule.catch(shiftMonth(tokyoMonth(), -1)).parse(route.params?.month);
-  const [search, setSearch] = useState('');
-  const [q] = useDebounce(search, 250);
+  const [view, changeView] = useView({ navigation, route });
+  const month = closingMonth(view.month);
+  const { q, field } = useSearch();
   const [status, setStatus] = useState(ALL);
   const [choosing, setChoosing] = useState(false);
   const query = useBoard({ month, q, status: status === ALL ? undefined : status });
   const selection = useDraftSelection({ month, q });
   const edit = (place) => navigation.navigate('ReportEditor', place);
 
+  // An old search would hide what the import is about to bring.
+  function openImport() {
+    field.onChange('');
+    setStatus(ALL);
+    navigation.navigate('Import', { month });
+  }
+
+  const draftsShown = selection.drafts.length > 0 && [ALL, 'draft'].includes(status);
+  const publishBar = draftsShown && <PublishBar {...{ month, selection }} />;
   const filters = (
     <Row wrap>
       <MonthField
         bare
         label={t('board.month')}
         value={month}
-        onChange={(chosen) => navigation.setParams({ month: chosen })}
-        style={styles.month}
+        onChange={(chosen) => changeView({ month: chosen })}
+        style={toolbar.choice}
       />
-      <SearchField label={t('board.search')} value={search} onChange={setSearch} style={styles.search} />
+      <SearchField label={t('board.search')} {...field} style={toolbar.search} />
     </Row>
   );
 
@@ -66,7 +72,7 @@ export function BoardScreen({ navigation, route }) {
           options={statusOptions(t, query.data?.counts)}
           value={status}
           onChange={setStatus}
-          style={styles.statuses}
+          style={toolbar.filter}
           testID="status"
         />
         <Button
@@ -74,7 +80,7 @@ export function BoardScreen({ navigation, route }) {
           variant="secondary"
           icon="file-import-outline"
           label={t('board.import')}
-          onPress={() => navigation.navigate('Import', { month })}
+          onPress={openImport}
           testID="open-import"
         />
         <Button
@@ -86,7 +92,7 @@ export function BoardScreen({ navigation, route }) {
           testID="new-report"
         />
       </Row>
-      {desk && query.data?.items.length > 0 && <BoardHeadings />}
+      {cramped && publishBar}
     </>
   );
 
@@ -103,16 +109,14 @@ export function BoardScreen({ navigation, route }) {
       title={t('board.title')}
       scroll={false}
       toolbar={!cramped && filters}
-      footer={selection.drafts.length > 0 && <PublishBar month={month} selection={selection} />}
+      footer={!cramped && publishBar}
     >
-      <List
-        {...{ query, header }}
+      <BoardTable
+        {...{ query, header, selection }}
         items={query.data?.items ?? []}
-        extraData={selection}
-        empty={q || status !== ALL ? { icon: 'magnify', title: t('app.noMatches') } : noProperties}
-        renderItem={(item) => (
-          <BoardRow item={item} selection={selection} onPress={() => edit({ propertyId: item.id, month })} />
-        )}
+        searched={q || status !== ALL}
+        empty={noProperties}
+        onOpen={(propertyId) => edit({ propertyId, month })}
       />
       {choosing && <PlaceSheet initial={{ month }} onChoose={edit} onClose={() => setChoosing(false)} />}
     </Screen>

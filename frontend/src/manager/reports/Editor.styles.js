@@ -1,20 +1,9 @@
 import { themedStyles } from '../../hooks/useStyles';
-import { radius, space, TOUCH } from '../../styles/theme';
+import { space, TOUCH } from '../../styles/theme';
 
 const share = (flexGrow, flexBasis) => ({ flexGrow, flexShrink: 1, flexBasis, minWidth: 0 });
 
-export const useStyles = themedStyles(({ tones, textScale }) => ({
-  total: {
-    flexGrow: 1,
-    gap: 0,
-    borderRadius: radius.md,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-  },
-  income: { backgroundColor: tones.green.fill },
-  expense: { backgroundColor: tones.amber.fill },
-  net: { backgroundColor: tones.blue.fill },
-
+export const useStyles = themedStyles(({ textScale }) => ({
   line: { paddingHorizontal: space.md, paddingVertical: space.sm },
   openLine: { paddingHorizontal: space.md, paddingBottom: space.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
@@ -28,8 +17,7 @@ export const useStyles = themedStyles(({ tones, textScale }) => ({
   label: share(3, 130 * textScale),
   memo: share(5, 170 * textScale),
 
-  half: share(1, 240 * textScale),
-  panel: share(1, 380 * textScale),
+  fill: { flex: 1, minWidth: 0 },
   controls: { justifyContent: 'flex-end' },
   shrink: { flexShrink: 1 },
 }));

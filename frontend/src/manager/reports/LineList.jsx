@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { groupBy, indexBy } from '#common/collections.js';
-import { directionOf, DIRECTIONS } from '#common/reportTotals.js';
+import { DIRECTIONS } from '#common/reportTotals.js';
 import { isBlank } from '#common/text.js';
 import { Button } from '../../components/Button';
 import { Group, Section } from '../../components/Card';
@@ -10,11 +10,10 @@ import { useConfirm } from '../../contexts/DialogContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { LineHeadings, LineRow } from './LineRow';
-import { newLine } from './reportValues';
+import { followingLine } from './reportValues';
 
 /** A long report is shown in parts, as a page of a thousand inputs is slow. A `touched` line is always shown. */
 const LINES_AT_ONCE = 50;
-const FIRST_CATEGORY = { income: 'rent', expense: 'management_fee' };
 
 /** From `{'lines.2.amount': message}` to a Map from 2 to `{amount: message}`. */
 function errorsByLine(errors) {
@@ -65,8 +64,7 @@ export function LineList({ sheet: { rooms, quotations }, lines, errors, edit, on
   );
 
   function add(direction) {
-    const last = lines.findLast(({ category }) => directionOf(category) === direction);
-    const line = { ...newLine({ category: last?.category ?? FIRST_CATEGORY[direction] }), touched: true };
+    const line = { ...followingLine(lines, rooms, direction), touched: true };
     onAdd([line]);
     setOpenKey(line.key);
   }

@@ -13,6 +13,7 @@ import { Text, Yen } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
+import { roomOptions } from '../parts/PropertyFields';
 import { useStyles } from './Editor.styles';
 
 const FIELDS = ['category', 'roomId', 'amount', 'label', 'memo'];
@@ -55,19 +56,14 @@ function LineFields({ line, index, rooms, errors, open, onChange, onNext }) {
     autoFocus: open && line.amount === '',
     onSubmitEditing: () => onNext?.(directionOf(line.category)),
   };
-  const places = rooms
-    .filter(({ id, archivedAt }) => !archivedAt || id === line.roomId)
-    .map(({ id, label }) => ({ value: id, label }));
+  const places = rooms.filter(({ id, archivedAt }) => !archivedAt || id === line.roomId);
   return (
     <>
       <SelectField
         {...field('category')}
         options={CATEGORIES.map((value) => ({ value, label: t(`terms.category.${value}`) }))}
       />
-      <SelectField
-        {...field('roomId')}
-        options={[{ value: null, label: t('terms.wholeBuilding') }, ...places]}
-      />
+      <SelectField {...field('roomId')} options={roomOptions(t, places)} />
       <YenField signed {...field('amount')} {...atDesk} />
       <TextField optional {...field('label')} />
       <TextField optional {...field('memo')} />

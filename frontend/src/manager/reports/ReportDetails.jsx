@@ -11,6 +11,7 @@ import { showError } from '../../hooks/useAction';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { useText } from '../../hooks/useText';
 import { uploadMedia } from '../../services/media';
+import { PANEL_WIDTH, SideBySide } from '../parts/SideBySide';
 import { useStyles } from './Editor.styles';
 
 function PdfField({ report, pdf, title, uploading, onUploading, onChange }) {
@@ -45,7 +46,7 @@ function PdfField({ report, pdf, title, uploading, onUploading, onChange }) {
   return (
     <Card>
       <Row align="flex-end">
-        <TextField {...title} style={styles.half} />
+        <TextField {...title} style={styles.fill} />
         <IconButton
           icon="trash-can-outline"
           color="secondary"
@@ -73,7 +74,6 @@ function PdfField({ report, pdf, title, uploading, onUploading, onChange }) {
 
 /** All of a report but its lines. */
 export function ReportDetails({ values, errors, edit, ...attaching }) {
-  const styles = useStyles();
   const { t } = useText();
   const setter = (name) => (value) => edit(() => ({ [name]: value }));
   const field = (name) => ({
@@ -92,19 +92,19 @@ export function ReportDetails({ values, errors, edit, ...attaching }) {
     testID: 'field-pdf-title',
   };
   return (
-    <Row wrap gap="lg" align="flex-start">
-      <Section title={t('board.details')} style={styles.panel}>
+    <SideBySide width={PANEL_WIDTH}>
+      <Section title={t('board.details')}>
         <Card>
-          <Row wrap align="flex-start">
-            <YenField signed {...field('remittedAmount')} style={styles.half} />
-            <DateField {...field('remittanceDate')} style={styles.half} />
-          </Row>
+          <SideBySide>
+            <YenField signed {...field('remittedAmount')} />
+            <DateField {...field('remittanceDate')} />
+          </SideBySide>
           <TextField multiline {...field('note')} />
         </Card>
       </Section>
-      <Section title={t('board.pdf')} style={styles.panel}>
+      <Section title={t('board.pdf')}>
         <PdfField {...attaching} pdf={values.pdf} title={title} onChange={setter('pdf')} />
       </Section>
-    </Row>
+    </SideBySide>
   );
 }

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { ReportPreview } from '../../features/reports/ReportPreview';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
+import { Totals } from '../parts/Totals';
 import { ConflictNotice } from './ConflictNotice';
 import { useStyles } from './Editor.styles';
 import { LineList } from './LineList';
@@ -19,7 +20,6 @@ import { Quotations, Starters } from './ReadyLines';
 import { ReportDetails } from './ReportDetails';
 import { runningTotals } from './reportValues';
 import { StatusBadge } from './StatusBadge';
-import { Totals } from './Totals';
 import { useReportActions } from './useReportActions';
 
 function Standing({ sheet: { report, retraction }, dirty }) {
@@ -74,7 +74,7 @@ export function ReportForm({ sheet, frame, typing }) {
   const [preview, setPreview] = useState(null);
   const [uploading, setUploading] = useState(false);
   const correcting = report?.status === 'published';
-  const totals = <Totals totals={runningTotals(values.lines)} />;
+  const totals = <Totals totals={runningTotals(values.lines)} testID="editor" />;
   const addLines = (added) => edit(({ lines }) => ({ lines: [...lines, ...added] }));
 
   const button = (name, variant) => (

@@ -8,7 +8,7 @@ import { showError, showSuccess, useRefresh } from '../../hooks/useAction';
 import { useShowReport } from '../../hooks/useBoard';
 import { useText } from '../../hooks/useText';
 import { correctReport, deleteDraft, publishDraft, saveDraft } from '../../services/board';
-import { totalFacts } from './Totals';
+import { totalFacts } from '../parts/Totals';
 
 const correctedContent = reportContent.extend(withReason.shape);
 

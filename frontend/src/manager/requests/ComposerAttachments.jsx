@@ -17,8 +17,11 @@ import { TwinNotice } from '../../features/documents/TwinNotice';
 import { AttachSheet } from '../../features/viewer/AttachSheet';
 import { MediaThumb } from '../../features/viewer/MediaThumb';
 import { showError } from '../../hooks/useAction';
+import { useFilePicker } from '../../hooks/useFilePicker';
 import { useText } from '../../hooks/useText';
 import { useTwins } from '../../hooks/useTwins';
+import { SideBySide } from '../parts/SideBySide';
+import { EarlierDocuments } from './EarlierDocuments';
 
 function DocumentFields({ form, name, file, onRemove }) {
   const { t } = useText();
@@ -39,41 +42,54 @@ function DocumentFields({ form, name, file, onRemove }) {
           testID="attachment-remove"
         />
       </Row>
-      <TwinNotice twin={twin} />
-      <Field form={form} name={`${name}.title`} as={TextField} label={t('requests.composer.documentTitle')} />
-      <Field
-        form={form}
-        name={`${name}.docType`}
-        as={SelectField}
-        label={t('requests.composer.folder')}
-        value={docType ?? DOC_TYPE_OF_REQUEST[type]}
-        options={DOC_TYPES.map((value) => ({ value, label: t(`terms.docType.${value}`) }))}
-      />
+      {!file.copyOf && <TwinNotice twin={twin} />}
+      <SideBySide>
+        <Field
+          form={form}
+          name={`${name}.title`}
+          as={TextField}
+          label={t('requests.composer.documentTitle')}
+        />
+        <Field
+          form={form}
+          name={`${name}.docType`}
+          as={SelectField}
+          label={t('requests.composer.folder')}
+          value={docType ?? DOC_TYPE_OF_REQUEST[type]}
+          options={DOC_TYPES.map((value) => ({ value, label: t(`terms.docType.${value}`) }))}
+        />
+      </SideBySide>
     </Card>
   );
 }
 
-export function ComposerAttachments({ form, hint }) {
+export function ComposerAttachments({ form, earlier }) {
   const { t } = useText();
   const [picking, setPicking] = useState(false);
+  const { pickDocuments, busy } = useFilePicker();
   const documents = useFieldArray({ control: form.control, name: 'documents' });
   const pictures = useFieldArray({ control: form.control, name: 'pictures' });
   const room = MAX_ATTACHMENTS - documents.fields.length - pictures.fields.length;
 
+  const addDocument = (file, title) =>
+    documents.append({ file, title, docType: null }, { shouldFocus: false });
+
   function add(files) {
     if (files.length > room) showError({ message: t('invalid.tooMany', { limit: MAX_ATTACHMENTS }) });
     for (const file of files.slice(0, room))
-      if (file.purpose === 'document')
-        documents.append({ file, title: titleOf(file.name), docType: null }, { shouldFocus: false });
+      if (file.purpose === 'document') addDocument(file, titleOf(file.name));
       else pictures.append({ file });
   }
 
   return (
     <Section title={t('requests.attachments')}>
-      {Boolean(hint) && (
-        <Text size="small" color="secondary">
-          {hint}
-        </Text>
+      {earlier && (
+        <EarlierDocuments
+          earlier={earlier}
+          attached={documents.fields}
+          disabled={room === 0}
+          onAttach={addDocument}
+        />
       )}
       {documents.fields.map(({ id, file }, index) => (
         <DocumentFields
@@ -94,14 +110,27 @@ export function ComposerAttachments({ form, hint }) {
           ))}
         </Row>
       )}
-      <Button
-        variant="secondary"
-        icon="paperclip"
-        label={t('requests.composer.attach')}
-        disabled={room === 0}
-        onPress={() => setPicking(true)}
-        testID="request-attach"
-      />
+      <Row wrap>
+        <Button
+          grow
+          variant="secondary"
+          icon="paperclip"
+          label={t('requests.composer.attachDocument')}
+          busy={busy}
+          disabled={room === 0}
+          onPress={async () => add(await pickDocuments({ multiple: true }))}
+          testID="request-attach-document"
+        />
+        <Button
+          grow
+          variant="secondary"
+          icon="camera-outline"
+          label={t('requests.composer.attachPhoto')}
+          disabled={room === 0}
+          onPress={() => setPicking(true)}
+          testID="request-attach"
+        />
+      </Row>
       {picking && <AttachSheet onFiles={add} onClose={() => setPicking(false)} />}
     </Section>
   );

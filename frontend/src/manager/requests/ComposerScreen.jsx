@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { REQUEST_TYPES } from '#common/enums.js';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/fields/DateField';
@@ -6,12 +6,14 @@ import { Field } from '../../components/fields/Field';
 import { Segmented } from '../../components/fields/Segmented';
 import { SelectField } from '../../components/fields/SelectField';
 import { TextField, YenField } from '../../components/fields/TextField';
+import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { WithRequest } from '../../features/requests/WithRequest';
-import { useOwners } from '../../hooks/useOwners';
-import { useProperties } from '../../hooks/useProperties';
+import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
+import { PropertyFields, roomOptions } from '../parts/PropertyFields';
+import { PANEL_WIDTH, SideBySide } from '../parts/SideBySide';
 import { ComposerAttachments } from './ComposerAttachments';
 import { useComposer } from './useComposer';
 
@@ -19,39 +21,20 @@ function PlaceFields({ form, rooms, ownerFixed }) {
   const { t } = useText();
   const { setValue } = form;
   const [ownerId, propertyId] = form.watch(['ownerId', 'propertyId']);
-  const { data: owners = [] } = useOwners();
-  const { data } = useProperties({ ownerId, enabled: Boolean(ownerId) });
-  const properties = ownerId ? data : undefined;
-  const onlyPropertyId = properties?.length === 1 && properties[0].id;
-
-  useEffect(() => {
-    if (onlyPropertyId && !propertyId) setValue('propertyId', onlyPropertyId, { shouldValidate: true });
-  }, [onlyPropertyId, propertyId, setValue]);
-
-  const clear =
-    (...names) =>
-    () =>
-      names.forEach((name) => setValue(name, null));
+  const choose = useCallback(
+    (place) => {
+      setValue('ownerId', place.ownerId);
+      setValue('roomId', null);
+      setValue('propertyId', place.propertyId, { shouldValidate: Boolean(place.propertyId) });
+    },
+    [setValue],
+  );
   return (
     <>
-      <Field
-        form={form}
-        name="ownerId"
-        as={SelectField}
-        label={t('requests.owner')}
-        options={owners.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-        disabled={ownerFixed}
-        onChange={clear('propertyId', 'roomId')}
-      />
-      <Field
-        form={form}
-        name="propertyId"
-        as={SelectField}
-        label={t('requests.property')}
-        options={(properties ?? []).map(({ id, name }) => ({ value: id, label: name }))}
-        hint={properties?.length === 0 && t('requests.composer.noProperties')}
-        disabled={!properties?.length}
-        onChange={clear('roomId')}
+      <PropertyFields
+        {...{ ownerId, propertyId, ownerFixed }}
+        onChange={choose}
+        error={form.formState.errors.propertyId && t('requests.composer.chooseProperty')}
       />
       {rooms.length > 0 && (
         <Field
@@ -59,10 +42,7 @@ function PlaceFields({ form, rooms, ownerFixed }) {
           name="roomId"
           as={SelectField}
           label={t('requests.room')}
-          options={[
-            { value: null, label: t('terms.wholeBuilding') },
-            ...rooms.map(({ id, label }) => ({ value: id, label })),
-          ]}
+          options={roomOptions(t, rooms)}
         />
       )}
     </>
@@ -72,25 +52,29 @@ function PlaceFields({ form, rooms, ownerFixed }) {
 function Composer({ earlier, ...start }) {
   const { t } = useText();
   const { form, rooms, send, progress } = useComposer({ ...start, earlier });
+  const { desk } = useLayout();
   const type = form.watch('type');
   const footer = (
     <>
       <Notice tone="red" message={form.failure} />
-      <Button
-        icon="send-outline"
-        label={
-          progress === null
-            ? t('requests.composer.send')
-            : t('requests.composer.uploading', { percent: progress })
-        }
-        busy={form.busy}
-        onPress={send}
-        testID="request-send"
-      />
+      <Row style={desk && { justifyContent: 'flex-end' }}>
+        <Button
+          grow={!desk}
+          icon="send-outline"
+          label={
+            progress === null
+              ? t('requests.composer.send')
+              : t('requests.composer.uploading', { percent: progress })
+          }
+          busy={form.busy}
+          onPress={send}
+          testID="request-send"
+        />
+      </Row>
     </>
   );
   return (
-    <Screen title={t(earlier ? 'requests.reissue' : 'requests.new')} footer={footer}>
+    <Screen wide={desk} title={t(earlier ? 'requests.reissue' : 'requests.new')} footer={footer}>
       {earlier?.decisionComment && (
         <Notice
           tone="grey"
@@ -99,28 +83,46 @@ function Composer({ earlier, ...start }) {
           message={earlier.decisionComment}
         />
       )}
-      <Field
-        form={form}
-        name="type"
-        as={Segmented}
-        label={t('requests.type')}
-        options={REQUEST_TYPES.map((value) => ({ value, label: t(`terms.requestType.${value}`) }))}
-      />
-      <PlaceFields form={form} rooms={rooms} ownerFixed={Boolean(earlier)} />
-      <Field
-        form={form}
-        name="title"
-        as={TextField}
-        label={t('requests.title')}
-        placeholder={t(`requests.composer.examples.${type}`)}
-      />
-      <Field form={form} name="body" as={TextField} multiline optional label={t('requests.description')} />
-      <Field form={form} name="amount" as={YenField} optional label={t(`terms.requestAmount.${type}`)} />
-      <Field form={form} name="dueDate" as={DateField} optional label={t('requests.dueDate')} />
-      <ComposerAttachments
-        form={form}
-        hint={earlier?.documents.length > 0 && t('requests.composer.attachAgain')}
-      />
+      <SideBySide width={PANEL_WIDTH}>
+        <Column gap="lg">
+          <Field
+            form={form}
+            name="type"
+            as={Segmented}
+            label={t('requests.type')}
+            options={REQUEST_TYPES.map((value) => ({ value, label: t(`terms.requestType.${value}`) }))}
+          />
+          <PlaceFields form={form} rooms={rooms} ownerFixed={Boolean(earlier)} />
+          <Field
+            form={form}
+            name="title"
+            as={TextField}
+            label={t('requests.title')}
+            placeholder={t(`requests.composer.examples.${type}`)}
+          />
+          <Field
+            form={form}
+            name="body"
+            as={TextField}
+            multiline
+            optional
+            label={t('requests.description')}
+          />
+        </Column>
+        <Column gap="lg">
+          <SideBySide>
+            <Field
+              form={form}
+              name="amount"
+              as={YenField}
+              optional
+              label={t(`terms.requestAmount.${type}`)}
+            />
+            <Field form={form} name="dueDate" as={DateField} optional label={t('requests.dueDate')} />
+          </SideBySide>
+          <ComposerAttachments {...{ form, earlier }} />
+        </Column>
+      </SideBySide>
     </Screen>
   );
 }

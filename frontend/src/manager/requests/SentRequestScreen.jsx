@@ -9,18 +9,18 @@ import { TextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/FormSheet';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useConfirm } from '../../contexts/DialogContext';
 import { AskButton } from '../../features/requests/Answer';
 import { Outcome } from '../../features/requests/Outcome';
 import { RequestPage } from '../../features/requests/RequestPage';
 import { requestFacts } from '../../features/requests/useDecision';
 import { WithRequest } from '../../features/requests/WithRequest';
-import { useAction, useRefresh } from '../../hooks/useAction';
+import { useRefresh } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
 import { useToday } from '../../hooks/useToday';
 import { newClientId } from '../../services/device/ids';
 import { remindOfRequest, withdrawRequest } from '../../services/requests';
+import { useConfirmedAction } from '../parts/useConfirmedAction';
 
 function WithdrawSheet({ request, onClose }) {
   const { t } = useText();
@@ -33,6 +33,7 @@ function WithdrawSheet({ request, onClose }) {
     <FormSheet
       title={t('requests.withdraw.title')}
       submitLabel={t('requests.withdraw.action')}
+      danger
       form={form}
       onSave={withdraw}
       onClose={onClose}
@@ -46,20 +47,16 @@ function WithdrawSheet({ request, onClose }) {
 
 function PendingActions({ request, onWithdraw }) {
   const { t } = useText();
-  const confirm = useConfirm();
   const reminded = wasRemindedOn(request, useToday());
-  const remind = useAction(() => remindOfRequest(request.id), {
+  const remind = useConfirmedAction(() => remindOfRequest(request.id), {
     refresh: ['requests'],
     success: t('requests.remind.done'),
   });
-  async function askToRemind() {
-    const question = {
-      title: t('requests.remind.title', { name: request.ownerName }),
-      message: t('requests.remind.hint'),
-      confirmLabel: t('requests.remind.action'),
-    };
-    if (await confirm(question)) remind.mutate();
-  }
+  const question = {
+    title: t('requests.remind.title', { name: request.ownerName }),
+    message: t('requests.remind.hint'),
+    confirmLabel: t('requests.remind.action'),
+  };
   return (
     <Row wrap gap="md">
       <Button
@@ -74,8 +71,8 @@ function PendingActions({ request, onWithdraw }) {
         icon="bell-outline"
         label={t(reminded ? 'requests.remind.today' : 'requests.remind.action')}
         disabled={reminded}
-        busy={remind.isPending}
-        onPress={askToRemind}
+        busy={remind.busy}
+        onPress={() => remind.ask(question)}
         testID="request-remind"
       />
     </Row>

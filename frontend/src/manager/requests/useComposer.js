@@ -46,6 +46,13 @@ function startingValues({ ownerId = null, propertyId = null, earlier }) {
   };
 }
 
+/** A forgotten quotation cannot be added afterwards, so having none is said too. */
+const attachmentSummary = (t, { documents, pictures }) =>
+  [
+    ...documents.map(({ title }) => title),
+    ...(pictures.length > 0 ? [t('requests.composer.pictureCount', { count: pictures.length })] : []),
+  ].join('\n') || t('requests.composer.noAttachments');
+
 /** The composer's form and its `send`. A retry after a failure uploads no file twice and makes no second request. */
 export function useComposer(start) {
   const navigation = useNavigation();
@@ -96,6 +103,7 @@ export function useComposer(start) {
           roomLabel: property?.rooms.find((room) => room.id === values.roomId)?.label,
         }),
         [t('requests.dueDate'), values.dueDate && day(values.dueDate)],
+        [t('requests.attachments'), attachmentSummary(t, values)],
       ],
       confirmLabel: t('requests.composer.send'),
     });

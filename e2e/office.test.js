@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  addProperty,
+  attachPdf,
+  decideRequest,
+  makePdf,
+  sendRequest,
+} from '../backend/tests/support/records.js';
+import { useApp } from './support/app.js';
+import { DESK } from './support/device.js';
+
+const app = await useApp();
+
+test('a first manager goes by the company’s name, and is asked for their own', async () => {
+  const manager = await app.addManager('さくら管理');
+  const desk = await app.open(manager, { viewport: DESK });
+  await desk.sees('Owners see you as “さくら管理”');
+  await desk.tap('add-name');
+  await desk.fill('field-displayName', '田中 誠');
+  await desk.tap('sheet-save');
+  await desk.stopsSeeing('Owners see you as');
+  assert.equal((await manager.get('/me')).displayName, '田中 誠');
+});
+
+test('an invitation is copied as a letter that holds the address and the code', async () => {
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const desk = await app.open(await app.addManager(), { viewport: DESK, permissions });
+  await desk.tap('invite');
+  await desk.fill('field-ownerName', '佐藤 花子');
+  await desk.tap('sheet-save');
+  await desk.tap('share-invitation');
+  await desk.sees('Copied', 'toast');
+  const letter = await desk.page.evaluate(() => navigator.clipboard.readText());
+  for (const part of ['佐藤 花子', `${app.origin}/app/`, await desk.byId('invitation-code').textContent()])
+    assert.ok(letter.includes(part), part);
+});
+
+test('a request’s property brings its owner, and a wrong one can be changed', async () => {
+  const manager = await app.addManager();
+  const [sato, suzuki] = [await app.addOwner(manager), await app.addOwner(manager, '鈴木 一郎')];
+  await addProperty(manager, sato, 'さくらハイツ', ['101']);
+  const aoba = await addProperty(manager, suzuki, '青葉荘');
+  const desk = await app.open(manager, { path: 'new-request', viewport: DESK });
+  await desk.tap('request-send');
+  await desk.sees('Please choose a property');
+  await desk.choose('field-propertyId', 'さくらハイツ');
+  await desk.choose('field-roomId', '101');
+  await desk.choose('field-ownerId', 'Choose by property');
+  await desk.choose('field-propertyId', '青葉荘');
+  await desk.fill('field-title', '給湯器の交換');
+  await desk.pickFiles('request-attach-document', {
+    name: '御見積書.pdf',
+    mimeType: 'application/pdf',
+    buffer: await makePdf(),
+  });
+  await desk.sees('Document title');
+  await desk.tap('request-send');
+  await desk.sees(/鈴木 一郎.*青葉荘.*御見積書/, 'dialog');
+  await desk.confirm();
+  await desk.sees('Pending', 'request-status');
+  const [{ propertyId, roomId }] = await suzuki.all('/requests');
+  assert.deepEqual([propertyId, roomId], [aoba.id, null]);
+});
+
+test('a reissue carries only the earlier documents that are attached again', async () => {
+  const manager = await app.addManager();
+  const owner = await app.addOwner(manager);
+  const documents = [await attachPdf(manager, { title: '図面 v1.2' }), await attachPdf(manager)];
+  const earlier = await sendRequest(manager, owner, await addProperty(manager, owner), { documents });
+  await decideRequest(owner, earlier, 'rejected', '高すぎます');
+  const office = await app.open(manager, { path: `new-request?replacesId=${earlier.id}` });
+  await office.byId('attach-again').first().click();
+  await office.sees('Document title');
+  await office.checkAccess();
+  await office.tap('request-send');
+  await office.confirm();
+  await office.sees('Pending', 'request-status');
+  const [reissued] = await owner.all('/requests', { status: 'pending' });
+  assert.deepEqual(
+    reissued.documents.map(({ title, sha256 }) => [title, sha256]),
+    [['図面 v1.2', earlier.documents[0].sha256]],
+  );
+});

@@ -1,0 +1,3 @@
+export const SHARES_BY_COPYING = true;
+
+export const shareText = async (text) => navigator.clipboard.writeText(text);
