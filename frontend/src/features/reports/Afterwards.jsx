@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Layout';
 import { useLayout } from '../../hooks/useLayout';
 
-const styles = StyleSheet.create({ unseen: { opacity: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ unseen: { opacity: 0 } });
 
 /**
  * On a phone, draws what lies further down just after the rest, so that the top of the page answers a tap at once.
