@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { mapValues } from '#common/collections.js';
 import { formatYen } from '#common/yen.js';
@@ -24,7 +25,16 @@ const styles = StyleSheet.create({
 });
 
 /** `size` is a key of `fontSize`. `color` is a theme colour's name; `tone` takes a tone's text colour instead. */
-export function Text({ size = 'body', color = 'text', tone, bold, align, heading, style, ...props }) {
+export const Text = memo(function Text({
+  size = 'body',
+  color = 'text',
+  tone,
+  bold,
+  align,
+  heading,
+  style,
+  ...props
+}) {
   const { textScale } = useTheme();
   return (
     <NativeText
@@ -42,7 +52,7 @@ export function Text({ size = 'body', color = 'text', tone, bold, align, heading
       {...props}
     />
   );
-}
+});
 
 /** The widest digits, as a share of the font size. */
 const DIGIT_WIDTH = 0.72;
@@ -51,7 +61,7 @@ const DIGIT_WIDTH = 0.72;
  * An amount, right-aligned. A negative one is red as well as signed. One too long for the screen shrinks, and never
  * breaks in two. `inset` is the width that paddings take beside it; the default suits a row in a nested card.
  */
-export function Yen({ amount, size = 'body', inset = 112, style, ...props }) {
+export const Yen = memo(function Yen({ amount, size = 'body', inset = 112, style, ...props }) {
   const { width, scale } = useLayout();
   const { textScale } = useTheme();
   const text = formatYen(amount);
@@ -68,4 +78,4 @@ export function Yen({ amount, size = 'body', inset = 112, style, ...props }) {
       {text}
     </Text>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useUser } from '../contexts/SessionContext';
 import { useDocumentSync } from '../hooks/useDocuments';
 import { useLedgerIndex } from '../hooks/useLedger';
@@ -29,8 +30,13 @@ function ManagerReserve() {
   return null;
 }
 
-/** Shows nothing. It watches the queries of the main screens, so they stay synced for offline use without being opened. */
-export function OfflineReserve() {
+function Reserve() {
   useDocumentSync();
   return useUser().role === 'owner' ? <OwnerReserve /> : <ManagerReserve />;
 }
+
+/**
+ * Shows nothing. It watches the queries of the main screens, so they stay synced for offline use without being opened.
+ * Its requests wait until the first screen has been drawn.
+ */
+export const OfflineReserve = () => useDeferredValue(true, false) && <Reserve />;

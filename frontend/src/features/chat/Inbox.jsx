@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
 import { Row } from '../../components/Layout';
@@ -9,29 +7,32 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
+import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
 import { useThread, useThreads } from '../../hooks/useThreads';
 import { Conversation } from './Conversation';
 import { useStyles } from './Inbox.styles';
 import { ThreadRow } from './ThreadRow';
 
-const TYPING_PAUSE = 250;
-
 function ThreadList({ chosenId, onChoose }) {
   const styles = useStyles();
   const { t } = useText();
-  const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed.trim(), TYPING_PAUSE);
-  const empty = search
+  const { cramped } = useLayout();
+  const { q, field } = useSearch();
+  const empty = q
     ? { icon: 'magnify', tone: 'grey', title: t('app.noMatches') }
     : { icon: 'forum-outline', title: t('chat.noThreads'), hint: t('chat.noThreadsHint') };
   return (
     <>
       <View style={styles.bar}>
-        <SearchField label={t('chat.search')} value={typed} onChange={setTyped} />
+        <SearchField
+          label={t('chat.search')}
+          placeholder={t(cramped ? 'app.search' : 'chat.search')}
+          {...field}
+        />
       </View>
       <List
-        query={useThreads(search)}
+        query={useThreads(q)}
         empty={empty}
         extraData={chosenId}
         contentContainerStyle={styles.list}

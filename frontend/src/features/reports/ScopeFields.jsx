@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { Segmented } from '../../components/fields/Segmented';
 import { SelectField } from '../../components/fields/SelectField';
@@ -9,11 +9,16 @@ import { useStyles } from './reports.styles';
 
 const current = (records) => records.find(({ archivedAt }) => !archivedAt) ?? records[0];
 
-/** All properties, Property or Room, with the pickers that the choice needs. `children` is the period's field. */
-export function ScopeFields({ properties, scope: { property, room }, onChange, children }) {
+/** Gives the style of a field that wants `width` at the usual text size. */
+function useSized() {
   const styles = useStyles();
-  const { t } = useText();
   const { scale } = useLayout();
+  return (width) => [styles.field, { flexBasis: width * scale }];
+}
+
+const Pickers = memo(function Pickers({ properties, property, room, onChange }) {
+  const { t } = useText();
+  const sized = useSized();
   // Going out to All properties and back returns to the same property and room.
   const last = useRef({});
   if (property) last.current = { property, room: room ?? last.current.room };
@@ -33,9 +38,8 @@ export function ScopeFields({ properties, scope: { property, room }, onChange, c
     value: id,
     label: archivedAt ? t('reports.archived', { name: label }) : label,
   });
-  const sized = (width) => [styles.field, { flexBasis: width * scale }];
   return (
-    <Row wrap>
+    <>
       <Segmented
         bare
         label={t('reports.scope')}
@@ -70,6 +74,16 @@ export function ScopeFields({ properties, scope: { property, room }, onChange, c
           testID="scope-room-picker"
         />
       )}
+    </>
+  );
+});
+
+/** All properties, Property or Room, with the pickers that the choice needs. `children` is the period's field. */
+export function ScopeFields({ properties, scope: { property, room }, onChange, children }) {
+  const sized = useSized();
+  return (
+    <Row wrap>
+      <Pickers {...{ properties, property, room, onChange }} />
       <View style={sized(280)}>{children}</View>
     </Row>
   );

@@ -18,7 +18,7 @@ export default {
   },
   newRequest: '確認依頼を作成',
   older: '以前のメッセージを表示',
-  olderFailed: '以前のメッセージを読み込めません。再試行',
+  olderFailed: '以前のメッセージを読み込めません。もう一度試す',
   toLatest: '最新のメッセージへ',
   message: 'メッセージ',
   placeholder: 'メッセージを入力',
