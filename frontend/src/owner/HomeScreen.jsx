@@ -23,7 +23,18 @@ export function HomeScreen({ navigation }) {
   const openMonth = (month) => navigation.navigate('Reports', { month, page: Date.now() });
 
   return (
-    <Screen title={t('home.greeting', { name: user.displayName })} subtitle={user.companyName}>
+    <Screen
+      title={t('home.greeting', { name: user.displayName })}
+      subtitle={user.companyName}
+      actions={[
+        {
+          icon: 'cog-outline',
+          label: t('settings.title'),
+          onPress: open('Settings'),
+          testID: 'open-settings',
+        },
+      ]}
+    >
       <RefusedDecisions />
       <Loaded query={useHome()} rows={3}>
         {({ unread, pendingRequests, latest }) => (
@@ -73,7 +84,7 @@ export function HomeScreen({ navigation }) {
           title={t('settings.title')}
           subtitle={t('home.settingsHint')}
           onPress={open('Settings')}
-          testID="open-settings"
+          testID="home-settings"
         />
       </Group>
     </Screen>
