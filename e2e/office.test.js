@@ -36,6 +36,21 @@ test('an invitation is copied as a letter that holds the address and the code', 
     assert.ok(letter.includes(part), part);
 });
 
+test('an owner’s access is ended, and a new code lets them back in', async () => {
+  const manager = await app.addManager();
+  const owner = await app.addOwner(manager);
+  const office = await app.open(manager, { path: `owners/${owner.user.id}` });
+  await office.tap('unlink');
+  await office.sees('佐藤 花子', 'dialog');
+  await office.confirm();
+  await office.sees('no code is valid');
+  await office.tap('reissue');
+  await office.confirm();
+  const code = await office.byId('invitation-code').textContent();
+  const returning = await app.signIn();
+  assert.equal((await returning.post('/invitations/accept', { code })).id, owner.user.id);
+});
+
 test('a request’s property brings its owner, and a wrong one can be changed', async () => {
   const manager = await app.addManager();
   const [sato, suzuki] = [await app.addOwner(manager), await app.addOwner(manager, '鈴木 一郎')];

@@ -76,3 +76,20 @@ test('a property with an active contract is not deleted until the contract ends'
   await office.sees('Deleted', 'toast');
   assert.deepEqual(await owner.all('/properties'), []);
 });
+
+test('a contract entered by mistake is deleted, and then its room', async () => {
+  const owner = await app.addOwner(manager);
+  const { id, rooms } = await addProperty(manager, owner, '青葉荘', ['101']);
+  await addContract(manager, rooms[101]);
+  const office = await app.open(manager, { path: `rooms/${rooms[101].id}` });
+  for (const [form, after] of [
+    ['edit-contract', 'Vacant'],
+    ['edit-room', 'No rooms yet'],
+  ]) {
+    await office.tap(form);
+    await office.tap('delete');
+    await office.confirm();
+    await office.sees(after);
+  }
+  assert.deepEqual((await owner.get(`/properties/${id}`)).rooms, []);
+});

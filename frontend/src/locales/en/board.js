@@ -3,7 +3,7 @@ export default {
   month: 'Month',
   owner: 'Owner',
   property: 'Property',
-  search: 'Search by property, code or owner',
+  search: 'Property, code or owner',
   filter: 'Status',
   status: { all: 'All', not_started: 'Not started', draft: 'Draft', published: 'Published' },
   corrected: 'Corrected',

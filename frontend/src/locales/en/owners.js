@@ -2,7 +2,7 @@ export default {
   owner: 'Owner',
   name: 'Owner’s name',
   view: 'List',
-  search: { owners: 'Search by name or email', properties: 'Search by name, code or address' },
+  search: { owners: 'Search by name or email', properties: 'Name, code or address' },
   none: 'No owners yet',
   noneHint: 'Invite an owner, then add their properties.',
   noPropertiesHint: 'Open an owner to add their properties.',

@@ -3,7 +3,7 @@ export default {
   month: '対象月',
   owner: 'オーナー',
   property: '物件',
-  search: '物件名・コード・オーナー名で検索',
+  search: '物件・コード・オーナーで検索',
   filter: '状況',
   status: { all: 'すべて', not_started: '未作成', draft: '下書き', published: '公開済み' },
   corrected: '訂正済み',

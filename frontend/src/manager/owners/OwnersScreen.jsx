@@ -9,6 +9,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
 import { toolbar } from '../parts/toolbar';
+import { useSpace } from '../parts/useSpace';
 import { OwnerList, PropertyList } from './Directory';
 import { InviteSheet } from './InviteSheet';
 import { isUnnamed, NamePrompt } from './NamePrompt';
@@ -18,7 +19,8 @@ const LISTS = { owners: OwnerList, properties: PropertyList };
 export function OwnersScreen({ navigation }) {
   const { t } = useText();
   const user = useUser();
-  const { desk, cramped } = useLayout();
+  const { desk } = useLayout();
+  const { tight } = useSpace();
   const [view, setView] = useState('owners');
   const { q, field } = useSearch();
   const [inviting, setInviting] = useState(false);
@@ -33,7 +35,7 @@ export function OwnersScreen({ navigation }) {
     />
   );
   const filters = (
-    <Row wrap>
+    <Row wrap={!desk}>
       <Segmented
         bare
         label={t('owners.view')}
@@ -52,7 +54,7 @@ export function OwnersScreen({ navigation }) {
   );
   const header = (!desk || isUnnamed(user)) && (
     <>
-      {cramped && filters}
+      {tight && filters}
       {!desk && view === 'owners' && invite}
       {isUnnamed(user) && <NamePrompt />}
     </>
@@ -72,7 +74,7 @@ export function OwnersScreen({ navigation }) {
           testID: 'open-settings',
         },
       ]}
-      toolbar={!cramped && filters}
+      toolbar={!tight && filters}
     >
       <Directory {...{ q, header }} />
       {inviting && (

@@ -3,7 +3,7 @@ import { Column, Row } from '../../components/Layout';
 import { useLayout } from '../../hooks/useLayout';
 
 const FIELD_WIDTH = 240;
-export const PANEL_WIDTH = 380;
+export const PANEL_WIDTH = 310;
 
 /** Equal columns while each can be `width` wide at the text's size. With less room they stack. */
 export function SideBySide({ width = FIELD_WIDTH, children }) {

@@ -6,9 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { useStyles } from './Table.styles';
-
-/** In a narrower window, `minor` columns leave their room to the names. */
-const ROOMY_WIDTH = 1280;
+import { useSpace } from './useSpace';
 
 export const NameAndCode = ({ name, code }) => (
   <Text bold>
@@ -44,17 +42,18 @@ function cell({ text, render, align, main }, item) {
 /**
  * A List that is a table at a desk, and `renderCard`s elsewhere. A column is `{title, align?, main?, minor?}` with a fixed
  * `width` or a `share` of the rest, and `text(item)` or `render(item)`. `opener(item)` gives a row's `{onPress, testID}`.
- * While `searched`, an empty list says that nothing matches.
+ * A `minor` one shows only in a roomy window. While `searched`, an empty list says that nothing matches.
  */
 export function Table({ columns, opener, renderTick, renderCard, rowTestID, searched, ...list }) {
   const styles = useStyles();
   const { t } = useText();
   const empty = searched ? { icon: 'magnify', tone: 'grey', title: t('app.noMatches') } : list.empty;
-  const { desk, width, scale } = useLayout();
+  const { desk } = useLayout();
+  const { roomy } = useSpace();
   if (!desk) return <List {...list} empty={empty} renderItem={renderCard} />;
 
   const items = list.items ?? list.query.data;
-  const shown = columns.filter(({ minor }) => !minor || width / scale >= ROOMY_WIDTH);
+  const shown = columns.filter(({ minor }) => !minor || roomy);
   const cells = [styles.cells, renderTick && styles.afterTick];
   const headings = (
     <View style={[styles.row, styles.first]}>

@@ -13,6 +13,6 @@ export const useStyles = themedStyles(({ textScale }) => ({
     paddingRight: space.sm,
   },
   untickable: { paddingLeft: space.lg },
-  publish: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  all: { flexGrow: 4, flexShrink: 1, flexBasis: 170 * textScale },
+  publish: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  all: { flexGrow: 4, flexShrink: 1, flexBasis: 160 * textScale },
 }));

@@ -14,6 +14,7 @@ import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
 import { closingMonth } from '../parts/closingMonth';
 import { toolbar } from '../parts/toolbar';
+import { useSpace } from '../parts/useSpace';
 import { BoardTable } from './BoardTable';
 import { PlaceSheet } from './PlaceSheet';
 import { PublishBar, useDraftSelection } from './PublishBar';
@@ -30,7 +31,8 @@ function statusOptions(t, counts) {
 
 export function BoardScreen({ navigation, route }) {
   const { t } = useText();
-  const { desk, cramped } = useLayout();
+  const { cramped } = useLayout();
+  const { tight } = useSpace();
   const [view, changeView] = useView({ navigation, route });
   const month = closingMonth(view.month);
   const { q, field } = useSearch();
@@ -64,7 +66,7 @@ export function BoardScreen({ navigation, route }) {
 
   const header = (
     <>
-      {cramped && filters}
+      {tight && filters}
       <Row wrap>
         <Segmented
           bare
@@ -75,22 +77,24 @@ export function BoardScreen({ navigation, route }) {
           style={toolbar.filter}
           testID="status"
         />
-        <Button
-          grow={!desk}
-          variant="secondary"
-          icon="file-import-outline"
-          label={t('board.import')}
-          onPress={openImport}
-          testID="open-import"
-        />
-        <Button
-          grow={!desk}
-          variant="secondary"
-          icon="pencil-plus-outline"
-          label={t('board.enter')}
-          onPress={() => setChoosing(true)}
-          testID="new-report"
-        />
+        <Row wrap style={toolbar.buttons}>
+          <Button
+            grow
+            variant="secondary"
+            icon="file-import-outline"
+            label={t('board.import')}
+            onPress={openImport}
+            testID="open-import"
+          />
+          <Button
+            grow
+            variant="secondary"
+            icon="pencil-plus-outline"
+            label={t('board.enter')}
+            onPress={() => setChoosing(true)}
+            testID="new-report"
+          />
+        </Row>
       </Row>
       {cramped && publishBar}
     </>
@@ -108,7 +112,7 @@ export function BoardScreen({ navigation, route }) {
       wide
       title={t('board.title')}
       scroll={false}
-      toolbar={!cramped && filters}
+      toolbar={!tight && filters}
       footer={!cramped && publishBar}
     >
       <BoardTable

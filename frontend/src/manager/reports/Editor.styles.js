@@ -12,7 +12,7 @@ export const useStyles = themedStyles(({ textScale }) => ({
   fieldHigh: { minHeight: TOUCH },
   removal: { alignSelf: 'flex-end' },
   category: share(3, 150 * textScale),
-  roomId: share(2, 120 * textScale),
+  roomId: share(2, 160 * textScale),
   amount: share(2, 150 * textScale),
   label: share(3, 130 * textScale),
   memo: share(5, 170 * textScale),

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useConfirm } from '../../contexts/DialogContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
+import { useSpace } from '../parts/useSpace';
 import { LineHeadings, LineRow } from './LineRow';
 import { followingLine } from './reportValues';
 
@@ -31,6 +32,7 @@ function errorsByLine(errors) {
 export function LineList({ sheet: { rooms, quotations }, lines, errors, edit, onAdd }) {
   const { t } = useText();
   const { desk } = useLayout();
+  const { roomy } = useSpace();
   const confirm = useConfirm();
   const [openKey, setOpenKey] = useState(null);
   const [limit, setLimit] = useState(LINES_AT_ONCE);
@@ -78,7 +80,7 @@ export function LineList({ sheet: { rooms, quotations }, lines, errors, edit, on
         <Text color="secondary">{t('board.noLines')}</Text>
       ) : (
         <Group>
-          {desk && <LineHeadings />}
+          {roomy && <LineHeadings />}
           {shown.map(([index, line]) => (
             <LineRow
               key={line.key}

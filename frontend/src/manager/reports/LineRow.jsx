@@ -14,6 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { roomOptions } from '../parts/PropertyFields';
+import { useSpace } from '../parts/useSpace';
 import { useStyles } from './Editor.styles';
 
 const FIELDS = ['category', 'roomId', 'amount', 'label', 'memo'];
@@ -43,8 +44,9 @@ function LineFields({ line, index, rooms, errors, open, onChange, onNext }) {
   const styles = useStyles();
   const { t } = useText();
   const { desk } = useLayout();
+  const { roomy } = useSpace();
   const field = (name) => ({
-    bare: desk,
+    bare: roomy,
     label: t(`board.line.${name}`),
     value: line[name],
     onChange: (value) => onChange(line.key, { [name]: value }),
@@ -90,11 +92,11 @@ function Approval({ quotation, amount, error }) {
   );
 }
 
-/** At a desk, a table row of inputs, where Enter in the last amount starts the next line. On a phone, a summary that opens to them. */
+/** A table row of inputs, or with less room a summary that opens to them. At a desk, Enter in the last amount starts the next line. */
 export const LineRow = memo(function LineRow({ quotation, onOpen, onRemove, ...fields }) {
   const styles = useStyles();
   const { t } = useText();
-  const { desk } = useLayout();
+  const { roomy } = useSpace();
   const { line, index, rooms, errors, open } = fields;
   const amount = parseYen(line.amount);
   const title = line.label || t(`terms.category.${line.category}`);
@@ -108,7 +110,7 @@ export const LineRow = memo(function LineRow({ quotation, onOpen, onRemove, ...f
     testID: `line-${index}-remove`,
   };
 
-  if (desk)
+  if (roomy)
     return (
       <Column
         gap="xs"

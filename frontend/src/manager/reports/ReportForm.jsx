@@ -13,6 +13,7 @@ import { ReportPreview } from '../../features/reports/ReportPreview';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { Totals } from '../parts/Totals';
+import { useSpace } from '../parts/useSpace';
 import { ConflictNotice } from './ConflictNotice';
 import { useStyles } from './Editor.styles';
 import { LineList } from './LineList';
@@ -65,6 +66,7 @@ export function ReportForm({ sheet, frame, typing }) {
   const { t } = useText();
   const navigation = useNavigation();
   const { desk, cramped } = useLayout();
+  const { tight } = useSpace();
   const { values, edit, dirty } = typing;
   const { property, rooms, month, report } = sheet;
   const actions = useReportActions(sheet, typing, () =>
@@ -116,7 +118,7 @@ export function ReportForm({ sheet, frame, typing }) {
 
   // With large text on a small phone, fixed bars would leave no room for the form.
   return (
-    <Screen wide {...frame} toolbar={!cramped && totals} footer={!cramped && controls}>
+    <Screen wide {...frame} toolbar={!tight && totals} footer={!cramped && controls}>
       <Standing {...{ sheet, dirty }} />
       {correcting && (
         <TextField
@@ -131,7 +133,7 @@ export function ReportForm({ sheet, frame, typing }) {
       {values.lines.length === 0 && <Starters sheet={sheet} onAdd={addLines} />}
       <LineList {...{ sheet, errors, edit }} lines={values.lines} onAdd={addLines} />
       <Quotations quotations={sheet.quotations} lines={values.lines} onAdd={addLines} />
-      {cramped && totals}
+      {tight && totals}
       <ReportDetails {...{ report, values, errors, edit, uploading }} onUploading={setUploading} />
       {!desk && previewButton}
       {cramped && controls}
