@@ -2,6 +2,7 @@ import { useConfirm } from '../contexts/DialogContext';
 import { discardQuestion } from '../hooks/useDiscardGuard';
 import { useText } from '../hooks/useText';
 import { Button } from './Button';
+import { OnEnter } from './fields/Field';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
@@ -35,7 +36,7 @@ export function FormSheet({ title, form, submitLabel, danger, onSave, onSaved, o
         </>
       }
     >
-      {children}
+      <OnEnter value={save}>{children}</OnEnter>
     </Sheet>
   );
 }

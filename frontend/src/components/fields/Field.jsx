@@ -1,5 +1,7 @@
+import { createContext, useContext } from 'react';
 import { useController } from 'react-hook-form';
 import { describeIssue } from '#common/schemas/fields.js';
+import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
@@ -7,9 +9,14 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { boxOf, useStyles } from './Field.styles';
 
+/** What Enter does in the one-line Fields inside it, at a desk. On a phone that key only closes the keyboard. */
+export const OnEnter = createContext(undefined);
+
 /** Binds a control (`as`) to one name of a `useSchemaForm`. Every control takes `label`, `value`, `onChange` and `error`. */
 export function Field({ form, name, as: Control, onChange, ...props }) {
   const { t } = useText();
+  const { desk } = useLayout();
+  const onEnter = useContext(OnEnter);
   const {
     field,
     fieldState: { error },
@@ -25,6 +32,7 @@ export function Field({ form, name, as: Control, onChange, ...props }) {
       onChange={change}
       error={message}
       inputRef={field.ref}
+      onSubmitEditing={desk ? onEnter : undefined}
       testID={`field-${name}`}
       {...props}
     />

@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { OnEnter } from '../../components/fields/Field';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -50,6 +51,7 @@ export function RecordForm({
       showSuccess(t('app.saved'));
       next(saved);
     });
+  const save = saveThen(leaving(onSaved));
 
   const removal = useConfirmedAction(() => deleteRecord(kind, id), {
     refresh: ['properties', 'owners'],
@@ -81,20 +83,14 @@ export function RecordForm({
             testID="save-more"
           />
         )}
-        <Button
-          grow
-          label={t('app.save')}
-          busy={form.busy}
-          onPress={saveThen(leaving(onSaved))}
-          testID="save"
-        />
+        <Button grow label={t('app.save')} busy={form.busy} onPress={save} testID="save" />
       </Row>
     </>
   );
 
   return (
     <Screen {...{ title, subtitle, footer }}>
-      {children}
+      <OnEnter value={save}>{children}</OnEnter>
       {id && (
         <Row>
           <Button
