@@ -16,3 +16,9 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
   initAsync: false,
 });
+
+/** A `t` that looks up each text without values only once. Those are most of a screen, at every draw. */
+export function remembering(t) {
+  const known = {};
+  return (key, values) => (values ? t(key, values) : (known[key] ??= t(key)));
+}

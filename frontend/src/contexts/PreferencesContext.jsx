@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { mapValues } from '#common/collections.js';
 import { LANGUAGES } from '#common/enums.js';
 import { formatDay, formatInstant, formatInstantDay, formatMonth, formatShortMonth } from '#common/format.js';
-import { i18n } from '../config/i18n';
+import { i18n, remembering } from '../config/i18n';
 import { JAPANESE_FONT, loadFirstFonts } from '../services/device/fonts';
 import { deviceStorage } from '../services/device/storage';
 import { themes } from '../styles/theme';
@@ -44,7 +44,11 @@ export function PreferencesProvider({ children }) {
     return {
       preferences,
       language,
-      text: { t, language, ...mapValues(DATE_FORMATS, (format) => (date) => format(date, language)) },
+      text: {
+        t: remembering(t),
+        language,
+        ...mapValues(DATE_FORMATS, (format) => (date) => format(date, language)),
+      },
       theme: {
         ...(themes[scheme] ?? themes.light),
         textScale: preferences.textScale,
