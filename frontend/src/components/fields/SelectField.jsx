@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { matchesSearch, searchTextOf } from '#common/text.js';
+import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { Icon } from '../Icon';
 import { Column } from '../Layout';
@@ -20,6 +21,7 @@ const SHORT_LIST = 9;
 function ChoiceSheet({ title, options, value, onChange, onClose }) {
   const styles = useStyles();
   const { t } = useText();
+  const { desk } = useLayout();
   const [query, setQuery] = useState('');
   const matches = useMemo(
     () =>
@@ -59,7 +61,13 @@ function ChoiceSheet({ title, options, value, onChange, onClose }) {
     );
   return (
     <Sheet title={title} onClose={onClose} scroll={false} testID="choices">
-      <SearchField label={t('app.search')} value={query} onChange={setQuery} style={styles.search} />
+      <SearchField
+        label={t('app.search')}
+        value={query}
+        onChange={setQuery}
+        autoFocus={desk}
+        style={styles.search}
+      />
       <FlashList
         key={matches.length === 0}
         data={matches}
