@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../backend/tests/support/eventually.js';
 import {
   addProperty,
   attachPdf,
   decideRequest,
+  draftReport,
   makePdf,
   sendRequest,
 } from '../backend/tests/support/records.js';
@@ -81,4 +83,31 @@ test('a reissue carries only the earlier documents that are attached again', asy
     reissued.documents.map(({ title, sha256 }) => [title, sha256]),
     [['図面 v1.2', earlier.documents[0].sha256]],
   );
+});
+
+test('a list whose end is reached during a refresh still loads its next page', async () => {
+  const manager = await app.addManager();
+  const owner = await app.addOwner(manager);
+  const properties = [];
+  for (let number = 1; number <= 51; number += 1)
+    properties.push(await addProperty(manager, owner, `コーポ${number}`));
+  const desk = await app.open(manager, { path: 'reports?month=2025-03', viewport: DESK });
+  await desk.sees('All 51');
+
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await desk.page.route(/reports\/board\?/, (route) => released.then(() => route.continue()));
+  await Promise.all([
+    desk.page.waitForRequest(/reports\/board\?/),
+    draftReport(manager, properties[0], '2025-02', [['rent', 1000]]),
+  ]);
+  await desk.byId('board-row').first().hover();
+  const scrollTo = (name) =>
+    eventually(async () => {
+      await desk.page.mouse.wheel(0, 5000);
+      return desk.byText(name).count();
+    });
+  await scrollTo('コーポ50');
+  release();
+  await scrollTo('コーポ51');
 });

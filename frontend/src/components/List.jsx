@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { space } from '../styles/theme';
 import { Column } from './Layout';
@@ -11,6 +12,16 @@ const Gap = () => <View style={{ height: space.md }} />;
 const NOTHING = [{ id: 'nothing' }];
 
 const idOf = ({ id }) => id;
+
+/** FlashList reports its end once. If a refetch is under way then, or cancels the page, the page follows it. */
+function useNextPage({ hasNextPage, isFetching, isError, fetchNextPage }, count) {
+  const [end, setEnd] = useState(null);
+  const due = hasNextPage && !isFetching && !isError && end === count;
+  useEffect(() => {
+    if (due) fetchNextPage();
+  }, [due, fetchNextPage]);
+  return () => (isError && hasNextPage && !isFetching ? fetchNextPage() : setEnd(count));
+}
 
 /**
  * A long list for a `<Screen scroll={false}>`, with its loading, empty and error states and further pages.
@@ -26,6 +37,7 @@ export function List({
   ...props
 }) {
   const hasRows = items?.length > 0 && query.error?.status !== 404;
+  const onEndReached = useNextPage(query, items?.length);
   const nothing = <Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>;
   return (
     <FlashList
@@ -39,7 +51,7 @@ export function List({
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <Column style={{ marginBottom: space.md }}>{header}</Column>}
       ListFooterComponent={query.isFetchingNextPage ? <Skeleton rows={1} /> : null}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={onEndReached}
       onEndReachedThreshold={1}
       {...props}
     />
