@@ -7,6 +7,7 @@ import { CHART_MONTHS } from '#common/reportScope.js';
 import { categoriesOf, sumTotals, totalsOf } from '#common/reportTotals.js';
 import { resolveScope, selectPublished, selectReportable } from '../../models/publishedReports.js';
 import { among } from '../../models/rows.js';
+import { visible } from '../../models/visibility.js';
 
 const byMonth = (rows) => groupBy(rows, ({ month }) => month);
 
@@ -60,9 +61,18 @@ async function roomFigures(ctx, actor, scope, months) {
   };
 }
 
-/** A month's coverage. Only properties without a report need to be read. */
+async function countProperties(ctx, actor, { ownerId, propertyId }) {
+  if (propertyId) return 1;
+  const { count } = await visible(ctx, actor, 'properties', ownerId)
+    .select(({ fn }) => fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** A month's coverage. Only properties without a report need to be read, and usually there are none. */
 export async function readCoverage(ctx, actor, scope, month, reportedIds) {
-  if (scope.propertyId && reportedIds.length > 0) return coverageOf([], month, reportedIds);
+  if (reportedIds.length === (await countProperties(ctx, actor, scope)))
+    return coverageOf([], month, reportedIds);
   const unreported = await selectReportable(ctx, actor, scope)
     .where((eb) => eb.not(among(ctx, 'properties.id', reportedIds)))
     .execute();
