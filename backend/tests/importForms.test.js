@@ -70,6 +70,11 @@ const CLEAN = {
     ['令和7年3月度 収支'],
     ...without(MONTH),
   ],
+  'the month as a period in a title': [['対象期間：2025/03/01～2025/03/31'], ...without(MONTH)],
+  'dates without a year below a title': [
+    ['2025年3月分'],
+    ...changing(MONTH, (month, line, index) => `3/${index + 1}`).with(0, HEADINGS.with(MONTH, '日付')),
+  ],
   'half-width and decomposed names': changing(PROPERTY, (name) =>
     name.replace('ハイツ', ' ﾊｲﾂ').normalize('NFD'),
   ),
@@ -149,6 +154,14 @@ const ASKED = {
     sakura.id,
   ],
   'no month': [without(MONTH), 'noMonth', 2, '2025-03'],
+  'a title without a year': [[['令和6年度 3月分'], ...without(MONTH)], 'month', 3, '2025-03'],
+  'a sheet named for a month': [workbook({ '3月': without(MONTH) }), 'month', 2, '2025-03'],
+  'a later title without a year': [
+    [['2025年3月分'], ...without(MONTH), ['4月分'], ...without(MONTH).slice(0, 2)],
+    'month',
+    14,
+    'skip',
+  ],
   'a day and month in either order': [changing(MONTH, () => '01/03/2025'), 'month', 2, '2025-03'],
   'a date outside the title’s month': [
     [['2025年3月分'], HEADINGS.with(MONTH, '日付'), ...changingFirst(MONTH, '2025/2/27').slice(1)],

@@ -63,11 +63,15 @@ const monthIn = memoized((text) => {
 export function readMonth(text, stated) {
   const month = monthIn(text);
   if (month || !stated) return month;
-  return /^\p{N}{1,2}月/u.test(text) && monthIn(`${stated.slice(0, 4)}年${text}`) === stated ? stated : null;
+  const yearless = /^\p{N}{1,2}(月|\/\d{1,2}$)/u.test(text);
+  return yearless && monthIn(`${stated.slice(0, 4)}年${text}`) === stated ? stated : null;
 }
 
+/** The month of a period such as 2025/3/1~2025/3/31. */
+const WHOLE_MONTH =
+  /(\d{4})[-/.年]0?(\d{1,2})(?=[-/.月]0?1日? ?[~〜] ?(?:\1[-/.年])?0?\2[-/.月](?:2[89]|3[01]))/;
 const MONTH_IN_TEXT = new RegExp(
-  `(?<![\\d/.-])\\d{4}(?: ?年 ?\\d{1,2} ?月(?! ?\\d{1,2} ?日)|[-/.]\\d{1,2}(?![-/.]?\\d))|(?<!\\d )\\b${NAME} \\d{4}`,
+  `${WHOLE_MONTH.source}|(?<![\\d/.-])\\d{4}(?: ?年 ?\\d{1,2} ?月(?! ?\\d{1,2} ?日)|[-/.]\\d{1,2}(?![-/.]?\\d))|(?<!\\d )\\b${NAME} \\d{4}`,
   'g',
 );
 const ABOUT_THE_FILE = /作成|発行|出力|印刷|送金|振込|created|printed|exported|generated|issued/;
@@ -88,3 +92,7 @@ export function monthsInTitle(cells) {
     .map((text) => readMonth(text))
     .filter(Boolean);
 }
+
+/** A month that a title row names without a readable year, such as 3月; or undefined. */
+export const bareMonthIn = (cells) =>
+  /(?<!\d)\d{1,2}月(?! ?\d{1,2} ?日)/.exec(normalized(cells.join('\n')))?.[0];

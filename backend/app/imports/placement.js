@@ -1,11 +1,12 @@
 import { unique } from '#common/collections.js';
 import { askForMonth } from './cells.js';
 import { SKIP } from './findings.js';
-import { monthsInTitle, readMonth } from './months.js';
+import { bareMonthIn, monthsInTitle, readMonth } from './months.js';
 
 /** Finds each row's property and month, in its own cells or in the titles above it. */
 export class Placement {
   #titleMonths;
+  #bareMonth;
   #titleProperty;
   #titleRow = 0;
   #latestMonths = [];
@@ -15,6 +16,7 @@ export class Placement {
     Object.assign(this, { table, directory, findings, givenMonth: month });
     const titles = [[table.name], ...table.rows.slice(0, table.header.index)];
     this.#titleMonths = unique(titles.flatMap(monthsInTitle));
+    if (this.#titleMonths.length === 0) this.#bareMonth = bareMonthIn(titles.flat());
     this.#titleProperty = directory.namedIn(titles.flat());
   }
 
@@ -23,6 +25,7 @@ export class Placement {
     const months = monthsInTitle(cells);
     this.#latestMonths = unique([...this.#latestMonths, ...months]);
     this.#titleMonths = unique([...this.#titleMonths, ...months]);
+    this.#bareMonth = months.length > 0 ? undefined : (bareMonthIn(cells) ?? this.#bareMonth);
     this.#titleProperty = this.directory.namedIn(cells);
     this.#titleRow = at.row;
   }
@@ -53,7 +56,7 @@ export class Placement {
     const ask = (question) => askForMonth(this.findings, at, { options: [SKIP], ...question });
     const months = this.givenMonth ? unique([...this.#titleMonths, this.givenMonth]) : this.#titleMonths;
     const stated = months.length === 1 ? months[0] : undefined;
-    const text = monthText || date;
+    const text = monthText || date || this.#bareMonth;
     if (!text) {
       if (stated) return stated;
       if (this.table.layout.month !== undefined) return ask({ code: 'blankMonth' });
