@@ -145,6 +145,33 @@ const ASKED = {
     7,
     'isTotal',
   ],
+  'subtotals above their rooms, as in a pivot table': [
+    [
+      ['2025年3月分'],
+      ['物件名', '号室', '家賃', '共益費', '礼金', '管理料', '修繕費'],
+      ['さくらハイツ', '', 140000, 5000, 70000, 8250, 33000],
+      ['', '101', 80000, 5000],
+      ['', '102', 60000, '', 70000],
+      ['', '共用部', '', '', '', 8250, 33000],
+      ['メゾン髙橋', '201', 100000],
+      ['', '共用部', '', '', '', '', 250000],
+    ],
+    'maybeTotal',
+    3,
+    'isTotal',
+  ],
+  'a subtotal written as the whole building': [
+    RENT_ROLL.with(6, RENT_ROLL[6].with(1, '全体')),
+    'maybeTotal',
+    7,
+    'isTotal',
+  ],
+  'one item’s subtotal': [
+    STATEMENT.toSpliced(1, 0, ['さくらハイツ', '', '2025-03', '家賃', '140000']),
+    'maybeTotal',
+    2,
+    'isTotal',
+  ],
   'an unknown item': [changingFirst(ITEM, '家賃（未収）'), 'item', 2, 'rent'],
   'a similar name': [changing(PROPERTY, (name) => name.replace('髙', '高')), 'property', 9],
   'one blank name': [

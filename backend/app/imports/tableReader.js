@@ -5,6 +5,7 @@ import { NEITHER, readAmount, readCategory, statedDirection } from './cells.js';
 import { SKIP } from './findings.js';
 import { Placement } from './placement.js';
 import { readRows } from './rows.js';
+import { findSumsOfRooms } from './subtotals.js';
 import { Totals } from './totals.js';
 import { isCategoryName, isDash, itemKeyOf, keyOf, looksLikeRoom, meaningOf } from './words.js';
 
@@ -18,7 +19,9 @@ export class TableReader {
     Object.assign(this, { table, layout: table.layout, directory, findings });
     this.totals = new Totals(table.layout);
     this.placement = new Placement(table, context);
-    for (const row of readRows(table, table.layout, directory)) this.#readRow(row);
+    const rows = readRows(table, table.layout, directory);
+    this.sumsOfRooms = findSumsOfRooms(rows, this.#figuresOf);
+    for (const row of rows) this.#readRow(row);
   }
 
   #readRow(row) {
@@ -39,10 +42,7 @@ export class TableReader {
     const name = keyOf(row.property || row.code);
     // Two properties may share a name, and one's rows are no subtotal of the other's.
     const report = [property?.id ?? row.code, name, month].join('\n');
-    if (!row.room && !row.item && this.totals.areSums(this.#figuresOf(row), report)) {
-      const answer = this.findings.ask(row.at, { code: 'maybeTotal', options: ['isTotal', 'isLine'] });
-      if (answer !== 'isLine') return answer && this.#readTotal(row);
-    }
+    if (this.#isSubtotal(row, report)) return;
     this.totals.enter([report, name, `\n\n${month}`]);
     if (property === SKIP || month === SKIP) {
       for (const { column, amount } of this.#figuresOf(row)) this.totals.add(column, amount);
@@ -60,9 +60,22 @@ export class TableReader {
       .map((column) => ({ column, amount: parseYen(cells[column.index] ?? '') }))
       .filter(({ amount }) => amount !== null);
 
-  #readTotal(row) {
-    this.totals.state(row, this.#figuresOf(row));
+  #readTotal(row, group) {
+    this.totals.state(row, this.#figuresOf(row), group);
     this.findings.putAside(row.at, 'total');
+  }
+
+  /** Asks about a row that looks like a subtotal of its `report`. True unless the row is to be read as a line. */
+  #isSubtotal(row, report) {
+    const sumsAbove = !row.room && !row.item && this.totals.areSums(this.#figuresOf(row), report);
+    if (!sumsAbove && !this.sumsOfRooms.has(row)) return false;
+    const question = { code: 'maybeTotal', about: [itemKeyOf(row.item)], options: ['isTotal', 'isLine'] };
+    const answer = this.findings.ask(row.at, question);
+    if (answer !== 'isTotal') return answer !== 'isLine';
+    // One item's subtotal has just been found to agree with its lines.
+    if (row.item) this.findings.putAside(row.at, 'total');
+    else this.#readTotal(row, report);
+    return true;
   }
 
   /** A row with no amount is a vacant room, a title for the rows below, a note, or a line that lost its amount. */

@@ -66,10 +66,10 @@ export class Totals {
   }
 
   /** Notes a total row, whose `figures` are `{column, amount}`. It may come before the rows that it covers. */
-  state(row, figures) {
+  state(row, figures, group = keyOf(row.property)) {
     const label = row.total || '';
     const tallies = this.#current.length > 0 ? this.#current : [this.#table];
-    this.#stated.push({ at: row.at, label, figures, tallies, group: keyOf(row.property) });
+    this.#stated.push({ at: row.at, label, figures, tallies, group });
     this.#blockClosed = true;
   }
 

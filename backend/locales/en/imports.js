@@ -47,7 +47,7 @@ export default {
       signs: 'Expenses are written as negative amounts ({{negative}} of {{all}}).',
       total:
         'The total under {{subject}} is {{stated}}, but the lines come to {{sum}}: a difference of {{difference}}.',
-      maybeTotal: 'This row equals the sum of its property’s rows above, so it may be a subtotal.',
+      maybeTotal: 'This row equals the sum of its property’s other rows, so it may be a subtotal.',
       tooMuchYen: 'The amounts for {{subject}} add up to more than {{limit}} in one month.',
       tooManyLines: '{{subject}} has more than {{limit}} lines in one month.',
     },

@@ -46,7 +46,7 @@ export default {
       noAmount: '項目名はありますが、金額が空欄です。',
       signs: '支出がマイナスで記載されています（{{all}}件中{{negative}}件）。',
       total: '{{subject}}の合計は{{stated}}ですが、明細の合計は{{sum}}で、{{difference}}の差があります。',
-      maybeTotal: 'この行の金額は、同じ物件の上の行の合計と一致します。小計の行かもしれません。',
+      maybeTotal: 'この行の金額は、同じ物件のほかの行の合計と一致します。小計の行かもしれません。',
       tooMuchYen: '{{subject}}の1か月の金額の合計が{{limit}}を超えています。',
       tooManyLines: '{{subject}}の1か月の明細が{{limit}}件を超えています。',
     },
