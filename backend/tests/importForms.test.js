@@ -88,6 +88,17 @@ const CLEAN = {
     ...row,
     index ? (isExpense(row) ? '支出' : '収入') : '区分',
   ]),
+  'sections for income and expense': [
+    HEADINGS,
+    ['【収入の部】'],
+    ...LINES.filter((line) => !isExpense(line)).map((line) =>
+      line.with(ITEM, line[ITEM].replace('共益', '管理')),
+    ),
+    ['【支出の部】'],
+    ...LINES.filter(isExpense).map((line) => line.with(ITEM, line[ITEM].replace('手数料', '費'))),
+  ],
+  'items named under 摘要': [HEADINGS.with(ITEM, '摘要'), ...LINES],
+  'an expense for a vacant room': changing(MEMO, (memo, line) => (isExpense(line) ? '空室' : memo)),
   'deposits, remittances and totals': [
     ...STATEMENT,
     ['メゾン髙橋', '201', '2025-03', '敷金', '50000'],
@@ -171,6 +182,35 @@ const ASKED = {
     'maybeTotal',
     2,
     'isTotal',
+  ],
+  'a refund named in place of a direction': [
+    changing(AMOUNT, Math.abs).map((row, index) => [...row, { 0: '区分', 4: '返金' }[index] ?? '']),
+    'marked',
+    5,
+    'asRefund',
+  ],
+  'the asking rent of a vacant room': [
+    [[...HEADINGS, '入居者名'], ...LINES, ['さくらハイツ', '103', '2025-03', '家賃', '65000', '', '空室']],
+    'marked',
+    11,
+    'skip',
+  ],
+  'income in the section for expenses': [
+    [...STATEMENT.toSpliced(4, 1), ['支出の部'], LINES[3].with(AMOUNT, '10000')],
+    'incomeAsExpense',
+    11,
+    'rent',
+  ],
+  'a second table with other headings': [
+    [
+      ['さくらハイツ', '2025年3月分'],
+      ['号室', '家賃'],
+      ['101', 80000],
+      ['号室', '修繕費'],
+      ['101', 33000],
+    ],
+    'otherHeadings',
+    4,
   ],
   'an unknown item': [changingFirst(ITEM, '家賃（未収）'), 'item', 2, 'rent'],
   'a similar name': [changing(PROPERTY, (name) => name.replace('髙', '高')), 'property', 9],

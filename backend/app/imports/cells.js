@@ -4,9 +4,11 @@ import { directionOf } from '#common/reportTotals.js';
 import { month as monthRule } from '#common/schemas/fields.js';
 import { parseYen } from '#common/yen.js';
 import { SKIP } from './findings.js';
-import { directionIn, isDash, itemKeyOf, meaningOf } from './words.js';
+import { directionIn, isDash, isUnearned, itemKeyOf, keyOf, meaningOf } from './words.js';
 
 export const NEITHER = 'neither';
+export const AS_REFUND = 'asRefund';
+const AS_WRITTEN = 'asWritten';
 
 export const askForMonth = (findings, at, question) =>
   findings.ask(at, { input: 'month', accept: (answer) => monthRule.safeParse(answer).success, ...question });
@@ -36,9 +38,25 @@ export function readAmount(row, column, table, findings) {
   return answer === undefined || answer === SKIP ? answer : parseYen(answer);
 }
 
-/** The direction that a row's or its amount's column states, if any. */
+/** The direction that an amount's column, its row or its section states, if any. */
 export const statedDirection = (row, column) =>
-  column.direction ?? (row.direction ? directionIn(row.direction) : undefined);
+  column.direction ?? (row.direction ? directionIn(row.direction) : undefined) ?? row.section;
+
+/**
+ * Gives AS_REFUND or another way to count an amount. A row may qualify it with a word, such as 返金 in place of a
+ * direction, or 空室 beside a rent that nobody paid.
+ */
+export function readMark(row, { unread, memos }, isReceipt, findings) {
+  const ask = (subject, options) =>
+    findings.ask(row.at, { code: 'marked', subject, about: [keyOf(subject)], options, lasting: true });
+  const word = row.direction;
+  if (word && !isDash(word) && !directionIn(word) && !meaningOf(itemKeyOf(word)))
+    return ask(word, [AS_WRITTEN, AS_REFUND, SKIP]);
+  const column = isReceipt
+    ? [...unread, ...memos].find((index) => isUnearned(row.cells[index] ?? ''))
+    : undefined;
+  return column === undefined ? AS_WRITTEN : ask(row.cells[column], [AS_WRITTEN, SKIP]);
+}
 
 /** Gives a category, or NEITHER. */
 export function readCategory(row, text, { direction, inRoom }, findings) {

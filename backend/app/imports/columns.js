@@ -5,6 +5,7 @@ import { AMOUNT_ROLES, isLargeUnit, isTotal, itemKeyOf, roleOf } from './words.j
 /** A table has at most one column of each. */
 const SINGLE_ROLES = ['property', 'code', 'room', 'month', 'date', 'item', 'direction'];
 const ANSWERS = ['ignore', ...SINGLE_ROLES, ...AMOUNT_ROLES, 'memo', ...CATEGORIES];
+const DESCRIPTIONS = ['摘要', 'description'];
 
 const holdsAmounts = ({ role }) => role === 'items' || AMOUNT_ROLES.includes(role);
 
@@ -85,6 +86,13 @@ export function readColumns({ rows, header, at }, findings) {
     layout[role] = (ofRole.find(({ answered }) => answered) ?? ofRole[0])?.index;
   }
   if (layout.month !== undefined) layout.date = undefined;
+
+  // An account book has no column of items, and names them in its 摘要.
+  const description = columns.find(({ role, key }) => role === 'memo' && DESCRIPTIONS.includes(key));
+  if (description && layout.item === undefined && !columns.some(({ role }) => role === 'items')) {
+    layout.item = description.index;
+    layout.memos = layout.memos.filter((index) => index !== layout.item);
+  }
 
   const read = new Set([...SINGLE_ROLES.map((role) => layout[role]), ...layout.memos]);
   const unread = columns.filter((column) => !holdsAmounts(column) && !read.has(column.index));

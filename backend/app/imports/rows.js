@@ -1,5 +1,5 @@
 // Gives each row below the headings its own words, undoing merged cells, ditto marks and names written once.
-import { isDash, isDitto, isTotal, keyOf } from './words.js';
+import { directionIn, isDash, isDitto, isTotal, keyOf, looksLikeRoom } from './words.js';
 
 const PARTS = ['property', 'code', 'room', 'month', 'date', 'item', 'direction'];
 
@@ -36,6 +36,7 @@ function carryDown(rows, layout) {
   const parts = BLOCK_PARTS.filter((part) => layout[part] !== undefined && isWrittenOnce(rows, part));
   let above;
   for (const row of rows) {
+    if (row.startsSection) continue;
     if (row.total || row.isHeader) {
       // A subtotal of income is followed by the same property's expenses.
       if (!/収入|入金|income/i.test(row.total)) above = undefined;
@@ -51,7 +52,23 @@ function carryDown(rows, layout) {
   }
 }
 
-/** Rows that are not empty, as `{at, cells, property, room, …, memo, hasAmounts, total, isHeader}`. */
+/** A row that says only 支出の部 gives the direction of those below, up to that side's total or any other words. */
+function markSections(rows) {
+  let section;
+  for (const row of rows) {
+    if (row.total) {
+      if (directionIn(row.total)) section = undefined;
+    } else if (!row.hasAmounts) {
+      const words = row.cells.filter(Boolean);
+      const named = words.length === 1 ? directionIn(words[0]) : undefined;
+      row.startsSection = Boolean(named);
+      if (!looksLikeRoom(row.room)) section = named;
+    }
+    row.section = section;
+  }
+}
+
+/** Rows that are not empty, as `{at, cells, property, room, …, memo, hasAmounts, total, isHeader, section}`. */
 export function readRows(table, layout, directory) {
   spreadMerges(table, layout);
   const { header } = table;
@@ -71,6 +88,7 @@ export function readRows(table, layout, directory) {
     row.total = totalLabelOf(row, cells, layout, directory);
     return row;
   });
+  markSections(rows);
   carryDown(rows, layout);
   return rows;
 }

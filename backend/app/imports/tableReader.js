@@ -1,13 +1,13 @@
 import { MAX_NAME, MAX_TITLE } from '#common/limits.js';
 import { directionOf } from '#common/reportTotals.js';
 import { formatYen, parseYen } from '#common/yen.js';
-import { NEITHER, readAmount, readCategory, statedDirection } from './cells.js';
+import { AS_REFUND, NEITHER, readAmount, readCategory, readMark, statedDirection } from './cells.js';
 import { SKIP } from './findings.js';
 import { Placement } from './placement.js';
 import { readRows } from './rows.js';
 import { findSumsOfRooms } from './subtotals.js';
 import { Totals } from './totals.js';
-import { isCategoryName, isDash, itemKeyOf, keyOf, looksLikeRoom, meaningOf } from './words.js';
+import { isCategoryName, isDash, itemKeyOf, keyOf, looksLikeRoom, meaningOf, roleOf } from './words.js';
 
 /** Reads a table's rows into `entries`, each `{at, property, month, line, refund}`. */
 export class TableReader {
@@ -27,8 +27,10 @@ export class TableReader {
   #readRow(row) {
     if (row.isHeader) this.placement.noteHeadings();
     if (row.total) return this.#readTotal(row);
+    if (row.startsSection) return this.findings.putAside(row.at, 'header');
     if (!row.hasAmounts) return this.#readWords(row);
     if (row.isHeader || this.#isUnitRow(row)) return this.findings.putAside(row.at, 'header');
+    if (this.#hasOtherHeadings(row)) return this.findings.ask(row.at, { code: 'otherHeadings' });
     const unlabelled = !(row.property || row.code || row.room || row.item);
     if (unlabelled && this.totals.areSums(this.#figuresOf(row))) return this.#readTotal(row);
 
@@ -54,6 +56,12 @@ export class TableReader {
 
   #isUnitRow = ({ at, cells, property, item }) =>
     at.row === this.table.header.index + 2 && !property && !item && !/\p{N}/u.test(cells.join(''));
+
+  /** The rows below would be read under the first table's headings, so only the file can put it right. */
+  #hasOtherHeadings = ({ cells }) =>
+    this.layout.amounts.every(({ index }) => !cells[index] || !/\p{N}/u.test(cells[index])) &&
+    this.layout.amounts.some(({ index }) => cells[index] && roleOf(cells[index])) &&
+    cells.filter((cell) => cell && roleOf(cell)).length > 1;
 
   #figuresOf = ({ cells }) =>
     this.layout.amounts
@@ -111,22 +119,27 @@ export class TableReader {
     if (amount === undefined || !category || (category !== NEITHER && !(place.property && place.month)))
       return;
 
-    const roomId = category === NEITHER ? null : this.#roomFor(row, category, place);
-    if (category === NEITHER || roomId === SKIP) {
+    const leaveOut = (code) => {
       totals.add(column, amount);
-      const code = category === NEITHER ? 'neither' : 'skippedAmount';
-      return findings.putAside(row.at, code, { subject: item, amount: formatYen(amount) });
-    }
-    if (roomId === undefined) return;
+      findings.putAside(row.at, code, { subject: item, amount: formatYen(amount) });
+    };
+    if (category === NEITHER) return leaveOut('neither');
+    const side = direction ?? directionOf(category);
+    const mark = readMark(row, this.layout, side === 'income' && amount > 0, findings);
+    const roomId = this.#roomFor(row, category, place);
+    if (mark === SKIP || roomId === SKIP) return leaveOut('skippedAmount');
+    if (!mark || roomId === undefined) return;
 
     // Rent in the expense column is rent paid back.
-    const refund = Boolean(direction) && direction !== directionOf(category);
-    totals.add(column, amount, direction ?? directionOf(category));
+    const crossed = side !== directionOf(category);
+    const refund = crossed || mark === AS_REFUND;
+    const signed = refund && !crossed ? -Math.abs(amount) : amount;
+    totals.add(column, signed, side);
     const label = isCategoryName(item) ? null : this.#shortened(row, item.replace(/\s+/g, ' '), MAX_NAME);
     const line = {
       roomId,
       category,
-      amount: refund ? -amount : amount,
+      amount: crossed ? -amount : signed,
       label,
       memo: this.#shortened(row, row.memo, MAX_TITLE),
     };

@@ -101,6 +101,10 @@ export const isDitto = (text) => /^(〃|同上|々|″|")$/.test(text);
 export const isDash = (text) => /^[¥￥\\\s]*[-−‐–—―ー－]+$/.test(text);
 export const isLargeUnit = (text) => /(^|[([【]|単位:?)(千|万|百万)円|inthousands/.test(keyOf(text));
 
+export const isUnearned = memoized((text) =>
+  /^(空室|空き|空|空家|空き家|募集中|未収|未入金|未納|滞納|滞納中|vacant|unpaid)$/.test(keyOf(text)),
+);
+
 export const isNet = (text) => /差引|収支|^net/.test(keyOf(text));
 
 export const isTotal = memoized(
@@ -120,6 +124,10 @@ export function roleOf(heading) {
 
 /** `income` or `expense` if the text says just that, as in 収入 or 支出の部. */
 export function directionIn(text) {
-  const role = ROLES.get(keyOf(text).replace(/の部$|項目$|合?計$|^total/, ''));
+  const role = ROLES.get(
+    keyOf(text)
+      .replace(/[【】[\]<>■●◆]/g, '')
+      .replace(/の部$|項目$|合?計$|^total/, ''),
+  );
   return role === 'income' || role === 'expense' ? role : undefined;
 }

@@ -20,6 +20,8 @@ export default {
       column: 'The column “{{subject}}” is not known.',
       unnamedColumn: 'Column {{subject}} has values but no heading.',
       columnClash: 'The column “{{subject}}” may repeat what another column holds.',
+      otherHeadings:
+        'Another table with different headings starts here. Give it a sheet of its own, or the same headings.',
       noAmounts: 'No column holds amounts. Add one headed Amount, or Income and Expense.',
       largeUnit: 'The amounts are not in yen (“{{subject}}”). Save the file with amounts in whole yen.',
       property: 'No property under management is called “{{subject}}”.',
@@ -40,6 +42,7 @@ export default {
       eitherInBuilding: '“{{subject}}” on a row for the whole building can be income or an expense.',
       incomeAsExpense: '“{{subject}}” is usually income, but is listed as an expense here.',
       expenseAsIncome: '“{{subject}}” is usually an expense, but is listed as income here.',
+      marked: 'A row marked “{{subject}}” has an amount, which may not be meant to count as written.',
       amount: '“{{subject}}” under {{column}} is not an amount in whole yen. Write it like 70,000.',
       splitAmount:
         'The amount “{{subject}}” seems to be split at its comma. Save the file again from Excel, or put the amount in quotes.',

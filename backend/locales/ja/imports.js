@@ -19,6 +19,8 @@ export default {
       column: '列「{{subject}}」の内容を判別できません。',
       unnamedColumn: '{{subject}}列に値がありますが、見出しがありません。',
       columnClash: '列「{{subject}}」は、ほかの列と内容が重複している可能性があります。',
+      otherHeadings:
+        'この行から、見出しの異なる表が始まっています。シートを分けるか、見出しをそろえてください。',
       noAmounts: '金額の列がありません。「金額」、または「収入」と「支出」の列を追加してください。',
       largeUnit: '金額が円単位ではありません（{{subject}}）。円単位に直して保存してください。',
       property: '「{{subject}}」という管理物件は登録されていません。',
@@ -39,6 +41,7 @@ export default {
       eitherInBuilding: '建物全体の行の「{{subject}}」は、収入と支出のどちらにもなり得ます。',
       incomeAsExpense: '「{{subject}}」は通常は収入ですが、支出として記載されています。',
       expenseAsIncome: '「{{subject}}」は通常は支出ですが、収入として記載されています。',
+      marked: '「{{subject}}」と記載された行に金額があります。そのまま計上してよいかを判別できません。',
       amount:
         '{{column}}の「{{subject}}」を円単位の金額として読み取れません。「70,000」のように入力してください。',
       splitAmount:
