@@ -163,6 +163,59 @@ test('a manager sends a quotation, reminds, withdraws and reissues it', async ()
   await desk.sees('エアコンの交換', 'request-row');
 });
 
+/** A manager's composer, filled in and reached from the list. */
+async function compose(manager) {
+  const desk = await app.open(manager, { viewport: DESK, path: 'requests' });
+  await desk.tap('request-new');
+  await desk.choose('field-ownerId', '佐藤 花子');
+  await desk.choose('field-roomId', '101');
+  await desk.fill('field-title', 'エアコンの交換');
+  await desk.fill('field-amount', '9800');
+  const quotation = { name: '御見積書.pdf', mimeType: 'application/pdf', buffer: await makePdf() };
+  await desk.pickFiles('request-attach-document', quotation);
+  await desk.sees('Document title');
+  return desk;
+}
+
+async function sendComposed(desk) {
+  await desk.tap('request-send');
+  await desk.confirm();
+}
+
+test('after a lost reply, a retry is the same request, and an edit that came too late is pointed out', async () => {
+  for (const [amount, told] of [
+    ['9800', 'Request sent'],
+    ['98000', /Already sent, without your changes/],
+  ]) {
+    const { manager, owner } = await setUp();
+    const desk = await compose(manager);
+    const loseReply = (route) => route.fetch().then(() => route.abort());
+    await desk.page.route(`${app.origin}/requests`, loseReply, { times: 1 });
+    await sendComposed(desk);
+    await desk.sees('The server could not be reached.');
+    await desk.fill('field-amount', amount);
+    await sendComposed(desk);
+    await desk.sees(told);
+    assert.deepEqual(
+      (await owner.all('/requests')).map((request) => request.amount),
+      [9800, 180000],
+    );
+  }
+});
+
+test('a request that is discarded while its files upload is not sent', async () => {
+  const { manager, owner } = await setUp();
+  const desk = await compose(manager);
+  await desk.page.route('**/media', () => {});
+  await Promise.all([desk.page.waitForRequest('**/media'), sendComposed(desk)]);
+  await desk.tap('back');
+  await Promise.all([
+    desk.page.waitForEvent('requestfailed', (request) => request.url().endsWith('/media')),
+    desk.confirm(),
+  ]);
+  assert.equal((await owner.all('/requests')).length, 1);
+});
+
 test('a request turns overdue at midnight in Tokyo on a phone abroad, and is approved and billed', async () => {
   const { manager, owner, property, request, path } = await setUp({ dueDate: '2025-03-10' });
   const phone = await app.open(owner, { timezoneId: 'America/Los_Angeles' });

@@ -120,6 +120,11 @@ export default {
     send: 'Send request',
     uploading: 'Uploading {{percent}}%',
     sent: 'Request sent',
+    sentBefore: {
+      title: 'Already sent, without your changes',
+      hint: 'Your earlier attempt reached the owner after all. To change the request, withdraw it and reissue it.',
+      open: 'See what was sent',
+    },
     confirm: 'Send this request?',
     frozen: 'It cannot be edited once sent. To change it, withdraw it and reissue it.',
   },

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
 import { z } from 'zod';
 import { pick } from '#common/collections.js';
 import { MAX_ATTACHMENTS } from '#common/limits.js';
@@ -12,10 +11,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProperty } from '../../hooks/useProperties';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
-import { newClientId } from '../../services/device/ids';
-import { uploadMedia } from '../../services/media';
-import { postRequest } from '../../services/requests';
-import { fetchThreads } from '../../services/threads';
+import { useDelivery } from './useDelivery';
 
 // Each attachment holds a picked `file`, or the `media` of the request being reissued.
 const composed = requestFields.extend({
@@ -53,7 +49,7 @@ const attachmentSummary = (t, { documents, pictures }) =>
     ...(pictures.length > 0 ? [t('requests.composer.pictureCount', { count: pictures.length })] : []),
   ].join('\n') || t('requests.composer.noAttachments');
 
-/** The composer's form and its `send`. A retry after a failure uploads no file twice and makes no second request. */
+/** The composer's form and its `send`. */
 export function useComposer(start) {
   const navigation = useNavigation();
   const { t, day } = useText();
@@ -62,34 +58,7 @@ export function useComposer(start) {
   const form = useSchemaForm(composed, startingValues(start));
   const release = useDiscardGuard(form.dirty);
   const { data: property } = useProperty(form.watch('propertyId'));
-  const [clientId] = useState(newClientId);
-  const [progress, setProgress] = useState(null);
-  const uploaded = useRef(new Map());
-
-  async function uploadAll(files) {
-    for (const [index, file] of files.entries()) {
-      if (uploaded.current.has(file.id)) continue;
-      const onProgress = (part) => setProgress(Math.round(((index + part) * 100) / files.length));
-      uploaded.current.set(file.id, (await uploadMedia(file, { onProgress })).id);
-    }
-  }
-
-  async function deliver({ ownerId, documents, pictures, ...fields }) {
-    const files = [...documents, ...pictures].flatMap(({ file }) => file ?? []);
-    await uploadAll(files).finally(() => setProgress(null));
-    const [thread] = (await fetchThreads({ ownerId, limit: 1 })).items;
-    return postRequest({
-      ...fields,
-      clientId,
-      threadId: thread.id,
-      replacesId: start.earlier?.id,
-      documents: documents.map(({ file, ...filing }) => ({
-        ...filing,
-        mediaId: uploaded.current.get(file.id),
-      })),
-      mediaIds: pictures.map(({ file, media }) => media?.id ?? uploaded.current.get(file.id)),
-    });
-  }
+  const { deliver, progress } = useDelivery(start.earlier?.id);
 
   const askToSend = (values) =>
     confirm({
@@ -108,11 +77,21 @@ export function useComposer(start) {
       confirmLabel: t('requests.composer.send'),
     });
 
+  const offerSentVersion = (request) =>
+    confirm({
+      title: t('requests.composer.sentBefore.title'),
+      message: t('requests.composer.sentBefore.hint'),
+      facts: requestFacts(t, request),
+      confirmLabel: t('requests.composer.sentBefore.open'),
+    });
+
   const send = form.submit(async (values) => {
     if (!(await askToSend(values))) return;
-    const request = await deliver(values);
+    const { request, asComposed } = (await deliver(values)) ?? {};
+    if (!request) return;
     refresh('requests', 'home');
-    showSuccess(t('requests.composer.sent'));
+    if (asComposed) showSuccess(t('requests.composer.sent'));
+    else if (!(await offerSentVersion(request))) return;
     release();
     navigation.replace('RequestDetail', { requestId: request.id });
   });
