@@ -113,6 +113,19 @@ test('offline, a folder that was never opened lists its files, and only an opene
   await phone.sees('Page 1 of 1');
 });
 
+test('a document that could not be shown stays new, and its sender is not told that it was opened', async () => {
+  const { owner, propertyId, send } = await addCompany();
+  const [unseen, seen] = [await send({ title: '届かない見積書' }), await send({ title: '読める見積書' })];
+  const phone = await app.open(owner, { path: `folders/${propertyId}/quotation`, serviceWorkers: 'block' });
+  await phone.page.route(`**/documents/${unseen}/file`, (route) => route.abort());
+  await phone.tapText('届かない見積書');
+  await phone.sees(/could not be reached|Available when online/);
+  await phone.tap('back');
+  await phone.tapText('読める見積書');
+  await eventually(async () => (await owner.get(`/documents/${seen}`)).openedAt);
+  assert.equal((await owner.get(`/documents/${unseen}`)).openedAt, null);
+});
+
 test('a recalled document leaves a device that was offline at the time', async () => {
   const { manager, owner, propertyId, send } = await addCompany();
   const id = await send({ title: '誤送信の見積書' });

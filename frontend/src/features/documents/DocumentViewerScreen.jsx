@@ -10,6 +10,7 @@ import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useUser } from '../../contexts/SessionContext';
 import { useDocument } from '../../hooks/useDocuments';
+import { useDocumentFile } from '../../hooks/useFiles';
 import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { markOpened } from '../../services/documents';
@@ -18,11 +19,12 @@ import { DocumentDetails } from './DocumentDetails';
 import { useStyles } from './DocumentViewerScreen.styles';
 import { folderPath } from './folders';
 
-/** Clears the "new" mark. Opened offline, it waits for the network. */
+/** Clears the "new" mark once the file is on the device to be read. Opened offline, it waits for the network. */
 function useMarkOpened(document) {
   const { role } = useUser();
   const { mutate } = useMutation({ mutationFn: markOpened, networkMode: 'online' });
-  const unopenedId = document && document.senderRole !== role && !document.openedAt && document.id;
+  const { data: file } = useDocumentFile(document);
+  const unopenedId = file && document.senderRole !== role && !document.openedAt && document.id;
   useEffect(() => {
     if (unopenedId) mutate(unopenedId);
   }, [unopenedId, mutate]);
@@ -33,6 +35,7 @@ function Viewer({ document, showsDetails, onCloseDetails }) {
   const styles = useStyles();
   const { t } = useText();
   const { desk } = useLayout();
+  useMarkOpened(document);
   return (
     <View style={styles.split}>
       <View style={styles.fill}>
@@ -64,7 +67,6 @@ export function DocumentViewerScreen({ route }) {
   const [showsDetails, setShowsDetails] = useState(false);
   const query = useDocument(route.params.documentId);
   const document = query.data;
-  useMarkOpened(document);
 
   const details = {
     icon: 'information-outline',
