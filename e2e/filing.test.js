@@ -44,7 +44,7 @@ test('a quotation sent for Property A appears in Documents › Property A › Qu
   await phone.sees('1 new', `folder-${a.id}-quotation`);
   await phone.checkAccess();
   await phone.tap(`folder-${a.id}-quotation`);
-  await phone.sees('New', 'document-row');
+  await phone.sees(/New.*\d+ KB/, 'document-row');
   await phone.checkAccess();
   await phone.tap('document-row');
   assert.deepEqual(await phone.download('file-save'), { name: file.name, bytes: file.buffer });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatBytes } from '#common/format.js';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon, IconTile } from '../../components/Icon';
@@ -44,11 +45,13 @@ export function DocumentRow({ document, showFolder, ownerName, q }) {
           )}
           <Row wrap gap="xs" style={{ columnGap: space.md }}>
             <DocumentBadges document={document} />
-            {[instantDay(document.createdAt), document.senderName].map((fact, index) => (
-              <Text key={index} size="small" color="secondary" style={{ flexShrink: 1 }}>
-                {fact}
-              </Text>
-            ))}
+            {[instantDay(document.createdAt), document.senderName, formatBytes(document.sizeBytes)].map(
+              (fact, index) => (
+                <Text key={index} size="small" color="secondary" style={{ flexShrink: 1 }}>
+                  {fact}
+                </Text>
+              ),
+            )}
           </Row>
         </Column>
         <Icon name="chevron-right" color="muted" />
