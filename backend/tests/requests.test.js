@@ -245,6 +245,16 @@ test('a repair is weighed against published months only, and shows its latest bi
   }
 });
 
+test('the last 12 months end with the current one once it is published, whatever is missing between', async () => {
+  const { owner, property, send } = await setUp();
+  const { id } = await send();
+  const repairs = async () => (await owner.get(`/requests/${id}/figures`)).property.repairs;
+  await publishReport(manager, property, shiftMonth(tokyoMonth(), -12), [['repair', 500000]]);
+  assert.equal(await repairs(), 500000);
+  await publishReport(manager, property, tokyoMonth(), [['repair', 20000]]);
+  assert.equal(await repairs(), 20000);
+});
+
 test("an application is weighed against the room's rents", async () => {
   const { owner, property, send } = await setUp();
   await addContract(manager, property.rooms[101], { status: 'ended', endDate: '2025-03-31' });

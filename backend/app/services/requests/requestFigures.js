@@ -6,11 +6,12 @@ import { findVisible, visible } from '../../models/visibility.js';
 
 /** Over the last 12 months, as far as they are published; the current one seldom is. Null if there are none. */
 async function recentResults(ctx, actor, request) {
-  const reports = await selectPublished(ctx, actor, request, monthsEndingAt(tokyoMonth(), 13))
-    .select(['income', 'expense', 'categories'])
-    .orderBy('month', 'desc')
-    .limit(12)
+  const months = monthsEndingAt(tokyoMonth(), 13);
+  const published = await selectPublished(ctx, actor, request, months)
+    .select(['month', 'income', 'expense', 'categories'])
     .execute();
+  const hasCurrent = published.some(({ month }) => month === months.at(-1));
+  const reports = published.filter(({ month }) => !hasCurrent || month !== months[0]);
   if (reports.length === 0) return null;
   return {
     months: reports.length,
