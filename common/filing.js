@@ -7,24 +7,8 @@ import { foldText } from './text.js';
 /** A document says what it is near its top. Further down it mentions other things. */
 const HEADING_LENGTH = 300;
 
-const SAME_KANJI = {
-  髙: '高',
-  﨑: '崎',
-  嵜: '崎',
-  濵: '浜',
-  濱: '浜',
-  邊: '辺',
-  邉: '辺',
-  澤: '沢',
-  齋: '斎',
-  櫻: '桜',
-  莊: '荘',
-  德: '徳',
-  廣: '広',
-  ゖ: 'が',
-  け: 'が',
-};
-const VARIANTS = new RegExp(`[${Object.keys(SAME_KANJI).join('')}]`, 'g');
+/** 緑ヶ丘, 緑ケ丘 and 緑が丘 are one place. */
+const GA = /[ゖけ]/g;
 const NUMERALS = '一二三四五六七八九';
 const ORDINALS = new RegExp(`第([${NUMERALS}])`, 'g');
 const SEPARATORS = /[\s!-/:-@[-`{-~\u200B-\u206F\u2212\u3001-\u3004\u3008-\u3020・ー]/g;
@@ -35,7 +19,7 @@ const ASIDES = /\([^)]*\)|[\s_-]for[\s_-].*/gi;
 /** One spelling for each character, with a space for each separator and between the words of camelCase. */
 const plainOf = (text) =>
   foldText(text.normalize('NFKC').replace(/([a-z])(?=[A-Z])/g, '$1 '))
-    .replace(VARIANTS, (character) => SAME_KANJI[character])
+    .replace(GA, 'が')
     .replace(ORDINALS, (_, numeral) => `第${NUMERALS.indexOf(numeral) + 1}`)
     .replace(SEPARATORS, ' ');
 
@@ -73,25 +57,29 @@ const KEYWORDS = Object.entries(FILING_WORDS).flatMap(([docType, kinds]) =>
   ),
 );
 
-// 第2さくらハイツ and さくらハイツII are other buildings than さくらハイツ, and さくらハイツ2月分 is not about さくらハイツ2.
-const NOT_AFTER = '(?<!第\\d ?)';
-const NOT_BEFORE =
-  '(?! ?(?:ii+(?![a-z])|別館|あねっくす|[\\d一二三]号館))(?!(?<=\\d)(?:[年月日階]|号室|f(?![a-z])))';
+/** さくらハイツ2月分 is not about さくらハイツ2. */
+const NOT_A_COUNT = '(?!(?<=\\d)(?:[年月日階]|号室|f(?![a-z])))';
+
+// 第2さくらハイツ, さくらハイツ第2 and さくらハイツII are other buildings than さくらハイツ. The 第2 of 第2回点検 names none.
+const SISTER_BEFORE = /第[\d十]+ ?$/;
+const SISTER_AFTER =
+  /^ ?(?:(?:ii+|iv|annex)(?![a-z])|あねっくす|[別新]館|[\d一二三四五六七八九十壱弐参]+[号番]館|第[\d十]+(?![\d十回期次版種駐半]|四半))/;
 
 function findProperties(plain, properties) {
   const entries = properties
     .filter(({ name }) => plainOf(name).trim())
-    .map((property) => ({
-      property,
-      pattern: new RegExp(NOT_AFTER + patternOf(property.name) + NOT_BEFORE, 'g'),
-    }));
-  return findAll(plain, entries);
+    .map((property) => ({ property, pattern: new RegExp(patternOf(property.name) + NOT_A_COUNT, 'g') }));
+  return findAll(plain, entries).map((mention) => ({
+    ...mention,
+    isSister:
+      SISTER_BEFORE.test(plain.slice(0, mention.start)) || SISTER_AFTER.test(plain.slice(mention.end)),
+  }));
 }
 
 /** A wrong property is worse than none, so only one that stands alone is suggested, and never an archived one. */
 function onlyProperty(mentions) {
   const places = unique(mentions.map(({ start }) => start));
-  const current = mentions.filter(({ property }) => !property.archivedAt);
+  const current = mentions.filter(({ property, isSister }) => !property.archivedAt && !isSister);
   const ids = unique(current.map(({ property }) => property.id));
   return ids.length === 1 && current.length === places.length ? ids[0] : null;
 }

@@ -1,11 +1,30 @@
 const KATAKANA_TO_HIRAGANA = 0x60;
 
-/** The form in which text is compared and searched: one width, one case, hiragana for katakana. */
+/** Names keep old forms that few people can type. */
+const SAME_KANJI = {
+  髙: '高',
+  﨑: '崎',
+  嵜: '崎',
+  濵: '浜',
+  濱: '浜',
+  邊: '辺',
+  邉: '辺',
+  澤: '沢',
+  齋: '斎',
+  櫻: '桜',
+  莊: '荘',
+  德: '徳',
+  廣: '広',
+};
+const VARIANTS = new RegExp(`[${Object.keys(SAME_KANJI).join('')}]`, 'g');
+
+/** The form in which text is compared and searched: one width, one case, hiragana for katakana, everyday kanji. */
 export const foldText = (text) =>
   text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
+    .replace(VARIANTS, (kanji) => SAME_KANJI[kanji]);
 
 /** What a record is searched in. Spaces are dropped, so 佐藤花子 finds 佐藤 花子. */
 export const searchTextOf = (...parts) =>

@@ -58,6 +58,21 @@ test('a name that only looks like a property is not taken for it', () =>
     ['press release.pdf', null, 'other'],
   ]));
 
+test('a numbered sister building is not taken for the one that has no number', () =>
+  assertSuggests([
+    ['メゾン髙橋第3 見積.pdf', null, 'quotation'],
+    ['メゾン髙橋第二_見積.pdf', null, 'quotation'],
+    ['メゾン髙橋弐番館.pdf', null, 'other'],
+    ['メゾン髙橋 新館.pdf', null, 'other'],
+    ['メゾン髙橋Ⅳ.pdf', null, 'other'],
+    ['第10メゾン髙橋.pdf', null, 'other'],
+    ['メゾン髙橋第3・さくらハイツ.pdf', null, 'other'],
+    ['Property A Annex.pdf', null, 'other'],
+    ['メゾン髙橋 第12回点検.pdf', 'メゾン髙橋', 'inspection'],
+    ['メゾン髙橋 第2四半期収支.pdf', 'メゾン髙橋', 'statement'],
+    ['メゾン髙橋 第2駐車場.pdf', 'メゾン髙橋', 'other'],
+  ]));
+
 test('what a document is outranks what it is about', () =>
   assertSuggests([
     ['消防点検見積.pdf', null, 'quotation'],

@@ -20,6 +20,11 @@ test('search ignores width, case, kana and spacing', () => {
   );
 });
 
+test('a name’s old kanji are found by the everyday ones, and the reverse', () => {
+  assert.ok(matchesSearch(searchTextOf('メゾン髙橋', '山﨑'), '高橋 山崎'));
+  assert.ok(matchesSearch(searchTextOf('渡辺'), '渡邊'));
+});
+
 test('an ideographic space is blank', () => {
   assert.deepEqual(['\u3000\n', null, ' a'].map(isBlank), [true, true, false]);
 });
