@@ -241,3 +241,14 @@ test('Enter starts the next room’s rent, and after the last room the whole bui
     [property.rooms[101].id, property.rooms[102].id, null],
   );
 });
+
+test('at a desk the board’s headings stay in view', async () => {
+  const manager = await app.addManager();
+  const owner = await app.addOwner(manager);
+  for (let number = 1; number <= 30; number += 1) await addProperty(manager, owner, `コーポ${number}`);
+  const desk = await app.open(manager, { path: 'reports', viewport: DESK });
+  await desk.byId('board-row').first().hover();
+  await desk.page.mouse.wheel(0, 3000);
+  await desk.sees('コーポ30');
+  assert.ok((await desk.byId('table-headings').boundingBox()).y > 0);
+});

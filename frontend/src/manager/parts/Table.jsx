@@ -1,5 +1,7 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { Column } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -50,13 +52,14 @@ export function Table({ columns, opener, renderTick, renderCard, rowTestID, sear
   const empty = searched ? { icon: 'magnify', tone: 'grey', title: t('app.noMatches') } : list.empty;
   const { desk } = useLayout();
   const { roomy } = useSpace();
+  const [headerHeight, setHeaderHeight] = useState(0);
   if (!desk) return <List {...list} empty={empty} renderItem={renderCard} />;
 
   const items = list.items ?? list.query.data;
   const shown = columns.filter(({ minor }) => !minor || roomy);
   const cells = [styles.cells, renderTick && styles.afterTick];
   const headings = (
-    <View style={[styles.row, styles.first]}>
+    <View style={[styles.row, styles.first]} testID="table-headings">
       {renderTick && <View style={styles.tick} />}
       <View style={cells}>
         <Cells columns={shown} render={heading} />
@@ -65,16 +68,32 @@ export function Table({ columns, opener, renderTick, renderCard, rowTestID, sear
     </View>
   );
   const renderRow = (item, index) => (
+    <View style={[styles.row, index === items.length - 1 && styles.last]} testID={rowTestID}>
+      {renderTick && <View style={styles.tick}>{renderTick(item)}</View>}
+      <Touchable style={cells} {...opener(item)}>
+        <Cells columns={shown} render={(column) => cell(column, item)} />
+        <Icon name="chevron-right" color="muted" />
+      </Touchable>
+    </View>
+  );
+  const top = (
     <>
-      {index === 0 && headings}
-      <View style={[styles.row, index === items.length - 1 && styles.last]} testID={rowTestID}>
-        {renderTick && <View style={styles.tick}>{renderTick(item)}</View>}
-        <Touchable style={cells} {...opener(item)}>
-          <Cells columns={shown} render={(column) => cell(column, item)} />
-          <Icon name="chevron-right" color="muted" />
-        </Touchable>
+      <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+        {list.header && <Column style={styles.header}>{list.header}</Column>}
       </View>
+      {items?.length > 0 && headings}
     </>
   );
-  return <List {...list} empty={empty} renderItem={renderRow} ItemSeparatorComponent={null} />;
+  // The header scrolls away and the headings stay. FlashList's own sticky rows ignore padding and the scroll bar.
+  const sticky = Platform.select({ web: { position: 'sticky', top: -headerHeight, zIndex: 1 } });
+  return (
+    <List
+      {...list}
+      empty={empty}
+      renderItem={renderRow}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={top}
+      ListHeaderComponentStyle={sticky}
+    />
+  );
 }

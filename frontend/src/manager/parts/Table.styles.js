@@ -2,6 +2,7 @@ import { themedStyles } from '../../hooks/useStyles';
 import { radius, space, TOUCH } from '../../styles/theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
+  header: { marginBottom: space.md },
   row: {
     flexDirection: 'row',
     backgroundColor: colors.surface,
