@@ -50,12 +50,12 @@ function NetComparison({ name, earlier, net }) {
   );
 }
 
-function SideTile({ side, amount, comparisons, testID }) {
+function SideTile({ side, totals, comparisons, testID }) {
   const styles = useStyles();
   const { t } = useText();
   const { scale, cramped } = useLayout();
   const tone = SIDE_TONES[side];
-  const long = formatYen(amount).length > 10;
+  const long = DIRECTIONS.some((each) => formatYen(totals[each]).length > 10);
   return (
     <Column
       gap="xs"
@@ -67,15 +67,15 @@ function SideTile({ side, amount, comparisons, testID }) {
           {t(`terms.${side}`)}
         </Text>
       </Row>
-      <Yen amount={amount} size={cramped ? 'small' : 'heading'} bold tone={tone} testID={testID} />
+      <Yen amount={totals[side]} size={cramped ? 'small' : 'heading'} bold tone={tone} testID={testID} />
       {comparisons.map(
-        ([name, { totals }]) =>
-          totals && (
+        ([name, earlier]) =>
+          earlier.totals && (
             <Row key={name} wrap gap="xs">
               <Text size="caption" tone={tone} style={styles.name}>
                 {t(`reports.${name}`)}
               </Text>
-              <Yen amount={totals[side]} size="caption" tone={tone} style={styles.end} />
+              <Yen amount={earlier.totals[side]} size="caption" tone={tone} style={styles.end} />
             </Row>
           ),
       )}
@@ -134,7 +134,7 @@ export function TotalsCard({ period, name, totals, coverage, comparisons = {}, b
               <SideTile
                 key={side}
                 side={side}
-                amount={totals[side]}
+                totals={totals}
                 comparisons={earlier}
                 testID={`${testID}-${side}`}
               />
