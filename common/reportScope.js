@@ -66,13 +66,8 @@ export function splitByProperty(properties, { month, reports }) {
     .filter(({ property, report }) => report || isExpected(property, month));
 }
 
-/** What a property's reports have billed for a request, in any room, up to and including `month`. */
-export const billedUpTo = ({ reports }, { propertyId, month }, requestId) =>
-  sumAmounts(
-    reports
-      .filter((report) => report.propertyId === propertyId && report.month <= month)
-      .flatMap(({ lines }) => lines.filter((line) => line.requestId === requestId)),
-  );
+/** What has been billed for one of a ledger's requests, up to and including `month`. */
+export const billedUpTo = ({ billed }, month) => sumAmounts(billed.filter((each) => each.month <= month));
 
 /** `{room, totals}` for each room, and last for the whole building, whose `room` is null. They sum to the report. */
 export function splitByRoom(rooms, lines) {

@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { unpackReports } from '#common/reportPacking.js';
-import { addProperty, linesOf, publishReport, sendMessage, sendRequest } from './support/records.js';
+import { billedUpTo } from '#common/reportScope.js';
+import {
+  addProperty,
+  decideRequest,
+  draftReport,
+  linesOf,
+  publishReport,
+  sendMessage,
+  sendRequest,
+} from './support/records.js';
 import { useServer } from './support/server.js';
 import { addWorkedExample, EXAMPLE_MONTH as month } from './support/workedExample.js';
 
@@ -117,4 +126,31 @@ test('the ledger tells what a correction changed, and sends a year again only on
     ],
   );
   assert.deepEqual(details, [{ field: 'remittedAmount', before: null, after: 52000 }]);
+});
+
+test('a request billed in parts adds up over every year, and follows a correction of an earlier one', async () => {
+  const owner = await server.addOwner(manager);
+  const property = await addProperty(manager, owner);
+  const { id: requestId } = await decideRequest(
+    owner,
+    await sendRequest(manager, owner, property),
+    'approved',
+  );
+  const billing = (...amounts) => [
+    ...amounts.map((amount) => ['repair', amount, null, { requestId }]),
+    ['repair', 7],
+  ];
+  const first = await publishReport(manager, property, '2022-12', billing(1000, 200));
+  await publishReport(manager, property, '2025-01', billing(30));
+  await publishReport(manager, property, '2025-02', billing(4));
+  await draftReport(manager, property, '2024-06', billing(50000));
+  const sumsIn = ({ requests }) => ['2025-01', '2025-02'].map((upTo) => billedUpTo(requests[0], upTo));
+
+  const year = await owner.get('/reports/ledger/2025');
+  assert.deepEqual(sumsIn(year), [1230, 1234]);
+  assert.deepEqual((await owner.get('/reports/ledger/2024')).requests, []);
+  const correction = { clientId: randomUUID(), reason: '着手金の誤り', lines: linesOf(billing(2000)) };
+  await manager.post(`/reports/${first.id}/corrections`, correction);
+  const asked = { ownerId: owner.user.id, stamp: year.stamp };
+  assert.deepEqual(sumsIn(await manager.get('/reports/ledger/2025', asked)), [2030, 2034]);
 });

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { changesBetween } from '../reportChanges.js';
 import { isExpected } from '../reportCoverage.js';
 import { packReports, unpackReports } from '../reportPacking.js';
-import { billedUpTo, summaryOf } from '../reportScope.js';
+import { summaryOf } from '../reportScope.js';
 import { totalsOf } from '../reportTotals.js';
 import { monthsOfYear } from '../reportYear.js';
 
@@ -36,21 +36,6 @@ test('months compare only when the same properties reported', () => {
   ].map(([propertyId, month]) => ({ propertyId, month, lines, totals: totalsOf(lines) }));
   const { lastMonth, lastYear } = summaryOf({ properties: [], reports }, '2025-03').comparisons;
   assert.deepEqual([lastMonth.totals, lastYear.totals.net], [null, 100]);
-});
-
-test('a request billed in parts adds up over rooms and months, up to the month shown', () => {
-  const reports = [
-    ['2024-12', [100, 20]],
-    ['2025-01', [3]],
-  ].map(([month, amounts]) => ({
-    propertyId: 'a',
-    month,
-    lines: [...amounts.map((amount) => ({ requestId: 'roof', amount })), { requestId: null, amount: 7 }],
-  }));
-  assert.deepEqual(
-    reports.map((report) => billedUpTo({ reports }, report, 'roof')),
-    [120, 123],
-  );
 });
 
 test('reordering lines is no change, and a new memo is one', () => {

@@ -1,6 +1,6 @@
 // What the app keeps, so that it can show any scope and month of one owner without asking again.
 import { createHash } from 'node:crypto';
-import { groupBy, unique } from '#common/collections.js';
+import { groupBy, pick } from '#common/collections.js';
 import { changesBetween } from '#common/reportChanges.js';
 import { packReports } from '#common/reportPacking.js';
 import { totalsOf } from '#common/reportTotals.js';
@@ -77,6 +77,33 @@ function withHistory(report, everyLine = [], revisions = []) {
   };
 }
 
+/** The requests that a year's reports bill. Each has `billed`: its sum in every month up to the year's end. */
+async function readBilledRequests(ctx, actor, ownerId, year) {
+  const months = monthsOfYear(year);
+  const columns = ['requests.id', 'requests.title', 'requests.amount', 'reports.month'];
+  // A cross join makes SQLite start from the requests, which are far fewer than the lines.
+  const sums = await visible(ctx, actor, 'requests', ownerId)
+    .crossJoin('reportLines')
+    .crossJoin('reports')
+    .whereRef('reportLines.requestId', '=', 'requests.id')
+    .whereRef('reports.id', '=', 'reportLines.reportId')
+    .whereRef('reports.revision', '=', 'reportLines.revision')
+    .where('reports.status', '=', 'published')
+    .where('reports.month', '<=', months.at(-1))
+    .select(columns)
+    .select(({ fn }) => fn.sum('reportLines.amount').as('sum'))
+    .groupBy(columns)
+    .orderBy('requests.id')
+    .orderBy('reports.month')
+    .execute();
+  return [...groupBy(sums, ({ id }) => id).values()]
+    .filter((ofRequest) => ofRequest.at(-1).month >= months[0])
+    .map((ofRequest) => ({
+      ...pick(ofRequest[0], ['id', 'title', 'amount']),
+      billed: ofRequest.map(({ month, sum }) => ({ month, amount: sum })),
+    }));
+}
+
 /** A year's reports, packed. If they still match the caller's `stamp`, the reply is that stamp alone. */
 export async function readLedgerYear(ctx, actor, year, { ownerId, stamp: known }) {
   const heads = await selectPublished(ctx, actor, oneOwner(actor, ownerId), monthsOfYear(year))
@@ -84,7 +111,10 @@ export async function readLedgerYear(ctx, actor, year, { ownerId, stamp: known }
     .orderBy('month')
     .orderBy('propertyId')
     .execute();
-  const stamp = createHash('sha256').update(JSON.stringify(heads)).digest('base64url');
+  const requests = await readBilledRequests(ctx, actor, ownerId, year);
+  const stamp = createHash('sha256')
+    .update(JSON.stringify([heads, requests]))
+    .digest('base64url');
   if (stamp === known) return { stamp };
 
   const lines = await readLinesOf(ctx, heads, (query) =>
@@ -92,10 +122,6 @@ export async function readLedgerYear(ctx, actor, year, { ownerId, stamp: known }
   );
   const linesByReport = groupBy(lines, ({ reportId }) => reportId);
   const revisions = await readRevisions(ctx, heads);
-  const requests = await visible(ctx, actor, 'requests', ownerId)
-    .select(['id', 'title', 'amount'])
-    .where(among(ctx, 'id', unique(lines.flatMap(({ requestId }) => requestId ?? []))))
-    .execute();
   return {
     stamp,
     requests,

@@ -58,7 +58,7 @@ export function LineTable({ parts, ledger, withNames, ...table }) {
         amount={line.amount}
         testID="report-line"
       >
-        {request && <Approval request={request} billed={billedUpTo(ledger, report, request.id)} />}
+        {request && <Approval request={request} billed={billedUpTo(request, report.month)} />}
       </AmountRow>
     );
   }
