@@ -7,10 +7,13 @@ const inRoom = ({ room }) => Boolean(room) && !isWholeBuilding(room);
 
 /** Rows of one item, property and month. Words between rows may be the title of another. */
 function groupsOf(rows) {
+  // Most rows are rents, which need no grouping if every one of them has a room.
+  const items = new Set(rows.filter((row) => !inRoom(row)).map(({ item }) => itemKeyOf(item)));
   let block = 0;
   const groups = groupBy(rows, ({ hasAmounts, total, property, code, room, month, item }) => {
     if (!hasAmounts && !room) block += 1;
-    return hasAmounts && !total && [block, property, code, month, itemKeyOf(item)].join('\n');
+    const key = itemKeyOf(item);
+    return hasAmounts && !total && items.has(key) && [block, property, code, month, key].join('\n');
   });
   groups.delete(false);
   return [...groups.values()];
@@ -21,7 +24,7 @@ export function findSumsOfRooms(rows, figuresOf) {
   const nonZeroOf = (row) => figuresOf(row).filter(({ amount }) => amount !== 0);
   const found = groupsOf(rows).flatMap((group) => {
     const roomless = group.filter((row) => !inRoom(row));
-    if (roomless.length === 0) return [];
+    if (roomless.length === 0 || roomless.length === group.length) return [];
     const columns = groupBy(group.filter(inRoom).flatMap(nonZeroOf), ({ column }) => column);
     const sums = new Map([...columns].map(([column, figures]) => [column, sumAmounts(figures)]));
     return roomless.filter((row) => {
