@@ -7,12 +7,22 @@ import ja from '../locales/ja';
 // Zod would otherwise compile its checks with eval, which the web build's content policy forbids.
 z.config({ jitless: true });
 
+/** Hermes has no Intl.PluralRules. i18next then asks every language for a singular, which Japanese does not have. */
+const withSingulars = (texts) =>
+  Object.fromEntries(
+    Object.entries(texts).flatMap(([key, text]) =>
+      typeof text === 'string'
+        ? [key, key.replace(/_other$/, '_one')].map((name) => [name, text])
+        : [[key, withSingulars(text)]],
+    ),
+  );
+
 export const i18n = i18next.createInstance();
 
 // React escapes text itself.
 i18n.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: en }, ja: { translation: ja } },
+  resources: { en: { translation: en }, ja: { translation: withSingulars(ja) } },
   interpolation: { escapeValue: false },
   initAsync: false,
 });

@@ -2,6 +2,10 @@
 // than the app calls. expo-file-system brings an in-memory disk of its own.
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://server.test';
 
+// Node has these, and Hermes does not.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter', 'DisplayNames'])
+  delete Intl[name];
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
