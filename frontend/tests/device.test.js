@@ -2,6 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { File } from 'expo-file-system';
 import { loadAsync } from 'expo-font';
+import { getItem } from 'expo-secure-store';
+import { phone } from 'expo-secure-store/build/ExpoSecureStore';
+import { setServerUrl } from '../src/config/server';
 import { setCredentials } from '../src/services/api';
 import { sha256Of } from '../src/services/device/digest';
 import { JAPANESE_FONT, loadFirstFonts } from '../src/services/device/fonts';
@@ -26,6 +29,14 @@ test('a secret goes to the keychain and nowhere else', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   await removeSecret('sessionToken');
   expect(await readSecret('sessionToken')).toBeNull();
+});
+
+test('an app that starts on a locked phone can read its session and its server', async () => {
+  await writeSecret('sessionToken', 'abc');
+  setServerUrl('https://server.test');
+  const locking = jest.replaceProperty(phone, 'locked', true);
+  expect([await readSecret('sessionToken'), getItem('serverUrl')]).toEqual(['abc', 'https://server.test']);
+  locking.restore();
 });
 
 test('a kept file outlives the picker’s copy, for its own user only', async () => {

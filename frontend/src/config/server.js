@@ -1,4 +1,4 @@
-import { getItem, setItem } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK, getItem, setItem } from 'expo-secure-store';
 
 const KEY = 'serverUrl';
 const ADDRESS = /^(https?):\/\/([a-z0-9.-]+|\[[0-9a-f:]+\])(:\d{1,5})?(?=\/|$)/;
@@ -23,6 +23,7 @@ let current = BUILT_IN ?? parseServer(getItem(KEY) ?? '').origin;
 export const serverUrl = () => current;
 
 export function setServerUrl(origin) {
-  setItem(KEY, origin);
+  // It is read at every start, and iOS may start the app on a locked phone.
+  setItem(KEY, origin, { keychainAccessible: AFTER_FIRST_UNLOCK });
   current = origin;
 }

@@ -28,13 +28,21 @@ jest.mock('expo-crypto', () => {
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
   const keychain = new Map();
-  const read = (key) => keychain.get(key) ?? null;
-  const write = (value, key) => void keychain.set(key, value);
+  const phone = { locked: false };
+  function read(key) {
+    const { value = null, keychainAccessible } = keychain.get(key) ?? {};
+    if (value && phone.locked && !keychainAccessible) throw new Error('User interaction is not allowed.');
+    return value;
+  }
+  const write = (value, key, options) => void keychain.set(key, { value, ...options });
   return {
+    phone,
+    AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getValueWithKeySync: read,
     setValueWithKeySync: write,
     getValueWithKeyAsync: async (key) => read(key),
-    setValueWithKeyAsync: async (value, key) => write(value, key),
+    setValueWithKeyAsync: async (...args) => write(...args),
     deleteValueWithKeyAsync: async (key) => void keychain.delete(key),
   };
 });
