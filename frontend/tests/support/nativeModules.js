@@ -86,7 +86,8 @@ jest.mock('expo-video', () => {
   function createVideoPlayer(first) {
     let source = first;
     return {
-      replaceAsync: async (next) => void (source = next),
+      // As on iOS, the item arrives after the promise has resolved.
+      replaceAsync: async (next) => void setTimeout(() => (source = next)),
       generateThumbnailsAsync: async () => (source ? [{ frameOf: source }] : []),
       addListener: () => ({ remove() {} }),
       play: jest.fn(),
