@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { held } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { MB } from '#common/limits.js';
@@ -50,6 +51,7 @@ test('a HEIC photo becomes a small JPEG, and a video’s length is read in milli
     { purpose: 'video', durationSec: 300 },
   ]);
   expect(refusals()).toEqual(['long.mp4 was not attached. A video can be at most 5 minutes long.']);
+  expect(held.size).toBe(0);
 });
 
 test('the camera’s photo has no name of its own, and cancelling attaches nothing', async () => {

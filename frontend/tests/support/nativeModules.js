@@ -63,23 +63,28 @@ jest.mock('expo-image-picker', () => {
   };
 });
 
-// Every photo is 3000 × 4000 once upright.
+// Every photo is 3000 × 4000 once upright. `held` has the contexts and images that have not been released.
 jest.mock('expo-image-manipulator', () => {
-  const contextOf = (size) => ({
-    resize: contextOf,
-    renderAsync: async () => ({
+  const held = new Set();
+  function shared(object) {
+    held.add(object);
+    return Object.assign(object, { release: () => held.delete(object) });
+  }
+  function manipulate() {
+    let size = { width: 3000, height: 4000 };
+    const saveAsync = async ({ format }) => ({
       ...size,
-      release() {},
-      saveAsync: async ({ format }) => ({
-        ...size,
-        uri: require('./disk').writeFile(`shrunk.${format}`, 'small'),
-      }),
-    }),
-  });
-  return {
-    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-    ImageManipulator: { manipulate: () => contextOf({ width: 3000, height: 4000 }) },
-  };
+      uri: require('./disk').writeFile(`shrunk.${format}`, 'small'),
+    });
+    return shared({
+      resize(smaller) {
+        size = smaller;
+        return this;
+      },
+      renderAsync: async () => shared({ ...size, saveAsync }),
+    });
+  }
+  return { SaveFormat: { JPEG: 'jpeg', PNG: 'png' }, ImageManipulator: { manipulate }, held };
 });
 
 jest.mock('expo-video', () => {

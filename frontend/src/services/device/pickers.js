@@ -60,11 +60,13 @@ export async function deniedSources() {
 
 /** Encodes a photo anew: upright, within the size limit, without its location, and no longer HEIC. */
 export async function shrinkPhoto(photo) {
-  const original = await ImageManipulator.manipulate(photo.uri).renderAsync();
-  const shrunk = await ImageManipulator.manipulate(original).resize(photoSize(original)).renderAsync();
+  const loading = ImageManipulator.manipulate(photo.uri);
+  const original = await loading.renderAsync();
+  const shrinking = ImageManipulator.manipulate(original).resize(photoSize(original));
+  const shrunk = await shrinking.renderAsync();
   const format = photo.mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const { uri, width, height } = await shrunk.saveAsync({ format, compress: 0.85 });
-  // Twenty decoded photos would otherwise wait for the garbage collector together.
-  for (const image of [original, shrunk]) image.release();
+  // Each of these holds a decoded photo, and twenty photos would otherwise wait for the garbage collector together.
+  for (const holder of [loading, original, shrinking, shrunk]) holder.release();
   return { ...photo, uri, width, height, mime: `image/${format}`, size: new File(uri).size };
 }
