@@ -1,4 +1,5 @@
-import { createContext, useCallback, useContext, useEffect, useId, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useId, useMemo, useRef, useState } from 'react';
+import { modalGone } from '../services/device/modals';
 
 const AskContext = createContext(null);
 const HostContext = createContext(null);
@@ -7,28 +8,36 @@ export function DialogProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const [hosts, setHosts] = useState([]);
 
-  const confirm = useCallback(
-    (options) =>
-      new Promise((resolve) => {
-        const answer = (confirmed) => {
-          setQuestion(null);
-          resolve(confirmed);
-        };
-        setQuestion({ ...options, answer });
-      }),
-    [],
-  );
-
   const hosting = useMemo(() => ({ question, hosts, setHosts }), [question, hosts]);
   return (
-    <AskContext value={confirm}>
+    <AskContext value={setQuestion}>
       <HostContext value={hosting}>{children}</HostContext>
     </AskContext>
   );
 }
 
-/** `await confirm({title, message?, facts?: [[label, value]], confirmLabel, danger?})` gives true or false. */
-export const useConfirm = () => useContext(AskContext);
+/**
+ * `await confirm({title, message?, facts?: [[label, value]], confirmLabel, danger?})` gives true or false, once the
+ * dialog has gone. A question is withdrawn, as false, when the component that asked it goes.
+ */
+export function useConfirm() {
+  const setQuestion = useContext(AskContext);
+  const unanswered = useRef(null);
+  useEffect(() => () => unanswered.current?.(false), []);
+  return useCallback(
+    (options) =>
+      new Promise((resolve) => {
+        function answer(confirmed) {
+          unanswered.current = null;
+          setQuestion((shown) => (shown?.answer === answer ? null : shown));
+          modalGone().then(() => resolve(confirmed));
+        }
+        unanswered.current = answer;
+        setQuestion({ ...options, answer });
+      }),
+    [setQuestion],
+  );
+}
 
 /**
  * For the root and each modal over it. Only the topmost gets the open `question`, since iOS shows a modal over a

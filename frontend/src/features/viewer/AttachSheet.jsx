@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { useTheme } from '../../contexts/PreferencesContext';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { useText } from '../../hooks/useText';
+import { modalGone } from '../../services/device/modals';
 
 const LIMITS = { minutes: MAX_VIDEO_SECONDS / 60, megabytes: MAX_UPLOAD_BYTES.document / MB };
 
@@ -28,6 +29,7 @@ export function AttachSheet({ onFiles, onClose }) {
         const files = await pick();
         if (files.length === 0) return;
         onClose();
+        await modalGone();
         onFiles(files);
       }}
     />

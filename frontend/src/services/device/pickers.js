@@ -4,11 +4,18 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { photoSize } from '#common/files.js';
 import { MAX_ATTACHMENTS } from '#common/limits.js';
+import { pickerGone } from './modals';
+
+async function assetsOf(picking) {
+  const { assets } = await picking;
+  if (assets) await pickerGone();
+  return assets ?? [];
+}
 
 /** Each `choose…` resolves to a list of `{uri, name, mime, size, …}`, which is empty on cancel. */
 export async function chooseFiles({ types, multiple }) {
-  const { assets } = await getDocumentAsync({ type: types, multiple });
-  return (assets ?? []).map(({ uri, name, mimeType }) => ({
+  const assets = await assetsOf(getDocumentAsync({ type: types, multiple }));
+  return assets.map(({ uri, name, mimeType }) => ({
     uri,
     name,
     mime: mimeType,
@@ -31,20 +38,19 @@ function mediaOf({ uri, fileName, mimeType, type, width, height, duration }) {
 
 /** The system's picker hands over only what is chosen, so it needs no permission. */
 export async function chooseFromGallery() {
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
+  const picking = ImagePicker.launchImageLibraryAsync({
     mediaTypes: ['images', 'videos'],
     allowsMultipleSelection: true,
     selectionLimit: MAX_ATTACHMENTS,
     // An iPhone records HEVC, which a manager's browser may not play.
     videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
   });
-  return (assets ?? []).map(mediaOf);
+  return (await assetsOf(picking)).map(mediaOf);
 }
 
 export async function chooseFromCamera() {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return [];
-  const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
-  return (assets ?? []).map(mediaOf);
+  return (await assetsOf(ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }))).map(mediaOf);
 }
 
 /** The sources that the user has refused, and that only the system's settings can allow again. */
