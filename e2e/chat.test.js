@@ -121,6 +121,23 @@ test('a long thread opens at its end with one page, and pages upward in place', 
   await inView('No. 40.');
 });
 
+test('a thread opens at the end of a last message that is taller than the screen', async () => {
+  const { manager, owner } = await addPair();
+  await sendMessage(manager, owner, { text: 'A line\n'.repeat(80) });
+  const phone = await app.open(owner, { path: 'chat' });
+  await phone.sees('A line');
+  await eventually(async () => (await owner.get('/home')).unread === 0);
+  const list = phone.byId('messages');
+  const atEnd = async () => {
+    const [message, frame] = [await phone.byId('message').last().boundingBox(), await list.boundingBox()];
+    return message.y + message.height <= frame.y + frame.height;
+  };
+  await eventually(atEnd);
+  await sendMessage(manager, owner, { text: 'The latest' });
+  await phone.sees('The latest');
+  await eventually(atEnd);
+});
+
 test('a document goes through the filing sheet, and a question keeps its request', async () => {
   const { manager, owner, stored } = await addPair();
   const request = await sendRequest(manager, owner, await addProperty(manager, owner));

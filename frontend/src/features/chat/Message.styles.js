@@ -6,7 +6,7 @@ const TAIL = 4;
 export const useStyles = themedStyles(({ colors, tones, shadow }) => ({
   fill: { flex: 1 },
   blank: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
-  list: { paddingBottom: space.md },
+  end: { height: space.md },
   older: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
   toEnd: {
     position: 'absolute',

@@ -14,7 +14,10 @@ import { useStickToEnd } from './useStickToEnd';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const keyOf = ({ key }) => key;
-const typeOf = ({ message }) => message?.kind ?? 'unsent';
+const typeOf = ({ key, message, unsent }) => (unsent ? 'unsent' : (message?.kind ?? key));
+
+// FlashList opens at the top of its last row, which is not the end of a message taller than the screen.
+const END = { key: 'end' };
 
 function Older({ older }) {
   const styles = useStyles();
@@ -53,7 +56,7 @@ function Rows({ history, unsent, older, messageId, startIndex }) {
   const list = useRef(null);
   const [initialScrollIndex] = useState(startIndex < 0 ? undefined : startIndex);
   const stored = useMemo(() => storedRows(history.items), [history.items]);
-  const rows = useMemo(() => withUnsent(stored, unsent, userId), [stored, unsent, userId]);
+  const rows = useMemo(() => [...withUnsent(stored, unsent, userId), END], [stored, unsent, userId]);
   const { away, toEnd, listProps } = useStickToEnd(list, startIndex < 0);
   const lastUnsentId = unsent.at(-1)?.id;
   const followed = useRef(lastUnsentId);
@@ -64,13 +67,12 @@ function Rows({ history, unsent, older, messageId, startIndex }) {
   }, [lastUnsentId, toEnd]);
 
   const renderRow = useCallback(
-    ({ item: { message, previous, unsent: item } }) =>
-      item ? (
-        <UnsentMessage item={item} />
-      ) : (
-        <Message message={message} previous={previous} marked={message.id === messageId} />
-      ),
-    [messageId],
+    ({ item: row }) => {
+      if (row === END) return <View style={styles.end} />;
+      if (row.unsent) return <UnsentMessage item={row.unsent} />;
+      return <Message message={row.message} previous={row.previous} marked={row.message.id === messageId} />;
+    },
+    [messageId, styles],
   );
 
   return (
@@ -86,7 +88,6 @@ function Rows({ history, unsent, older, messageId, startIndex }) {
         onStartReached={() => !history.complete && !older.isPending && older.mutate()}
         onStartReachedThreshold={1}
         ListHeaderComponent={history.complete ? <View style={styles.older} /> : <Older older={older} />}
-        contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         testID="messages"
