@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../backend/tests/support/eventually.js';
 import { addContract, addProperty } from '../backend/tests/support/records.js';
 import { useApp } from './support/app.js';
 
@@ -57,6 +58,36 @@ test('a contract is checked beside its fields, and shown to the owner', async ()
   await phone.sees('31 Mar 2027', 'contract');
   await phone.sees('Occupied', 'room');
   await phone.checkAccess();
+});
+
+test('an edit keeps what a colleague changed while the form was open', async () => {
+  const owner = await app.addOwner(manager);
+  const { rooms } = await addProperty(manager, owner, 'コーポ若葉', ['101']);
+  const { id } = await addContract(manager, rooms[101]);
+  const office = await app.open(manager, { path: `rooms/${rooms[101].id}` });
+  await office.tap('edit-contract');
+  await office.fill('field-tenantLabel', 'Y. T.');
+  await manager.patch(`/contracts/${id}`, { status: 'ended', rent: 61000 });
+  await eventually(async () => (await office.byId('field-rent').inputValue()) === '61,000');
+  await office.tap('back');
+  await office.tap('dialog-cancel');
+  await office.tap('save');
+  await office.sees('Saved', 'toast');
+  const [{ tenantLabel, status, rent }] = (await owner.get(`/rooms/${rooms[101].id}`)).contracts;
+  assert.deepEqual([tenantLabel, status, rent], ['Y. T.', 'ended', 61000]);
+});
+
+test('a question goes when its form is left, and a deleted property shows nothing of itself', async () => {
+  const { id } = await addProperty(manager, await app.addOwner(manager), 'コーポ紅葉');
+  const office = await app.open(manager, { path: `properties/${id}` });
+  await office.tap('edit-property');
+  await office.tap('delete');
+  await office.byId('dialog').waitFor();
+  await office.page.goBack();
+  await office.byId('dialog').waitFor({ state: 'detached' });
+  await manager.delete(`/properties/${id}`);
+  await office.stopsSeeing('コーポ紅葉');
+  assert.equal(await office.byId('add-room').count(), 0);
 });
 
 test('a property with an active contract is not deleted until the contract ends', async () => {

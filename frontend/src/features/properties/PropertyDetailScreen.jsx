@@ -82,7 +82,7 @@ export function PropertyDetailScreen({ route, navigation }) {
   const { t } = useText();
   const { propertyId } = route.params;
   const query = useProperty(propertyId);
-  const property = query.data;
+  const property = query.error?.status === 404 ? undefined : query.data;
   const isManager = useUser().role === 'manager';
   const editable = isManager && Boolean(property) && !property.archivedAt;
 

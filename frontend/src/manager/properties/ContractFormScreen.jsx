@@ -5,10 +5,10 @@ import { Field } from '../../components/fields/Field';
 import { Segmented } from '../../components/fields/Segmented';
 import { TextField, YenField } from '../../components/fields/TextField';
 import { useProperty, useRoom } from '../../hooks/useProperties';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
 import { SideBySide } from '../parts/SideBySide';
 import { RecordForm, RecordLoader } from './RecordForm';
+import { useRecordForm } from './useRecordForm';
 
 const schema = withContractTerm(contractFields);
 
@@ -24,7 +24,7 @@ function ContractForm({ room, id, title, navigation }) {
     status = 'active',
   } = contract;
   const { data: property } = useProperty(room.propertyId);
-  const form = useSchemaForm(schema, {
+  const form = useRecordForm(schema, {
     tenantLabel,
     startDate,
     endDate: endDate ?? '',

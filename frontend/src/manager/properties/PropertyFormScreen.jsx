@@ -5,16 +5,16 @@ import { SelectField } from '../../components/fields/SelectField';
 import { TextField } from '../../components/fields/TextField';
 import { useOwner } from '../../hooks/useOwners';
 import { useProperty } from '../../hooks/useProperties';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
 import { SideBySide } from '../parts/SideBySide';
 import { RecordForm, RecordLoader } from './RecordForm';
+import { useRecordForm } from './useRecordForm';
 
 function PropertyForm({ property, navigation }) {
   const { t } = useText();
   const { id, ownerId, name = '', code, addressText = '', buildingType = 'apartment' } = property;
   const { data: owner } = useOwner(ownerId);
-  const form = useSchemaForm(propertyFields, { name, code: code ?? '', addressText, buildingType });
+  const form = useRecordForm(propertyFields, { name, code: code ?? '', addressText, buildingType });
   return (
     <RecordForm
       kind="properties"

@@ -1,3 +1,4 @@
+import { pick } from '#common/collections.js';
 import { Button } from '../../components/Button';
 import { OnEnter } from '../../components/fields/Field';
 import { Row } from '../../components/Layout';
@@ -21,7 +22,7 @@ export const RecordLoader = ({ title, query, children }) =>
   );
 
 /**
- * Saves or deletes a property, room or contract. `kind` is its route, `parent` the id that a new one hangs from.
+ * Saves or deletes a `useRecordForm`'s property, room or contract. `kind` is its route, `parent` the id that a new one hangs from.
  * With `onSavedMore`, a second button saves and stays for the next one.
  */
 export function RecordForm({
@@ -46,7 +47,7 @@ export function RecordForm({
 
   const saveThen = (next) =>
     form.submit(async (values) => {
-      const saved = await saveRecord(kind, id, { ...values, ...(!id && parent) });
+      const saved = await saveRecord(kind, id, id ? pick(values, form.changed) : { ...values, ...parent });
       await refresh('properties', 'owners');
       showSuccess(t('app.saved'));
       next(saved);

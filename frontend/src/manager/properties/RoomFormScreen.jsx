@@ -4,10 +4,10 @@ import { Field } from '../../components/fields/Field';
 import { Segmented } from '../../components/fields/Segmented';
 import { TextField, YenField } from '../../components/fields/TextField';
 import { useProperty, useRoom } from '../../hooks/useProperties';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
 import { SideBySide } from '../parts/SideBySide';
 import { RecordForm, RecordLoader } from './RecordForm';
+import { useRecordForm } from './useRecordForm';
 
 /** 101 is followed by 102. A name with no number suggests nothing. */
 const nextLabel = (label) =>
@@ -19,7 +19,7 @@ function RoomForm({ room, navigation }) {
   const { t } = useText();
   const { id, propertyId, label = '', areaM2, layout, rent = '', status = 'vacant' } = room;
   const { data: property } = useProperty(propertyId);
-  const form = useSchemaForm(roomFields, { label, areaM2: areaM2 ?? '', layout: layout ?? '', rent, status });
+  const form = useRecordForm(roomFields, { label, areaM2: areaM2 ?? '', layout: layout ?? '', rent, status });
   return (
     <RecordForm
       kind="rooms"
