@@ -27,5 +27,6 @@ export const MAX_IMPORT_COLUMNS = 200;
 export const MAX_IMPORT_REPORTS = 20_000;
 export const MAX_UNPACKED_BYTES = 150 * MB;
 
+export const SIGN_IN_CODE_MINUTES = 15;
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_DAYS = 14;

@@ -41,6 +41,30 @@ test('a newcomer waits for an invitation, then lands on an empty Home', async ()
   await office.checkAccess();
 });
 
+test('a code can be entered after a reload, and is not asked for again after signing out', async () => {
+  const phone = await app.open();
+  const code = await askForCode(phone, anyEmail());
+  await phone.byId('sign-in-code').waitFor();
+  await phone.page.reload();
+  await enterCode(phone, code);
+  await phone.tap('sign-out');
+  await phone.byId('sign-in-email').waitFor();
+});
+
+test('whoever is waiting is let in when added as a colleague, or when they accept on another device', async () => {
+  const manager = await app.addManager();
+  const [colleague, owner] = [await app.signIn(), await app.signIn()];
+  const [office, phone] = [await app.open(colleague), await app.open(owner)];
+  for (const device of [office, phone])
+    await device.page.waitForFunction(() =>
+      Object.keys(localStorage).some((key) => key.endsWith('syncedAt')),
+    );
+  await manager.post('/colleagues', { email: colleague.email });
+  await office.byId('tab-owners').waitFor();
+  await owner.post('/invitations/accept', await manager.post('/invitations', { ownerName: '佐藤 花子' }));
+  await phone.byId('tab-home').waitFor();
+});
+
 test('a wrong code can be retried or resent, and too many tries show the wait', async () => {
   const phone = await app.open();
   const email = anyEmail();

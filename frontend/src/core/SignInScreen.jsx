@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { codeCheck, codeRequest } from '#common/schemas/accounts.js';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
@@ -7,9 +7,12 @@ import { useSession } from '../contexts/SessionContext';
 import { showError, showSuccess } from '../hooks/useAction';
 import { useText } from '../hooks/useText';
 import { requestCode, verifyCode } from '../services/accounts';
+import { awaitedCodeEmail, forgetAwaitedCode, rememberAwaitedCode } from '../services/awaitedCode';
 import { EntryForm } from './EntryForm';
 import { EntryPage } from './EntryPage';
 import { ServerStep } from './ServerStep';
+
+const sendCode = (email) => requestCode({ email }).then(() => rememberAwaitedCode(email));
 
 function EmailStep({ email, onSent, onChangeServer }) {
   const { t } = useText();
@@ -34,7 +37,7 @@ function EmailStep({ email, onSent, onChangeServer }) {
       <EntryForm
         schema={codeRequest}
         values={{ email }}
-        onSubmit={(values) => requestCode(values).then(() => onSent(values.email))}
+        onSubmit={(values) => sendCode(values.email).then(() => onSent(values.email))}
         button={{ label: t('entry.sendCode'), testID: 'sign-in-submit' }}
         name="email"
         label={t('entry.email')}
@@ -52,7 +55,7 @@ function ResendButton({ email }) {
   const [busy, setBusy] = useState(false);
   async function resend() {
     setBusy(true);
-    await requestCode({ email }).then(() => showSuccess(t('entry.resent')), showError);
+    await sendCode(email).then(() => showSuccess(t('entry.resent')), showError);
     setBusy(false);
   }
   return (
@@ -69,13 +72,18 @@ function ResendButton({ email }) {
 function CodeStep({ email, onBack }) {
   const { t } = useText();
   const { signIn } = useSession();
+  async function verify(values) {
+    const session = await verifyCode(values);
+    await forgetAwaitedCode();
+    await signIn(session);
+  }
   return (
     <EntryPage title={t('entry.enterCode')} email={email} hint={t('entry.codeHint')}>
       <EntryForm
         code
         schema={codeCheck}
         values={{ email, code: '' }}
-        onSubmit={async (values) => signIn(await verifyCode(values))}
+        onSubmit={verify}
         button={{ label: t('entry.signIn'), testID: 'sign-in-submit' }}
         name="code"
         label={t('entry.code')}
@@ -91,13 +99,24 @@ function CodeStep({ email, onBack }) {
 }
 
 export function SignInScreen() {
-  const [step, setStep] = useState(serverUrl() ? 'email' : 'server');
+  const [step, setStep] = useState(null);
   const [email, setEmail] = useState('');
+  useEffect(() => {
+    awaitedCodeEmail().then((address) => {
+      setEmail(address ?? '');
+      setStep(serverUrl() ? (address ? 'code' : 'email') : 'server');
+    });
+  }, []);
+  function onBack() {
+    forgetAwaitedCode();
+    setStep('email');
+  }
   function onSent(address) {
     setEmail(address);
     setStep('code');
   }
+  if (!step) return null;
   if (step === 'server') return <ServerStep onDone={() => setStep('email')} />;
-  if (step === 'code') return <CodeStep email={email} onBack={() => setStep('email')} />;
+  if (step === 'code') return <CodeStep email={email} onBack={onBack} />;
   return <EmailStep email={email} onSent={onSent} onChangeServer={() => setStep('server')} />;
 }

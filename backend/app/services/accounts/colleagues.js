@@ -21,7 +21,10 @@ export const addColleague = (ctx, actor, colleague) =>
   transact(ctx, async (tx) => {
     announceColleagues(tx, actor);
     const company = { id: actor.companyId, name: actor.companyName };
-    return personResource(await addManager(tx, company, colleague));
+    const manager = await addManager(tx, company, colleague);
+    // They may be signed in already, and waiting for an invitation.
+    announceChange(tx, { companyId: company.id }, 'me');
+    return personResource(manager);
   });
 
 /** The company always keeps one manager, even when two remove each other at once. */

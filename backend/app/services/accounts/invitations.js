@@ -79,7 +79,7 @@ export async function acceptInvitation(ctx, actor, { code }, ip) {
 
     const account = await findAccount(tx, actor.email);
     updateSockets(tx, account);
-    announceChange(tx, { companyId: owner.companyId }, 'owners');
+    announceChange(tx, { companyId: owner.companyId, ownerId: owner.id }, 'owners', 'me');
     return accountResource(account);
   });
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { DAY, instantIn, MINUTE, nowInstant } from '#common/calendar.js';
+import { SIGN_IN_CODE_MINUTES } from '#common/limits.js';
 import { countTry, forgetTries } from '../../models/rateCounters.js';
 import { updateRow, upsertRows } from '../../models/rows.js';
 import { transact } from '../../models/transaction.js';
@@ -10,7 +11,6 @@ import { signText } from '../../support/secret.js';
 import { translator } from '../../support/translate.js';
 import { startSession } from './sessions.js';
 
-const CODE_MINUTES = 15;
 const PER_ADDRESS = { max: 600, window: MINUTE };
 const CODES_PER_EMAIL = { max: 5, window: 10 * MINUTE };
 const GUESSES_PER_EMAIL = { max: 8, window: 10 * MINUTE };
@@ -23,7 +23,11 @@ export async function sendCode(ctx, { email }, { ip, language }) {
   await countTry(ctx, `codes-from:${ip}`, PER_ADDRESS);
   await countTry(ctx, `codes:${email}`, CODES_PER_EMAIL);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const stored = { email, codeHash: hashCode(ctx, email, code), expiresAt: instantIn(CODE_MINUTES * MINUTE) };
+  const stored = {
+    email,
+    codeHash: hashCode(ctx, email, code),
+    expiresAt: instantIn(SIGN_IN_CODE_MINUTES * MINUTE),
+  };
   await upsertRows(ctx, 'signInCodes', [stored], { key: ['email'] });
 
   const t = translator((await findAccount(ctx, email))?.language ?? language);
@@ -31,7 +35,7 @@ export async function sendCode(ctx, { email }, { ip, language }) {
     .send({
       to: email,
       subject: t('mail.code.subject'),
-      text: t('mail.code.text', { code, minutes: CODE_MINUTES }),
+      text: t('mail.code.text', { code, minutes: SIGN_IN_CODE_MINUTES }),
     })
     .catch((error) => {
       ctx.log.error({ reason: error.message }, 'A sign-in code could not be mailed');
