@@ -8,7 +8,7 @@ export default {
   },
   cameraDenied: 'カメラの使用が許可されていません。',
   libraryDenied: '写真へのアクセスが許可されていません。',
-  openSettings: '設定を開く',
+  openSettings: '端末の設定を開く',
   refused: '「{{name}}」は添付できません。{{reason}}',
   pickFailed: 'ファイルを読み込めませんでした。もう一度選択してください。',
   save: '保存',
