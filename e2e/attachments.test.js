@@ -44,6 +44,16 @@ test('a 40 MB PDF, an empty file and a false PDF are refused with the reason, an
   assert.deepEqual([uploads, await phone.byId('filing-send').count()], [[], 0]);
 });
 
+test('a refused file among good ones is named before the rest are attached', async () => {
+  const phone = await openChat();
+  const pdf = (name, text) => ({ name, mimeType: 'application/pdf', buffer: Buffer.from(text) });
+  await phone.tap('chat-attach');
+  await phone.pickFiles('attach-files', [pdf('見積書.pdf', '%PDF-1.7'), pdf('図面.pdf', '')]);
+  await phone.sees('図面.pdf was not attached. This file is empty.', 'dialog');
+  await phone.confirm();
+  await phone.sees('見積書.pdf', 'filing-draft');
+});
+
 test('a photo is shrunk and turned upright before it is sent, and opens full screen', async () => {
   const phone = await openChat();
   const buffer = await makeImage(4000, 3000).withMetadata({ orientation: 6 }).jpeg().toBuffer();

@@ -9,7 +9,12 @@ import { showError } from '../src/hooks/useAction';
 import { writeFile } from './support/disk';
 import { show } from './support/show';
 
+const mockConfirm = jest.fn(async () => true);
 jest.mock('../src/hooks/useAction');
+jest.mock('../src/contexts/DialogContext', () => ({
+  ...jest.requireActual('../src/contexts/DialogContext'),
+  useConfirm: () => mockConfirm,
+}));
 
 /** The files that the sheet hands on when `source` is tapped. */
 async function attachFrom(source) {
@@ -19,7 +24,7 @@ async function attachFrom(source) {
   return onFiles.mock.lastCall?.[0];
 }
 
-const refusals = () => showError.mock.lastCall[0].message.split('\n');
+const refusals = () => mockConfirm.mock.lastCall[0].message.split('\n');
 const asset = (name, content, more) => ({ uri: writeFile(name, content), name, fileName: name, ...more });
 
 test('documents are judged by their size and first bytes', async () => {

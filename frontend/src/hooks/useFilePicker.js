@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
 import { DOCUMENT_MIMES } from '#common/limits.js';
+import { useConfirm } from '../contexts/DialogContext';
 import { chooseFiles, chooseFromCamera, chooseFromGallery, deniedSources } from '../services/device/pickers';
 import { checkPicked } from '../services/pickedFiles';
 import { showError } from './useAction';
@@ -25,6 +26,7 @@ const chooseAs = async (purpose, options) =>
  */
 export function useFilePicker() {
   const { t } = useText();
+  const confirm = useConfirm();
   const [denied, setDenied] = useState({ camera: false, library: false });
   const [busy, setBusy] = useState(false);
   const readPermissions = useCallback(() => deniedSources().then(setDenied), []);
@@ -42,8 +44,18 @@ export function useFilePicker() {
       const reasons = problems.map(({ name, code, limit }) =>
         t('files.refused', { name, reason: t(`errors.${code}`, { limit }) }),
       );
-      if (reasons.length > 0) showError({ message: reasons.slice(0, 3).join('\n') });
-      return accepted;
+      if (reasons.length === 0) return accepted;
+      if (accepted.length === 0) {
+        showError({ message: reasons.slice(0, 3).join('\n') });
+        return [];
+      }
+      // A toast would vanish with the sheet that the accepted files close.
+      const goesOn = await confirm({
+        title: t('files.someRefused'),
+        message: reasons.join('\n'),
+        confirmLabel: t('files.attachRest'),
+      });
+      return goesOn ? accepted : [];
     } catch {
       showError({ message: t('files.pickFailed') });
       return [];

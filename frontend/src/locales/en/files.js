@@ -10,6 +10,8 @@ export default {
   libraryDenied: 'This app is not allowed to use your photos.',
   openSettings: 'Open settings',
   refused: '{{name}} was not attached. {{reason}}',
+  someRefused: 'Some files cannot be attached',
+  attachRest: 'Attach the rest',
   pickFailed: 'The file could not be read. Please choose it again.',
   save: 'Save',
   share: 'Share',

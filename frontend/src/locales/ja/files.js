@@ -10,6 +10,8 @@ export default {
   libraryDenied: '写真へのアクセスが許可されていません。',
   openSettings: '端末の設定を開く',
   refused: '「{{name}}」は添付できません。{{reason}}',
+  someRefused: '添付できないファイルがあります',
+  attachRest: '残りを添付する',
   pickFailed: 'ファイルを読み込めませんでした。もう一度選択してください。',
   save: '保存',
   share: '共有',
