@@ -37,3 +37,11 @@ test('the camera goes, then the sheet under it, and then the files are handed on
   }
   expect(steps).toEqual(['close', 'files']);
 });
+
+test('a sheet and the dialog over it turn with the phone', async () => {
+  await show(<FormSheet title="Name" form={{ dirty: true, submit: () => () => {} }} onClose={() => {}} />);
+  await press('sheet-close');
+  const turning = expect.arrayContaining(['portrait', 'landscape']);
+  const orientations = screen.UNSAFE_getAllByType(Modal).map(({ props }) => props.supportedOrientations);
+  expect(orientations).toEqual([turning, turning]);
+});

@@ -16,6 +16,9 @@ import { Text } from './Text';
 
 const DOUBLE_TAP = 400;
 
+/** An iPhone holds a modal upright unless told otherwise, though the app under it turns. */
+export const ORIENTATIONS = ['portrait', 'landscape'];
+
 /** Outlasts a dialog by a moment, so that the second tap of a double tap does not land on the page behind it. */
 function TapShield({ active }) {
   const [shown, setShown] = useState(false);
@@ -33,7 +36,13 @@ function Dialog({ title, message, facts, confirmLabel, danger, answer }) {
   const { cramped } = useLayout();
   const phrases = usePhrases();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
       <View style={[styles.scrim, styles.centred]}>
         <View style={styles.dialog} testID="dialog">
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>

@@ -48,12 +48,15 @@ function Photo({ media, name, title }) {
 export function MediaViewer({ media, onClose }) {
   const styles = useStyles();
   const { t } = useText();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const title = t(`files.${media.purpose}`);
   const Viewer = media.purpose === 'video' ? Video : Photo;
   return (
     <Layer title={title} onClose={onClose}>
-      <GestureHandlerRootView style={[styles.page, { paddingBottom: bottom }]} testID="media-viewer">
+      <GestureHandlerRootView
+        style={[styles.page, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+        testID="media-viewer"
+      >
         <Row style={[styles.header, { paddingTop: top }]}>
           <IconButton
             icon="close"
