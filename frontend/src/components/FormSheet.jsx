@@ -1,5 +1,6 @@
 import { useConfirm } from '../contexts/DialogContext';
 import { discardQuestion } from '../hooks/useDiscardGuard';
+import { useReloadGuard } from '../hooks/useReloadGuard';
 import { useText } from '../hooks/useText';
 import { Button } from './Button';
 import { OnEnter } from './fields/Field';
@@ -10,6 +11,7 @@ import { Sheet } from './Sheet';
 export function FormSheet({ title, form, submitLabel, danger, onSave, onSaved, onClose, children, testID }) {
   const { t } = useText();
   const confirm = useConfirm();
+  useReloadGuard(form.dirty);
   const save = form.submit(async (values) => {
     await onSave(values);
     onClose();

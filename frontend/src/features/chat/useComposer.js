@@ -3,11 +3,19 @@ import { MAX_ATTACHMENTS } from '#common/limits.js';
 import { isBlank } from '#common/text.js';
 import { useSync } from '../../contexts/SyncContext';
 import { showError } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft } from '../../hooks/useDraft';
 import { useText } from '../../hooks/useText';
 import { laneOf } from './useUnsent';
 
 const isDocument = ({ purpose }) => purpose === 'document';
+
+const unsentQuestion = (t) => ({
+  title: t('chat.leaveTitle'),
+  message: t('chat.leaveHint'),
+  confirmLabel: t('chat.leave'),
+  danger: true,
+});
 
 /** What is being written in a thread. Nothing leaves it until the outbox has stored it. */
 export function useComposer({ threadId, requestId, onQuoteDone }) {
@@ -19,6 +27,7 @@ export function useComposer({ threadId, requestId, onQuoteDone }) {
   const [saving, setSaving] = useState(false);
   const latest = useRef({ text, saving: false });
   const empty = isBlank(text) && media.length === 0;
+  useDiscardGuard(media.length + documents.length > 0, unsentQuestion);
 
   useEffect(() => {
     latest.current.text = text;
