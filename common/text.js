@@ -18,13 +18,15 @@ const SAME_KANJI = {
 };
 const VARIANTS = new RegExp(`[${Object.keys(SAME_KANJI).join('')}]`, 'g');
 
-/** The form in which text is compared and searched: one width, one case, hiragana for katakana, everyday kanji. */
-export const foldText = (text) =>
+/** One width, one case, and hiragana for katakana. Names that agree in this form are the same name. */
+export const foldSpelling = (text) =>
   text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
-    .replace(VARIANTS, (kanji) => SAME_KANJI[kanji]);
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+
+/** The form in which text is searched. It also has everyday kanji, so names that agree in it are only alike. */
+export const foldText = (text) => foldSpelling(text).replace(VARIANTS, (kanji) => SAME_KANJI[kanji]);
 
 /** What a record is searched in. Spaces are dropped, so 佐藤花子 finds 佐藤 花子. */
 export const searchTextOf = (...parts) =>

@@ -1,12 +1,12 @@
 // The words that offices use for columns and items. Whatever is not here is asked about.
 import { CATEGORIES, LANGUAGES } from '#common/enums.js';
-import { foldText } from '#common/text.js';
+import { foldSpelling } from '#common/text.js';
 import { translator } from '../support/translate.js';
 import { memoized } from './memoized.js';
 
 /** The form in which words and names are compared. */
 export const keyOf = memoized((text) =>
-  foldText(text)
+  foldSpelling(text)
     .replace(/[\s_・]|[.:。]$/g, '')
     .replace(/[−‐‑–—―]/g, '-'),
 );
