@@ -187,7 +187,7 @@ test('tab badges show even when every email is turned off', async () => {
 
 test('an upload shows its progress and can be cancelled, and a refused one says why', async () => {
   const { owner, stored } = await addPair();
-  const phone = await app.open(owner, { path: 'chat' });
+  const phone = await app.open(owner, { path: 'chat', serviceWorkers: 'block' });
   const network = await phone.context.newCDPSession(phone.page);
   const limitUploads = (uploadThroughput) =>
     network.send('Network.emulateNetworkConditions', {
@@ -212,10 +212,10 @@ test('an upload shows its progress and can be cancelled, and a refused one says 
   await limitUploads(-1);
 
   const refusal = { status: 413, json: { code: 'too_large', message: 'This is too large.' } };
-  await phone.context.route('**/media', (route) => route.fulfill(refusal));
+  await phone.intercept('**/media', (route) => route.fulfill(refusal));
   await sendScan(await makePdf());
   await phone.sees('This is too large.', 'message-unsent');
-  await phone.context.unrouteAll();
+  await phone.stopIntercepting();
   await phone.tap('message-retry');
   await phone.byId('document-card').waitFor();
   assert.equal((await stored()).length, 1);
@@ -240,13 +240,13 @@ test('a thread shows a message again after its only one was cancelled', async ()
 
 test('a call that hangs shows a skeleton, then a retry, and recovers by itself', async () => {
   const manager = await app.addManager();
-  const phone = await app.open(manager);
-  await phone.context.route('**/messages*', () => {});
+  const phone = await app.open(manager, { serviceWorkers: 'block' });
+  await phone.intercept('**/messages*', () => {});
   const owner = await app.addOwner(manager);
   await sendMessage(manager, owner, { text: 'お待たせしました' });
   await phone.goTo(`chat/${owner.threadId}`);
   await phone.byId('skeleton').waitFor();
   await phone.sees('This could not be loaded');
-  await phone.context.unrouteAll();
+  await phone.stopIntercepting();
   await phone.sees('お待たせしました');
 });

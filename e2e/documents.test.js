@@ -117,7 +117,7 @@ test('a document that could not be shown stays new, and its sender is not told t
   const { owner, propertyId, send } = await addCompany();
   const [unseen, seen] = [await send({ title: '届かない見積書' }), await send({ title: '読める見積書' })];
   const phone = await app.open(owner, { path: `folders/${propertyId}/quotation`, serviceWorkers: 'block' });
-  await phone.page.route(`**/documents/${unseen}/file`, (route) => route.abort());
+  await phone.intercept(`**/documents/${unseen}/file`, (route) => route.abort());
   await phone.tapText('届かない見積書');
   await phone.sees(/could not be reached|Available when online/);
   await phone.tap('back');

@@ -91,12 +91,16 @@ test('a list whose end is reached during a refresh still loads its next page', a
   const properties = [];
   for (let number = 1; number <= 51; number += 1)
     properties.push(await addProperty(manager, owner, `コーポ${number}`));
-  const desk = await app.open(manager, { path: 'reports?month=2025-03', viewport: DESK });
+  const desk = await app.open(manager, {
+    path: 'reports?month=2025-03',
+    viewport: DESK,
+    serviceWorkers: 'block',
+  });
   await desk.sees('All 51');
 
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  await desk.page.route(/reports\/board\?/, (route) => released.then(() => route.continue()));
+  await desk.intercept(/reports\/board\?/, (route) => released.then(() => route.continue()));
   await Promise.all([
     desk.page.waitForRequest(/reports\/board\?/),
     draftReport(manager, properties[0], '2025-02', [['rent', 1000]]),

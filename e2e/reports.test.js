@@ -7,12 +7,12 @@ import { useApp } from './support/app.js';
 
 const app = await useApp();
 
-async function openExample(prepare) {
+async function openExample(prepare, options) {
   const manager = await app.addManager();
   const owner = await app.addOwner(manager);
   const example = await addWorkedExample(manager, owner);
   await prepare?.(manager, example);
-  const device = await app.open(owner, { path: 'reports' });
+  const device = await app.open(owner, { path: 'reports', ...options });
   await device.sees('¥23,750', 'report-net');
   return { manager, device, ...example };
 }
@@ -71,12 +71,12 @@ test('a publication and a correction appear live', async () => {
 });
 
 test('a new month is never called "No report" before its figures have come', async () => {
-  const { device, manager, sakura } = await openExample();
-  await device.page.route('**/reports/ledger/2025*', (route) => route.abort());
+  const { device, manager, sakura } = await openExample(null, { serviceWorkers: 'block' });
+  await device.intercept('**/reports/ledger/2025*', (route) => route.abort());
   await publishReport(manager, sakura, '2025-04', [['rent', 77000]]);
   await device.sees('April 2025', 'month');
   assert.equal(await device.byId('report-net').count(), 0);
-  await device.page.unrouteAll();
+  await device.stopIntercepting();
   await device.page.reload();
   await device.sees('¥77,000', 'report-net');
 });

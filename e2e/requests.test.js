@@ -165,7 +165,7 @@ test('a manager sends a quotation, reminds, withdraws and reissues it', async ()
 
 /** A manager's composer, filled in and reached from the list. */
 async function compose(manager) {
-  const desk = await app.open(manager, { viewport: DESK, path: 'requests' });
+  const desk = await app.open(manager, { viewport: DESK, path: 'requests', serviceWorkers: 'block' });
   await desk.tap('request-new');
   await desk.choose('field-ownerId', '佐藤 花子');
   await desk.choose('field-roomId', '101');
@@ -190,7 +190,7 @@ test('after a lost reply, a retry is the same request, and an edit that came too
     const { manager, owner } = await setUp();
     const desk = await compose(manager);
     const loseReply = (route) => route.fetch().then(() => route.abort());
-    await desk.page.route(`${app.origin}/requests`, loseReply, { times: 1 });
+    await desk.intercept(`${app.origin}/requests`, loseReply, { times: 1 });
     await sendComposed(desk);
     await desk.sees('The server could not be reached.');
     await desk.fill('field-amount', amount);
@@ -206,7 +206,7 @@ test('after a lost reply, a retry is the same request, and an edit that came too
 test('a request that is discarded while its files upload is not sent', async () => {
   const { manager, owner } = await setUp();
   const desk = await compose(manager);
-  await desk.page.route('**/media', () => {});
+  await desk.intercept('**/media', () => {});
   await Promise.all([desk.page.waitForRequest('**/media'), sendComposed(desk)]);
   await desk.tap('back');
   await Promise.all([

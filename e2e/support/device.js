@@ -39,7 +39,7 @@ export class Device {
     });
     context.setDefaultTimeout(30_000);
     await prepare?.(context);
-    const device = Object.assign(new Device(), { origin, context, page: await context.newPage() });
+    const device = Object.assign(new Device(), { origin, context, options, page: await context.newPage() });
     device.page.on('pageerror', (error) => device.errors.push(error.stack));
     await device.goTo(path);
     return device;
@@ -98,6 +98,13 @@ export class Device {
   }
 
   setOffline = (offline) => this.context.setOffline(offline);
+
+  /** Playwright's `route`, which now and then misses the calls of a page that has a service worker. */
+  intercept(...args) {
+    assert.equal(this.options.serviceWorkers, 'block', "Open this device with serviceWorkers: 'block'");
+    return this.context.route(...args);
+  }
+  stopIntercepting = () => this.context.unrouteAll();
 
   /** Saves e2e/output/NAME.png. */
   screenshot = (name) => this.page.screenshot({ path: fileURLToPath(new URL(`${name}.png`, OUTPUT)) });
