@@ -166,18 +166,14 @@ test('a document goes through the filing sheet, and a question keeps its request
   );
 });
 
-test('tab badges show even when every email is turned off', async () => {
+test('a tab badge follows its notification toggle', async () => {
   const { manager, owner } = await addPair();
   const property = await addProperty(manager, owner);
-  owner.user = await owner.patch('/me', {
-    notifyMessages: false,
-    notifyRequests: false,
-    notifyReports: false,
-  });
+  owner.user = await owner.patch('/me', { notifyMessages: false });
   const phone = await app.open(owner);
   await sendRequest(manager, owner, property);
   await phone.sees('1', 'badge-requests');
-  await phone.sees('1', 'badge-chat');
+  assert.equal(await phone.byId('badge-chat').count(), 0);
 
   await publishReport(manager, property, '2025-03', [['rent', 80000]]);
   await phone.sees('1', 'badge-reports');
