@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { linesOf, publishReport } from '../backend/tests/support/records.js';
+import { addProperty, linesOf, publishReport } from '../backend/tests/support/records.js';
 import { addWorkedExample } from '../backend/tests/support/workedExample.js';
 import { useApp } from './support/app.js';
+import { SMALL_PHONE } from './support/device.js';
+import { brokenTexts, overflowing, withJapaneseFont } from './support/inspect.js';
 
 const app = await useApp();
 
@@ -128,4 +130,30 @@ test('an old month loads on demand, and a year names its gaps and exports', asyn
   const { name, bytes } = await device.download('export-save');
   assert.match(name, /^2025 .*\.csv$/);
   assert.match(bytes.toString(), /さくらハイツ,Net,.*173750/);
+});
+
+test('a large loss keeps its sign on its line, at 200% in Japanese on a small phone', async () => {
+  const manager = await app.addManager();
+  const owner = await app.addOwner(manager);
+  const property = await addProperty(manager, owner);
+  await publishReport(manager, property, '2025-02', [['rent', 20_000_000]]);
+  const report = await publishReport(manager, property, '2025-03', [['repair', 100_000_000]]);
+  await manager.post(`/reports/${report.id}/corrections`, {
+    clientId: randomUUID(),
+    reason: '修繕費の計上漏れ',
+    lines: linesOf([['repair', 123_456_789]]),
+  });
+  const device = await app.open(owner, {
+    path: 'reports',
+    language: 'ja',
+    viewport: SMALL_PHONE,
+    textScale: 2,
+  });
+  await device.sees('-¥143,456,789', 'report-lastMonth');
+  await device.sees('¥123,456,789', 'category-repair');
+  await device.tap('show-changes');
+  await device.sees('-¥100,000,000', 'report-change');
+  await withJapaneseFont(device);
+  assert.deepEqual(await brokenTexts(device, /^(-?¥[\d,]+|2025年3月)$/), []);
+  assert.deepEqual(await overflowing(device), []);
 });

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { demoScreens, startDemo } from '../e2e/support/demo.js';
 import { DESK, Device, PHONE } from '../e2e/support/device.js';
-import { loaded } from '../e2e/support/inspect.js';
+import { loaded, withJapaneseFont } from '../e2e/support/inspect.js';
 import { launchChromium } from './chromium.js';
 
 const FOLDER = new URL('../docs/screens/', import.meta.url);
@@ -17,9 +17,6 @@ const SETS = [
   { role: 'owner', names: ['home', 'reports', 'request', 'documents', 'chat'], language: 'ja', ...phone },
 ];
 
-const hasJapaneseFont = () =>
-  [...globalThis.document.fonts].filter(({ family }) => family.includes('BIZ')).length === 2;
-
 const [demo, browser] = await Promise.all([startDemo(), launchChromium()]);
 const screens = await demoScreens(demo);
 fs.mkdirSync(FOLDER, { recursive: true });
@@ -29,7 +26,7 @@ for (const { role, names, ...options } of SETS) {
   for (const name of names) {
     await device.goTo(screens.find((screen) => screen.name === `${role}-${name}`).path);
     await loaded(device);
-    if (options.language === 'ja') await device.page.waitForFunction(hasJapaneseFont);
+    if (options.language === 'ja') await withJapaneseFont(device);
     await device.page.waitForLoadState('networkidle');
     await sharp(await device.page.screenshot())
       .png({ palette: true })

@@ -15,6 +15,23 @@ export async function loaded(device) {
   await device.byId('skeleton').first().waitFor({ state: 'detached' });
 }
 
+/** Waits for the font that phones always use. It is wider than the one that stands in for it at first. */
+export const withJapaneseFont = ({ page }) =>
+  page.waitForFunction(() => [...document.fonts].filter(({ family }) => family.includes('BIZ')).length === 2);
+
+/** The texts that match `pattern` and take more than one line. */
+export const brokenTexts = ({ page }, pattern) =>
+  page.evaluate((wanted) => {
+    const letters = document.createRange();
+    return [...document.querySelectorAll('[dir]')]
+      .filter((element) => wanted.test(element.textContent))
+      .filter((element) => {
+        letters.selectNodeContents(element);
+        return new Set([...letters.getClientRects()].map(({ top }) => top)).size > 1;
+      })
+      .map(({ textContent }) => textContent);
+  }, pattern);
+
 /** Text keys and unfilled values that show, or are read out, in place of words. */
 export async function rawTexts({ page }) {
   const shown = await page.evaluate(() => [

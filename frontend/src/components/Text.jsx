@@ -5,6 +5,7 @@ import { formatYen } from '#common/yen.js';
 import { useTheme } from '../contexts/PreferencesContext';
 import { MAX_TEXT_SCALE, useLayout } from '../hooks/useLayout';
 import { themedStyles } from '../hooks/useStyles';
+import { widthOfText } from '../styles/textWidth';
 import { fontSize } from '../styles/theme';
 
 // Text is most of every screen, and on web a prepared style costs far less than one written inline.
@@ -24,7 +25,22 @@ const styles = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
 });
 
-/** `size` is a key of `fontSize`. `color` is a theme colour's name; `tone` takes a tone's text colour instead. */
+const AMOUNT = /^[-+]?¥[\d,]+$/;
+
+/** Shrinks to fit the screen. `inset` is the width that paddings take beside it; the default suits a nested card. */
+function Unbroken({ size, inset = 112, style, ...props }) {
+  const { width, scale } = useLayout();
+  const { textScale } = useTheme();
+  const fitting = (width - inset) / widthOfText(props.children, scale);
+  return (
+    <NativeText style={[style, fitting < fontSize[size] && { fontSize: fitting * textScale }]} {...props} />
+  );
+}
+
+/**
+ * `size` is a key of `fontSize`. `color` is a theme colour's name; `tone` takes a tone's text colour instead. A text
+ * that is only an amount never breaks in two, which could part a loss from its sign.
+ */
 export const Text = memo(function Text({
   size = 'body',
   color = 'text',
@@ -36,46 +52,28 @@ export const Text = memo(function Text({
   ...props
 }) {
   const { textScale } = useTheme();
-  return (
-    <NativeText
-      role={heading ? 'heading' : undefined}
-      aria-level={heading ? 2 : undefined}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE / textScale}
-      style={[
-        useSizes()[size],
-        useWeights()[bold || heading ? 'bold' : 'regular'],
-        useColors()[color],
-        useTones()[tone],
-        styles[align],
-        style,
-      ]}
-      {...props}
-    />
-  );
+  const look = {
+    role: heading ? 'heading' : undefined,
+    'aria-level': heading ? 2 : undefined,
+    maxFontSizeMultiplier: MAX_TEXT_SCALE / textScale,
+    style: [
+      useSizes()[size],
+      useWeights()[bold || heading ? 'bold' : 'regular'],
+      useColors()[color],
+      useTones()[tone],
+      styles[align],
+      style,
+    ],
+  };
+  const isAmount = typeof props.children === 'string' && AMOUNT.test(props.children);
+  return isAmount ? <Unbroken size={size} {...look} {...props} /> : <NativeText {...look} {...props} />;
 });
 
-/** The widest digits, as a share of the font size. */
-const DIGIT_WIDTH = 0.72;
-
-/**
- * An amount, right-aligned. A negative one is red as well as signed. One too long for the screen shrinks, and never
- * breaks in two. `inset` is the width that paddings take beside it; the default suits a row in a nested card.
- */
-export const Yen = memo(function Yen({ amount, size = 'body', inset = 112, style, ...props }) {
-  const { width, scale } = useLayout();
-  const { textScale } = useTheme();
-  const text = formatYen(amount);
-  const fitting = (width - inset) / (text.length * DIGIT_WIDTH * scale);
-  const shrunk = fitting < fontSize[size] && { fontSize: fitting * textScale };
+/** An amount, right-aligned. A negative one is red as well as signed. */
+export const Yen = memo(function Yen({ amount, style, ...props }) {
   return (
-    <Text
-      align="right"
-      size={size}
-      color={amount < 0 ? 'danger' : 'text'}
-      style={[styles.figures, style, shrunk]}
-      {...props}
-    >
-      {text}
+    <Text align="right" color={amount < 0 ? 'danger' : 'text'} style={[styles.figures, style]} {...props}>
+      {formatYen(amount)}
     </Text>
   );
 });
