@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { axisTicks, formatTick } from '#common/chartAxis.js';
 import { isPartial } from '#common/reportCoverage.js';
 import { FIGURES } from '#common/reportTotals.js';
@@ -11,13 +11,11 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../contexts/PreferencesContext';
 import { useText } from '../../hooks/useText';
-import { fontSize } from '../../styles/theme';
-import { PLOT_HEIGHT, useStyles } from './Chart.styles';
+import { widthOfText } from '../../styles/textWidth';
+import { space } from '../../styles/theme';
+import { LABEL_SIZE, PLOT_HEIGHT, useStyles } from './Chart.styles';
 import { ChartPlot } from './ChartPlot';
 
-// Twelve columns cannot grow with the text size. The same figures open as a list, which does.
-const LABEL_SIZE = fontSize.caption;
-const LABEL = { fontSize: LABEL_SIZE, lineHeight: 20 };
 const NAMED_MONTH_WIDTH = 36;
 
 const MARKS = {
@@ -45,9 +43,9 @@ function MonthColumn({ point, chosen, named, onPress }) {
       style={[styles.month, number % 2 === 1 && styles.banded, chosen && styles.chosen]}
       testID={`chart-${point.month}`}
     >
-      <Text bold={chosen} color={chosen ? 'text' : 'secondary'} allowFontScaling={false} style={LABEL}>
+      <NativeText allowFontScaling={false} style={[styles.label, chosen && styles.chosenLabel]}>
         {named ? shortMonth(point.month) : number}
-      </Text>
+      </NativeText>
       <View style={styles.mark}>{totals ? isPartial(point) && MARKS.partial : MARKS.none}</View>
     </Touchable>
   );
@@ -85,8 +83,8 @@ export function Chart({ series, onChoose }) {
   const { t, language } = useText();
   const [width, setWidth] = useState(0);
   const ticks = axisTicks(series.flatMap(({ totals }) => (totals ? Object.values(totals) : [])));
-  const longestTick = Math.max(...ticks.map((tick) => formatTick(tick, language).length));
-  const axisWidth = (longestTick + 1) * LABEL_SIZE * 0.72;
+  const axisWidth =
+    space.xs + Math.max(...ticks.map((tick) => widthOfText(formatTick(tick, language), LABEL_SIZE)));
 
   return (
     <Column gap="sm">

@@ -17,9 +17,13 @@ function MonthSteps({ from, to, onChoose }) {
   const { t, month } = useText();
   const { cramped } = useLayout();
   const range = (
-    <Text size="small" color="secondary" align="center" style={styles.shrink}>
-      {t('reports.range', { from: month(from), to: month(to) })}
-    </Text>
+    <Row wrap gap="xs" style={[styles.shrink, styles.centred]}>
+      {[t('reports.rangeFrom', { month: month(from) }), month(to)].map((end, index) => (
+        <Text key={index} size="small" color="secondary">
+          {end}
+        </Text>
+      ))}
+    </Row>
   );
   return (
     <>

@@ -6,6 +6,7 @@ export const useStyles = themedStyles(({ colors, tones }) => ({
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
   end: { marginLeft: 'auto' },
   toEnd: { justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
   padded: { padding: space.lg },
   snug: { padding: space.sm },
   hero: { borderRadius: radius.lg, gap: space.md },

@@ -18,7 +18,7 @@ export default {
   notComparableHint: 'Months are compared only when the same properties reported in both.',
   chart: 'Last 12 months',
   chartHint: 'Tap a month to open it.',
-  range: '{{from}} to {{to}}',
+  rangeFrom: '{{month}} to',
   chartMonth: '{{month}}: income {{income}}, expense {{expense}}, net {{net}}',
   partial: 'Partly reported',
   showFigures: 'Show as numbers',

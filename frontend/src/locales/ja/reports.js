@@ -18,7 +18,7 @@ export default {
   notComparableHint: '報告済みの物件が異なる月とは比較していません。',
   chart: '12か月の推移',
   chartHint: 'グラフを押すと、その月の収支を表示します。',
-  range: '{{from}}〜{{to}}',
+  rangeFrom: '{{month}} 〜',
   chartMonth: '{{month}}、収入 {{income}}、支出 {{expense}}、収支 {{net}}',
   partial: '一部未報告',
   showFigures: '数字で見る',
