@@ -78,6 +78,7 @@ export const useStyles = themedStyles(({ colors, font, textScale }) => ({
     backgroundColor: colors.surface,
   },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
+  paired: { minWidth: '45%' },
   month: { flexBasis: '30%' },
 }));
 

@@ -2,7 +2,8 @@ import SegmentedControl from '@react-native-segmented-control/segmented-control'
 import { Platform, View } from 'react-native';
 import { useTheme } from '../../contexts/PreferencesContext';
 import { useLayout } from '../../hooks/useLayout';
-import { fontSize, TOUCH } from '../../styles/theme';
+import { widthOfText } from '../../styles/textWidth';
+import { fontSize, space, TOUCH } from '../../styles/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame } from './Field';
@@ -24,6 +25,9 @@ export function Chip({ label, chosen, style, ...props }) {
   );
 }
 
+/** The chips' paddings and gaps, and the page's margins. */
+const AROUND_FOUR_LABELS = 8 * space.md + 4 * space.sm + 2 * space.lg;
+
 /**
  * One choice among a few `{value, label}`. Phones use the system control while the labels fit it. Otherwise, and
  * on web, where that control tells screen readers nothing, the choices are chips that wrap. Each is `${testID}-${value}`.
@@ -34,6 +38,8 @@ export function Segmented({ options, value, onChange, testID, ...frame }) {
   const { width, scale } = useLayout();
   const longest = Math.max(...options.map(({ label }) => label.length));
   const fits = longest * fontSize.small * scale < (width * 0.8) / options.length;
+  const inOneRow = widthOfText(options.map(({ label }) => label).join(''), fontSize.small * scale);
+  const inPairs = options.length === 4 && inOneRow + AROUND_FOUR_LABELS > width;
   // On Android the control applies the system's font scale itself.
   const size = fontSize.small * (Platform.OS === 'ios' ? scale : textScale);
   const lettering = (color) => ({ ...font.bold, fontSize: size, color });
@@ -60,6 +66,7 @@ export function Segmented({ options, value, onChange, testID, ...frame }) {
               label={option.label}
               chosen={option.value === value}
               onPress={() => onChange(option.value)}
+              style={inPairs && styles.paired}
               testID={`${testID}-${option.value}`}
             />
           ))}
