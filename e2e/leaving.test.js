@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { makeImage } from '../backend/tests/support/media.js';
 import { addProperty } from '../backend/tests/support/records.js';
 import { useApp } from './support/app.js';
+import { DESK, PHONE } from './support/device.js';
 
 const app = await useApp();
 const manager = await app.addManager();
@@ -19,6 +20,13 @@ async function stayAtReload({ page }) {
   await dialog.dismiss();
 }
 
+async function attachPhoto(device) {
+  await device.tap('chat-attach');
+  const buffer = await makeImage(40, 30).jpeg().toBuffer();
+  await device.pickFiles('attach-gallery', { name: '外壁.jpg', mimeType: 'image/jpeg', buffer });
+  await device.byId('chat-picked').waitFor();
+}
+
 test('the browser asks before it reloads a half-written request', async () => {
   const office = await app.open(manager, { path: 'requests' });
   await office.tap('request-new');
@@ -30,10 +38,7 @@ test('the browser asks before it reloads a half-written request', async () => {
 test('a photo that is attached but not sent goes only after a question', async () => {
   const office = await app.open(manager, { path: 'chat' });
   await office.tap('thread-row');
-  await office.tap('chat-attach');
-  const buffer = await makeImage(40, 30).jpeg().toBuffer();
-  await office.pickFiles('attach-gallery', { name: '外壁.jpg', mimeType: 'image/jpeg', buffer });
-  await office.byId('chat-picked').waitFor();
+  await attachPhoto(office);
   await stayAtReload(office);
 
   await office.tap('back');
@@ -43,6 +48,34 @@ test('a photo that is attached but not sent goes only after a question', async (
   await office.tap('back');
   await office.confirm();
   await office.byId('thread-row').waitFor();
+});
+
+test('at a desk, an attached photo waits in its own thread while another is open', async () => {
+  const staff = await app.addManager();
+  const owners = [await app.addOwner(staff, '佐藤'), await app.addOwner(staff, '鈴木')];
+  const desk = await app.open(staff, { path: 'chat', viewport: DESK });
+  async function choose(name) {
+    await desk.byId('thread-row').filter({ hasText: name }).click();
+    await desk.page.getByRole('heading', { name }).waitFor();
+  }
+  await choose('佐藤');
+  await attachPhoto(desk);
+  await choose('鈴木');
+  assert.equal(await desk.byId('chat-picked').count(), 0);
+  await stayAtReload(desk);
+
+  await desk.page.setViewportSize(PHONE);
+  await desk.byId('conversation').waitFor({ state: 'detached' });
+  await desk.page.setViewportSize(DESK);
+  await desk.byId('conversation').waitFor();
+
+  await choose('佐藤');
+  await desk.tap('chat-send');
+  await desk.byId('message').waitFor();
+  await desk.byId('chat-picked').waitFor({ state: 'detached' });
+  const kindsIn = async ({ threadId }) =>
+    (await staff.get(`/threads/${threadId}/messages`)).items.map(({ kind }) => kind);
+  assert.deepEqual(await Promise.all(owners.map(kindsIn)), [['media'], []]);
 });
 
 test('a sheet closes when the browser goes back to another tab', async () => {

@@ -42,12 +42,12 @@ function Tray({ media, onRemove }) {
   );
 }
 
-export function Composer({ thread, quoteRequestId, onQuoteDone, aboveTabs }) {
+export function Composer({ thread, tray, quoteRequestId, onQuoteDone, aboveTabs }) {
   const styles = useStyles();
   const { t } = useText();
   const { desk, cramped } = useLayout();
   const [attaching, setAttaching] = useState(false);
-  const draft = useComposer({ threadId: thread.id, requestId: quoteRequestId, onQuoteDone });
+  const draft = useComposer({ threadId: thread.id, tray, requestId: quoteRequestId, onQuoteDone });
   const enterSends = desk && Platform.OS === 'web';
   // Fetched now, so that a folder can be suggested even if the network drops before a file is picked.
   useFilingProperties(thread.ownerId);

@@ -13,6 +13,7 @@ import { useThread, useThreads } from '../../hooks/useThreads';
 import { Conversation } from './Conversation';
 import { useStyles } from './Inbox.styles';
 import { ThreadRow } from './ThreadRow';
+import { useTrays } from './useTrays';
 
 function ThreadList({ chosenId, onChoose }) {
   const styles = useStyles();
@@ -45,7 +46,7 @@ function ThreadList({ chosenId, onChoose }) {
   );
 }
 
-function ThreadPane({ threadId, navigation }) {
+function ThreadPane({ threadId, trayOf, navigation }) {
   const styles = useStyles();
   const { t } = useText();
   return (
@@ -64,7 +65,7 @@ function ThreadPane({ threadId, navigation }) {
               testID="chat-new-request"
             />
           </Row>
-          <Conversation thread={thread} />
+          <Conversation thread={thread} tray={trayOf(thread)} />
         </>
       )}
     </Loaded>
@@ -76,6 +77,7 @@ export function Inbox({ navigation, route }) {
   const styles = useStyles();
   const { t } = useText();
   const { desk } = useLayout();
+  const trayOf = useTrays();
   const chosenId = route.params?.threadId;
   return (
     <Screen title={t('app.tabs.chat')} scroll={false} wide>
@@ -86,7 +88,7 @@ export function Inbox({ navigation, route }) {
           </View>
           <View style={styles.threadPane}>
             {chosenId ? (
-              <ThreadPane key={chosenId} threadId={chosenId} navigation={navigation} />
+              <ThreadPane key={chosenId} threadId={chosenId} trayOf={trayOf} navigation={navigation} />
             ) : (
               <EmptyState icon="forum-outline" title={t('chat.choose')} hint={t('chat.chooseHint')} />
             )}

@@ -4,12 +4,14 @@ import { useUser } from '../../contexts/SessionContext';
 import { useText } from '../../hooks/useText';
 import { useThread } from '../../hooks/useThreads';
 import { Conversation } from './Conversation';
+import { useTrays } from './useTrays';
 
 export function ThreadScreen({ navigation, route }) {
   const { threadId, quoteRequestId, messageId } = route.params;
   const { t } = useText();
   const { role, companyName } = useUser();
   const query = useThread(threadId);
+  const trayOf = useTrays();
   const newRequest = role === 'manager' &&
     query.data && {
       icon: 'clipboard-plus-outline',
@@ -28,6 +30,7 @@ export function ThreadScreen({ navigation, route }) {
           <Conversation
             key={thread.id}
             thread={thread}
+            tray={trayOf(thread)}
             messageId={messageId}
             quoteRequestId={quoteRequestId}
             onQuoteDone={() => navigation.setParams({ quoteRequestId: undefined })}

@@ -3,31 +3,23 @@ import { MAX_ATTACHMENTS } from '#common/limits.js';
 import { isBlank } from '#common/text.js';
 import { useSync } from '../../contexts/SyncContext';
 import { showError } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft } from '../../hooks/useDraft';
 import { useText } from '../../hooks/useText';
 import { laneOf } from './useUnsent';
 
 const isDocument = ({ purpose }) => purpose === 'document';
-
-const unsentQuestion = (t) => ({
-  title: t('chat.leaveTitle'),
-  message: t('chat.leaveHint'),
-  confirmLabel: t('chat.leave'),
-  danger: true,
-});
+const isMedia = (file) => !isDocument(file);
 
 /** What is being written in a thread. Nothing leaves it until the outbox has stored it. */
-export function useComposer({ threadId, requestId, onQuoteDone }) {
+export function useComposer({ threadId, tray, requestId, onQuoteDone }) {
   const { t } = useText();
   const { outbox } = useSync();
   const [text, setText] = useDraft(laneOf(threadId));
-  const [media, setMedia] = useState([]);
-  const [documents, setDocuments] = useState([]);
+  const media = tray.files.filter(isMedia);
+  const documents = tray.files.filter(isDocument);
   const [saving, setSaving] = useState(false);
   const latest = useRef({ text, saving: false });
   const empty = isBlank(text) && media.length === 0;
-  useDiscardGuard(media.length + documents.length > 0, unsentQuestion);
 
   useEffect(() => {
     latest.current.text = text;
@@ -41,7 +33,7 @@ export function useComposer({ threadId, requestId, onQuoteDone }) {
     if (requestId) onQuoteDone();
   }
 
-  const removeMedia = (files) => setMedia((current) => current.filter((file) => !files.includes(file)));
+  const removeMedia = (files) => tray.change((current) => current.filter((file) => !files.includes(file)));
 
   async function send() {
     if (empty || latest.current.saving) return;
@@ -61,11 +53,10 @@ export function useComposer({ threadId, requestId, onQuoteDone }) {
   }
 
   function attach(files) {
-    const all = [...media, ...files.filter((file) => !isDocument(file))];
+    const all = [...media, ...files.filter(isMedia)];
     if (all.length > MAX_ATTACHMENTS)
       showError({ message: t('errors.too_many_files', { limit: MAX_ATTACHMENTS }) });
-    setMedia(all.slice(0, MAX_ATTACHMENTS));
-    setDocuments(files.filter(isDocument));
+    tray.change(() => [...all.slice(0, MAX_ATTACHMENTS), ...files.filter(isDocument)]);
   }
 
   async function sendDocuments(filings) {
@@ -73,7 +64,7 @@ export function useComposer({ threadId, requestId, onQuoteDone }) {
       for (const { file, document } of filings) await queue({ document }, [file]);
     } finally {
       // Even after a failure, since sending the sheet again would repeat those already queued.
-      setDocuments([]);
+      tray.change((current) => current.filter(isMedia));
     }
   }
 
