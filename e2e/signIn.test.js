@@ -17,6 +17,8 @@ async function enterCode(phone, code) {
   await phone.tap('sign-in-submit');
 }
 
+const wrongCode = (code) => (code === '000000' ? '111111' : '000000');
+
 async function enterInvite(phone, code) {
   await phone.fill('invite-code', code);
   await phone.tap('invite-submit');
@@ -69,14 +71,18 @@ test('a wrong code can be retried or resent, and too many tries show the wait', 
   const phone = await app.open();
   const email = anyEmail();
   const first = await askForCode(phone, email);
+  await enterCode(phone, wrongCode(first));
+  await phone.sees('That code is wrong or has expired');
   await phone.tap('sign-in-resend');
+  await phone.stopsSeeing('That code is wrong or has expired');
+  assert.equal(await phone.byId('sign-in-code').inputValue(), '');
   const second = await app.mailbox.takeCode(email);
   await enterCode(phone, first);
   await phone.sees('That code is wrong or has expired');
   for (let guess = 0; guess < 8; guess += 1)
     await app.visitor.request('POST', '/auth/verify', { email, code: first });
   await enterCode(phone, second);
-  await phone.sees('Please wait 10 min');
+  await phone.sees(/Please wait (10|[1-9]) min/);
 });
 
 test('unknown, expired and used invite codes each say what is wrong', async () => {

@@ -50,12 +50,12 @@ function EmailStep({ email, onSent, onChangeServer }) {
 }
 
 /** Each code voids the one before, so a second tap must not ask for another. */
-function ResendButton({ email }) {
+function ResendButton({ email, onSent }) {
   const { t } = useText();
   const [busy, setBusy] = useState(false);
   async function resend() {
     setBusy(true);
-    await sendCode(email).then(() => showSuccess(t('entry.resent')), showError);
+    await sendCode(email).then(onSent, showError);
     setBusy(false);
   }
   return (
@@ -72,6 +72,11 @@ function ResendButton({ email }) {
 function CodeStep({ email, onBack }) {
   const { t } = useText();
   const { signIn } = useSession();
+  const [resends, setResends] = useState(0);
+  function onResent() {
+    setResends(resends + 1);
+    showSuccess(t('entry.resent'));
+  }
   async function verify(values) {
     const session = await verifyCode(values);
     await forgetAwaitedCode();
@@ -80,6 +85,7 @@ function CodeStep({ email, onBack }) {
   return (
     <EntryPage title={t('entry.enterCode')} email={email} hint={t('entry.codeHint')}>
       <EntryForm
+        key={resends}
         code
         schema={codeCheck}
         values={{ email, code: '' }}
@@ -92,7 +98,7 @@ function CodeStep({ email, onBack }) {
         autoFocus
         testID="sign-in-code"
       />
-      <ResendButton email={email} />
+      <ResendButton email={email} onSent={onResent} />
       <Button variant="plain" label={t('entry.changeEmail')} onPress={onBack} />
     </EntryPage>
   );
