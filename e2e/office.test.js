@@ -10,7 +10,7 @@ import {
   sendRequest,
 } from '../backend/tests/support/records.js';
 import { useApp } from './support/app.js';
-import { DESK } from './support/device.js';
+import { DESK, SMALL_PHONE } from './support/device.js';
 
 const app = await useApp();
 
@@ -36,6 +36,15 @@ test('an invitation is copied as a letter that holds the address and the code', 
   const letter = await desk.page.evaluate(() => navigator.clipboard.readText());
   for (const part of ['佐藤 花子', `${app.origin}/app/`, await desk.byId('invitation-code').textContent()])
     assert.ok(letter.includes(part), part);
+});
+
+test('on a small phone, the name of an owner who has not joined stays on one line', async () => {
+  const manager = await app.addManager();
+  await manager.post('/invitations', { ownerName: '長谷川 美智子' });
+  const phone = await app.open(manager, { viewport: SMALL_PHONE, language: 'ja' });
+  await phone.sees('利用開始前', 'owner');
+  const lines = (text) => Math.round(text.offsetHeight / parseFloat(getComputedStyle(text).lineHeight));
+  assert.equal(await phone.byText('長谷川 美智子').evaluate(lines), 1);
 });
 
 test('a request’s property brings its owner, and a wrong one can be changed', async () => {

@@ -24,7 +24,11 @@ export function OwnerList({ q, header }) {
     onPress: () => navigation.navigate('OwnerDetail', { ownerId: id }),
     testID: 'owner',
   });
-  const notJoined = <Badge tone="amber" label={t('owners.notJoined')} />;
+  const notJoined = (
+    <Row>
+      <Badge tone="amber" label={t('owners.notJoined')} />
+    </Row>
+  );
   const holdings = ({ propertyCount }) => t('properties.count', { count: propertyCount });
 
   return (
@@ -37,7 +41,7 @@ export function OwnerList({ q, header }) {
         {
           title: t('entry.email'),
           share: 1,
-          render: ({ email }) => (email ? <Text color="secondary">{email}</Text> : <Row>{notJoined}</Row>),
+          render: ({ email }) => (email ? <Text color="secondary">{email}</Text> : notJoined),
         },
         { title: t('properties.title'), width: 130, align: 'right', text: holdings },
       ]}
@@ -47,9 +51,10 @@ export function OwnerList({ q, header }) {
             icon="account-outline"
             title={owner.displayName}
             subtitle={holdings(owner)}
-            trailing={!owner.authId && notJoined}
             {...opener(owner)}
-          />
+          >
+            {!owner.authId && notJoined}
+          </ListRow>
         </Group>
       )}
     />
