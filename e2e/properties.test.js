@@ -21,7 +21,7 @@ test('a property with three of four rooms let shows the owner 75%', async () => 
   await office.tap('save');
 
   await office.tap('add-room');
-  await office.fill('field-label', '101');
+  await office.fill('field-label', '１０１');
   await office.fill('field-rent', '８０，０００円');
   await office.tap('field-status-occupied');
   for (const next of ['102', '103', '104']) {

@@ -9,11 +9,13 @@ import { SideBySide } from '../parts/SideBySide';
 import { RecordForm, RecordLoader } from './RecordForm';
 import { useRecordForm } from './useRecordForm';
 
-/** 101 is followed by 102. A name with no number suggests nothing. */
-const nextLabel = (label) =>
-  /\d/.test(label)
+/** 101, in either width, is followed by 102. A name with no number suggests nothing. */
+function nextLabel(typed) {
+  const label = typed.replace(/[０-９]/g, (digit) => digit.normalize('NFKC'));
+  return /\d/.test(label)
     ? label.replace(/\d+(?=\D*$)/, (digits) => String(Number(digits) + 1).padStart(digits.length, '0'))
     : '';
+}
 
 function RoomForm({ room, navigation }) {
   const { t } = useText();
