@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { MB } from '#common/limits.js';
 import { AttachSheet } from '../src/features/viewer/AttachSheet';
 import { showError } from '../src/hooks/useAction';
+import { deniedSources } from '../src/services/device/pickers';
 import { writeFile } from './support/disk';
 import { show } from './support/show';
 
@@ -67,16 +68,34 @@ test('the camera’s photo has no name of its own, and cancelling attaches nothi
   expect(showError).not.toHaveBeenCalled();
 });
 
-test('a source that is refused is hidden, with a link to the settings', async () => {
-  const denied = { granted: false, canAskAgain: false };
-  ImagePicker.requestCameraPermissionsAsync.mockImplementation(async () => {
-    ImagePicker.getCameraPermissionsAsync.mockResolvedValue(denied);
-    return denied;
+describe('the camera’s permission', () => {
+  const { getCameraPermissionsAsync, requestCameraPermissionsAsync } = ImagePicker;
+  const systemSays = (status, canAskAgain = true) =>
+    getCameraPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted', canAskAgain });
+  const userAnswers = (...answer) =>
+    requestCameraPermissionsAsync.mockImplementationOnce(() => systemSays(...answer)());
+  afterEach(() => void systemSays('undetermined'));
+
+  test.each([
+    ['for good', false],
+    ['for the first time on Android', true],
+  ])('refused %s, hides the source and links to the settings', async (when, canAskAgain) => {
+    userAnswers('denied', canAskAgain);
+    await attachFrom('camera');
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+    expect(screen.queryByTestId('attach-camera')).toBeNull();
+    expect(screen.getByTestId('attach-gallery')).toBeOnTheScreen();
+    fireEvent.press(screen.getByText('Open settings'));
+    expect(Linking.openSettings).toHaveBeenCalled();
+    systemSays('granted');
+    expect(await deniedSources()).toEqual({ camera: false, library: false });
   });
-  await attachFrom('camera');
-  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
-  expect(screen.queryByTestId('attach-camera')).toBeNull();
-  expect(screen.getByTestId('attach-gallery')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('Open settings'));
-  expect(Linking.openSettings).toHaveBeenCalled();
+
+  test('given for one time only, leaves the source once it has run out', async () => {
+    userAnswers('granted');
+    ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+    await attachFrom('camera');
+    systemSays('denied');
+    expect(await deniedSources()).toEqual({ camera: false, library: false });
+  });
 });

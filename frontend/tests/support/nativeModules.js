@@ -52,7 +52,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 
 jest.mock('expo-image-picker', () => {
-  const unasked = async () => ({ granted: false, canAskAgain: true });
+  const unasked = async () => ({ status: 'undetermined', granted: false, canAskAgain: true });
   return {
     ...jest.requireActual('expo-image-picker'),
     getCameraPermissionsAsync: jest.fn(unasked),

@@ -48,21 +48,23 @@ export async function chooseFromGallery() {
   return (await assetsOf(picking)).map(mediaOf);
 }
 
+// Android reports a first refusal just as it does an "Only this time" that has run out: denied, and free to ask again.
+let cameraRefused = false;
+
 export async function chooseFromCamera() {
-  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return [];
+  cameraRefused = !(await ImagePicker.requestCameraPermissionsAsync()).granted;
+  if (cameraRefused) return [];
   return (await assetsOf(ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }))).map(mediaOf);
 }
 
-/** The sources that the user has refused, and that only the system's settings can allow again. */
-export async function deniedSources() {
-  const [camera, library] = (
-    await Promise.all([
-      ImagePicker.getCameraPermissionsAsync(),
-      ImagePicker.getMediaLibraryPermissionsAsync(),
-    ])
-  ).map(({ granted, canAskAgain }) => !granted && !canAskAgain);
-  return { camera, library };
-}
+const isDenied = ({ status, canAskAgain }, refused = false) =>
+  status === 'denied' && (refused || !canAskAgain);
+
+/** The sources that the user has refused, and has not since allowed in the system's settings. */
+export const deniedSources = async () => ({
+  camera: isDenied(await ImagePicker.getCameraPermissionsAsync(), cameraRefused),
+  library: isDenied(await ImagePicker.getMediaLibraryPermissionsAsync()),
+});
 
 /** Encodes a photo anew: upright, within the size limit, without its location, and no longer HEIC. */
 export async function shrinkPhoto(photo) {
