@@ -51,6 +51,18 @@ describe('the file cache', () => {
     expect(readFile(uri)).toContain('/files?for=/d1');
   });
 
+  test.each([
+    ['a recall', () => forgetFile('u1', 'd1')],
+    ['signing out', () => clearFileCache('u1')],
+  ])('loses the copy that was shared too, on %s', async (when, erase) => {
+    await shareDownload({ file: await openFile('u1', 'd1', '/d1'), name: NAME });
+    const [copy] = shareAsync.mock.lastCall;
+    await forgetFile('u1', 'never-opened');
+    expect(exists(copy)).toBe(true);
+    await erase();
+    expect(exists(copy)).toBe(false);
+  });
+
   test('keeps nothing of a download that failed, and reports its status', async () => {
     download.mockImplementationOnce(async (url, partial) => {
       partial.write('half');

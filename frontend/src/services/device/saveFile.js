@@ -1,15 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { savedName } from '#common/files.js';
 import { pathOf } from '../media';
+import { outgoingFolder } from './cachedFiles';
 import { downloadTo } from './download';
 
 export const CAN_SHARE = true;
 
 /** Other apps show a file's name on disk, so it is put there under its real one. Only the latest is kept. */
 async function stage(source) {
-  const folder = new Directory(Paths.cache, 'outgoing');
+  const folder = outgoingFolder();
   if (folder.exists) folder.delete();
   folder.create();
   // The library leaves these characters unescaped, and Android then refuses the address.
