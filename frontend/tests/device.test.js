@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import { loadAsync } from 'expo-font';
 import { getItem } from 'expo-secure-store';
 import { phone } from 'expo-secure-store/build/ExpoSecureStore';
+import { Share } from 'react-native';
 import { setServerUrl } from '../src/config/server';
 import { setCredentials } from '../src/services/api';
 import { sha256Of } from '../src/services/device/digest';
@@ -11,6 +12,7 @@ import { JAPANESE_FONT, loadFirstFonts } from '../src/services/device/fonts';
 import { keptFiles } from '../src/services/device/keptFiles';
 import { watchNetwork } from '../src/services/device/network';
 import { readSecret, removeSecret, writeSecret } from '../src/services/device/secrets';
+import { shareText } from '../src/services/device/shareText';
 import { uploadMedia } from '../src/services/media';
 import { exists, readFile, writeFile } from './support/disk';
 
@@ -63,6 +65,12 @@ test('the network is probed at our own server, and unknown counts as online', ()
   expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://server.test/health');
   for (const isConnected of [null, false, true]) NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
   expect(listener.mock.calls.flat()).toEqual([true, false, true]);
+});
+
+test('an invitation goes to the share sheet as its message', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await shareText('招待コード ACDE FGHJ');
+  expect(share).toHaveBeenCalledWith({ message: '招待コード ACDE FGHJ' });
 });
 
 jest.mock('expo-font', () => ({ loadAsync: jest.fn() }));
