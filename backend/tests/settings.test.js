@@ -23,8 +23,11 @@ test('a wrong setting is named', () => {
     ['PORT', '70000'],
     ['DATABASE_URL', 'mysql://127.0.0.1/app'],
     ['SMTP_URL', '127.0.0.1:25'],
+    ['SMTP_URL', 'smtp://'],
+    ['SMTP_URL', 'smtp:127.0.0.1:25'],
     ['MAIL_FROM', 'Sakura Estate'],
     ['PUBLIC_URL', 'localhost'],
+    ['PUBLIC_URL', 'http://owners.example'],
     ['LOG_LEVEL', 'loud'],
     ['TRUST_PROXY', 'true'],
     ['TRUST_PROXY', '0.0.0.0/0'],
@@ -35,6 +38,12 @@ test('a wrong setting is named', () => {
   ];
   for (const [name, value] of wrong)
     assert.throws(() => readSettings({ ...tls, [name]: value }), { message: new RegExp(`^${name} `) }, value);
+});
+
+test('PUBLIC_URL may be given as the app’s own address', () => {
+  for (const origin of ['https://owners.example', 'http://localhost:4000'])
+    for (const ending of ['', '/', '/app/'])
+      assert.equal(readSettings({ PUBLIC_URL: origin + ending }).publicUrl, origin);
 });
 
 test('facing a network takes SMTP, and TLS or a trusted proxy', () => {
