@@ -10,6 +10,8 @@ import { openDatabase } from '../database/connect.js';
 export default async function backup(file) {
   const settings = readSettings(process.env);
   await fs.access(path.join(settings.dataDir, 'secret')).catch(blame('DATA_DIR holds no server’s data'));
+  if (!settings.databaseUrl)
+    await fs.access(settings.databaseFile).catch(blame('DATA_DIR holds no database, so set DATABASE_URL'));
   const database = openDatabase(settings, createLog(settings.logLevel));
   await writeBackup(database, settings.dataDir, file)
     .catch(blame('The backup failed'))

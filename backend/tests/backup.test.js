@@ -95,3 +95,10 @@ test('a backup of the wrong folder, or to one that is missing, fails and says wh
   const nowhere = path.join(deployment.variables.DATA_DIR, 'missing/backup.tar.gz');
   await assert.rejects(deployment.run('backup', nowhere), /The backup failed \(ENOENT/);
 });
+
+test('a backup of a PostgreSQL server’s folder without DATABASE_URL names it, and leaves nothing there', async (t) => {
+  const deployment = await deployOn(t, 'SQLite');
+  await readSecret(deployment.variables.DATA_DIR);
+  await assert.rejects(deployment.run('backup', archiveIn(deployment)), /set DATABASE_URL/);
+  assert.deepEqual(await fs.readdir(deployment.variables.DATA_DIR), ['secret']);
+});
