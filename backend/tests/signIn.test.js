@@ -28,6 +28,13 @@ test('a code works once, typed in full width with stray spaces', async () => {
   assert.equal((await verify({ email, code })).status, 422);
 });
 
+test('an old carrier address with a dot before the @ signs in', async () => {
+  const email = 'taro.@example.com';
+  await visitor.post('/auth/request-code', { email });
+  const { body } = await verify({ email, code: await mailbox.takeCode('"taro."@example.com') });
+  assert.equal(body.user.email, email);
+});
+
 test('an expired code is refused', async () => {
   const attempt = await askForCode();
   await server.ctx.db

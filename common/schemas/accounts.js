@@ -3,7 +3,12 @@ import { LANGUAGES } from '../enums.js';
 import { INVITE_CODE_LENGTH } from '../limits.js';
 import { id, line, optional, text, typedCode } from './fields.js';
 
-export const email = typedCode.transform((value) => value.toLowerCase()).pipe(z.email('email').max(254));
+// Japanese carriers once gave out addresses with a doubled or final dot before the @. The mailer puts those in quotes.
+const ADDRESS = /^[\w'+-][\w'+.-]*@(?:[a-z\d][a-z\d-]*\.)+[a-z]{2,}$/;
+
+export const email = typedCode
+  .transform((value) => value.toLowerCase())
+  .pipe(z.email({ pattern: ADDRESS, error: 'email' }).max(254));
 
 // Codes are shown and read out in groups, so people type dashes between them.
 const groupedCode = typedCode.transform((value) => value.replace(/[-‐−–ー]/g, '').toUpperCase());
