@@ -149,6 +149,13 @@ test('screens never opened are readable after a cold start with no network', asy
   );
 });
 
+test('the offline banner gives the time of the last sync at the largest text too', async () => {
+  const phone = await app.open(await app.addOwner(manager), { textScale: 2 });
+  await untilKept(phone, ['syncedAt']);
+  await phone.setOffline(true);
+  await phone.sees('Last synced', 'offline-banner');
+});
+
 test('two tabs share one outbox, and sign out together, leaving nothing for the next user', async () => {
   const [owner, next] = [await app.addOwner(manager), await app.addOwner(manager, '鈴木 一郎')];
   const first = await app.open(owner, { path: 'chat' });

@@ -23,8 +23,8 @@ export function OfflineBanner() {
       testID="offline-banner"
       style={{ borderRadius: 0, paddingVertical: space.sm }}
     >
-      <Text size="small" tone="amber">
-        {time && !cramped ? t('app.offlineSince', { time }) : t('app.offline')}
+      <Text size={cramped ? 'caption' : 'small'} tone="amber">
+        {time ? t('app.offlineSince', { time }) : t('app.offline')}
       </Text>
     </Notice>
   );
