@@ -21,7 +21,7 @@ function oneWay(root, layers) {
 }
 
 const zones = [
-  ...oneWay('.', [['backend', 'frontend'], 'common']),
+  ...oneWay('.', ['demo', ['backend', 'frontend'], 'common']),
   ...oneWay('backend', [
     'commands',
     'routes',

@@ -16,8 +16,6 @@ program
   .description('migrate the database, then serve the API and the web app')
   .action(run('serve.js'));
 
-program.command('demo').description('serve an invented company from memory').action(run('demo.js'));
-
 program
   .command('company')
   .description('manage companies')

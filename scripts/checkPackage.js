@@ -29,7 +29,13 @@ function install(source) {
 
 async function checkInstall(source) {
   const folder = install(source);
-  for (const name of ['expo', 'react', 'react-native', 'owner-messaging/backend/tests'])
+  for (const name of [
+    'expo',
+    'react',
+    'react-native',
+    'owner-messaging/backend/tests',
+    'owner-messaging/demo',
+  ])
     assert.ok(!fs.existsSync(path.join(folder, 'node_modules', name)), `${name} was installed`);
 
   const cli = commandLine(

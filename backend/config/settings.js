@@ -39,17 +39,14 @@ const variables = z.object({
     .default('warn'),
 });
 
-/**
- * Throws an error that names each wrong setting. An empty variable counts as unset. The `demo` holds only
- * invented data: it may face a network as it is, and its database is in memory whatever is set.
- */
-export function readSettings(environment, { demo = false } = {}) {
+/** Throws an error that names each wrong setting. An empty variable counts as unset. */
+export function readSettings(environment) {
   const { data, error } = variables.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
   );
   if (error) throw new Error(error.issues.map((issue) => `${issue.path[0]} ${issue.message}`).join('\n'));
   const tls = readCertificate(data);
-  if (!demo) refuseUnsafeHost(data);
+  refuseUnsafeHost(data);
   const dataDir = path.resolve(data.DATA_DIR);
   return {
     host: data.HOST,
@@ -57,8 +54,8 @@ export function readSettings(environment, { demo = false } = {}) {
     tls,
     trustProxy: data.TRUST_PROXY ?? false,
     dataDir,
-    databaseUrl: demo ? undefined : data.DATABASE_URL,
-    databaseFile: demo ? ':memory:' : path.join(dataDir, 'database.sqlite'),
+    databaseUrl: data.DATABASE_URL,
+    databaseFile: path.join(dataDir, 'database.sqlite'),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     publicUrl: data.PUBLIC_URL,

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { Client } from '../../backend/tests/support/client.js';
 import { eventually } from '../../backend/tests/support/eventually.js';
 
-/** Runs the demo command and signs in as each role, from what it prints: `{origin, owner, manager, signIn, stop}`. */
+/** Runs the demo and signs in as each role, from what it prints: `{origin, owner, manager, signIn, stop}`. */
 export async function startDemo() {
-  const child = spawn(process.execPath, ['backend/cli.js', 'demo'], {
+  const child = spawn(process.execPath, ['demo/serve.js'], {
     env: { ...process.env, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,16 +1,16 @@
 import MockDate from 'mockdate';
 import { DAY, HOUR, shiftDay, shiftMonth, tokyoDayStart, tokyoMonth } from '#common/calendar.js';
 import { pick } from '#common/collections.js';
-import { findAccount } from '../../app/models/users.js';
-import { createCompany } from '../../app/services/accounts/companies.js';
-import { acceptInvitation, invite } from '../../app/services/accounts/invitations.js';
-import { listThreads } from '../../app/services/chat/threads.js';
-import { createContract } from '../../app/services/properties/contracts.js';
-import { createProperty } from '../../app/services/properties/properties.js';
-import { createRoom } from '../../app/services/properties/rooms.js';
-import { COMPANY, OWNERS } from './demoPortfolio.js';
-import { closeMonth } from './demoReports.js';
-import { demoStory } from './demoStory.js';
+import { findAccount } from '../backend/app/models/users.js';
+import { createCompany } from '../backend/app/services/accounts/companies.js';
+import { acceptInvitation, invite } from '../backend/app/services/accounts/invitations.js';
+import { listThreads } from '../backend/app/services/chat/threads.js';
+import { createContract } from '../backend/app/services/properties/contracts.js';
+import { createProperty } from '../backend/app/services/properties/properties.js';
+import { createRoom } from '../backend/app/services/properties/rooms.js';
+import { COMPANY, OWNERS } from './portfolio.js';
+import { closeMonth } from './reports.js';
+import { demoStory } from './story.js';
 
 async function addBuilding(ctx, manager, ownerId, building, thisMonth) {
   const property = await createProperty(ctx, manager, {

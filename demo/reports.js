@@ -1,12 +1,12 @@
 import { shiftMonth, tokyoMonth } from '#common/calendar.js';
 import { totalsOf } from '#common/reportTotals.js';
-import { transact } from '../../app/models/transaction.js';
-import { correctReport } from '../../app/services/reports/reportAmendments.js';
-import { saveDrafts } from '../../app/services/reports/reportDrafts.js';
-import { publishReports } from '../../app/services/reports/reportPublishing.js';
-import { generateStatement } from '../../app/services/reports/statements.js';
-import { newId } from '../../app/support/ids.js';
-import { ONE_OFFS } from './demoPortfolio.js';
+import { transact } from '../backend/app/models/transaction.js';
+import { correctReport } from '../backend/app/services/reports/reportAmendments.js';
+import { saveDrafts } from '../backend/app/services/reports/reportDrafts.js';
+import { publishReports } from '../backend/app/services/reports/reportPublishing.js';
+import { generateStatement } from '../backend/app/services/reports/statements.js';
+import { newId } from '../backend/app/support/ids.js';
+import { ONE_OFFS } from './portfolio.js';
 
 const TAX_MONTHS = [2, 6, 9, 12];
 

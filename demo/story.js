@@ -1,10 +1,10 @@
 import { shiftDay, tokyoDay } from '#common/calendar.js';
-import { createMessageSender } from '../../app/services/chat/sendMessage.js';
-import { markRead } from '../../app/services/chat/threads.js';
-import { decideRequest, withdrawRequest } from '../../app/services/requests/requests.js';
-import { sendRequest } from '../../app/services/requests/sendRequest.js';
-import { newId } from '../../app/support/ids.js';
-import { demoFiles } from './demoFiles.js';
+import { createMessageSender } from '../backend/app/services/chat/sendMessage.js';
+import { markRead } from '../backend/app/services/chat/threads.js';
+import { decideRequest, withdrawRequest } from '../backend/app/services/requests/requests.js';
+import { sendRequest } from '../backend/app/services/requests/sendRequest.js';
+import { newId } from '../backend/app/support/ids.js';
+import { demoFiles } from './files.js';
 
 /** What passed between the company and its main owner, as `[daysAgo, step]`. */
 export function demoStory(ctx, manager, { actor: owner, threadId, buildings: [sakura, maison, aoba] }) {

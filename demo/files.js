@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { tokyoDay } from '#common/calendar.js';
 import { formatDay } from '#common/format.js';
 import { formatYen } from '#common/yen.js';
-import { renderPdf } from '../../app/printing/pdf.js';
-import { storeUpload } from '../../app/services/files/uploads.js';
-import { COMPANY } from './demoPortfolio.js';
+import { renderPdf } from '../backend/app/printing/pdf.js';
+import { storeUpload } from '../backend/app/services/files/uploads.js';
+import { COMPANY } from './portfolio.js';
 
 const bricks = Array.from(
   { length: 14 },
