@@ -24,6 +24,11 @@ test('a property with three of four rooms let shows the owner 75%', async () => 
   await office.fill('field-label', '１０１');
   await office.fill('field-rent', '８０，０００円');
   await office.tap('field-status-occupied');
+  await office.fill('field-areaM2', '6畳');
+  await office.tap('save');
+  await office.sees('Enter the area in square metres');
+  await office.fill('field-areaM2', '25.5');
+  await office.stopsSeeing('Enter the area in square metres');
   for (const next of ['102', '103', '104']) {
     await office.tap('save-more');
     await office

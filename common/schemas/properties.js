@@ -8,7 +8,8 @@ const typedArea = typedCode
   .pipe(z.string().regex(/^\d+(\.\d{1,2})?$/, 'area'))
   .transform(Number);
 
-const area = z.union([z.number(), typedArea], 'area').pipe(z.number().positive('area').max(1_000_000));
+// A form shows the message of a union's first branch, and the server that of the union.
+const area = z.union([z.number('area'), typedArea], 'area').pipe(z.number().positive('area').max(1_000_000));
 
 export const propertyFields = z.object({
   name: line(),
