@@ -157,3 +157,12 @@ test('a large loss keeps its sign on its line, at 200% in Japanese on a small ph
   assert.deepEqual(await brokenTexts(device, /^(-?¥[\d,]+|2025年3月)$/), []);
   assert.deepEqual(await overflowing(device), []);
 });
+
+test('a manager sees whose figures they are', async () => {
+  const manager = await app.addManager();
+  const owner = await app.addOwner(manager, '鈴木 一郎');
+  await addWorkedExample(manager, owner);
+  const device = await app.open(manager, { path: `owner-reports?ownerId=${owner.user.id}` });
+  await device.sees('¥23,750', 'report-net');
+  await device.sees('鈴木 一郎 / March 2025 / All properties');
+});

@@ -2,14 +2,16 @@ import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { useLayout } from '../../hooks/useLayout';
+import { useOwnerName } from '../../hooks/useOwners';
 import { useText } from '../../hooks/useText';
 
 /** A report screen's frame. `children` gets the owner's index, once there is a report to show. */
 export function LedgerScreen({ index, subtitle, children, ...screen }) {
   const { t } = useText();
   const { desk, cramped } = useLayout();
+  const subtitles = [useOwnerName(index.ownerId), !cramped && subtitle].filter(Boolean);
   return (
-    <Screen wide={desk} subtitle={!cramped && subtitle} {...screen}>
+    <Screen wide={desk} subtitle={subtitles.join(' / ')} {...screen}>
       <Loaded query={index.query}>
         {(data) =>
           data.last ? (
