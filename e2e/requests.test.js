@@ -29,6 +29,7 @@ test('rejecting needs a comment, and the decision reaches both chats', async () 
   await phone.sees('¥180,000', 'request-row');
   await phone.checkAccess();
   await phone.tap('request-row');
+  await phone.sees(/Ask a question.*Your answer.*Save record as PDF/s, 'screen-RequestDetail');
 
   for (const blank of ['', '\u3000']) {
     await phone.fill('decision-comment', blank);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { TextField } from '../../components/fields/TextField';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useText } from '../../hooks/useText';
 
@@ -43,18 +43,22 @@ export function AskButton({ request: { id, threadId }, label }) {
   );
 }
 
-/** The comment, and a way out for an owner who is not ready to decide. */
+/** A way out for an owner who is not ready to decide, then the comment. Under the comment, its button would seem to send it. */
 export function Answer({ request, field }) {
   const { t } = useText();
   return (
-    <Section title={t('requests.yourAnswer')}>
-      <Card>
-        <TextField multiline label={t('requests.commentLabel')} {...field} testID="decision-comment" />
+    <>
+      <Column gap="sm">
         <Text size="small" color="secondary">
           {t('requests.askHint')}
         </Text>
         <AskButton request={request} label={t('requests.ask')} />
-      </Card>
-    </Section>
+      </Column>
+      <Section title={t('requests.yourAnswer')}>
+        <Card>
+          <TextField multiline label={t('requests.commentLabel')} {...field} testID="decision-comment" />
+        </Card>
+      </Section>
+    </>
   );
 }

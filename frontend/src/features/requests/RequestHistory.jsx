@@ -48,6 +48,7 @@ export function RequestHistory({ request: { id, title, history } }) {
       <ExportButtons
         path={`/requests/${id}/record`}
         name={savedName(t('requests.recordName', { title }), 'application/pdf')}
+        saveLabel={t('requests.saveRecord')}
         testID="record"
       />
     </Section>

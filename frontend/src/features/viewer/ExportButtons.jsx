@@ -9,7 +9,7 @@ import { CAN_SHARE, saveDownload, shareDownload } from '../../services/device/sa
  * Save and Share for a file called `name`: the reply to a GET of `path` with `params`, or a `file` on the device.
  * With `signed`, the reply is the `{url, name?}` of the file.
  */
-export function ExportButtons({ path, params, signed, file, name, disabled, testID = 'export' }) {
+export function ExportButtons({ path, params, signed, file, name, saveLabel, disabled, testID = 'export' }) {
   const { t } = useText();
   const deliverBy = (deliver) => async () => {
     const source = signed ? await api.get(path, { params }) : { path, params, file };
@@ -22,12 +22,12 @@ export function ExportButtons({ path, params, signed, file, name, disabled, test
   });
   const share = useAction(deliverBy(shareDownload));
 
-  const button = (action, icon, { mutate, isPending }) => (
+  const button = (action, icon, { mutate, isPending }, label = t(`files.${action}`)) => (
     <Button
       grow
       variant="secondary"
       icon={icon}
-      label={t(`files.${action}`)}
+      label={label}
       busy={isPending}
       disabled={disabled || save.isPending || share.isPending}
       onPress={() => mutate()}
@@ -36,7 +36,7 @@ export function ExportButtons({ path, params, signed, file, name, disabled, test
   );
   return (
     <Row wrap>
-      {button('save', 'tray-arrow-down', save)}
+      {button('save', 'tray-arrow-down', save, saveLabel)}
       {CAN_SHARE && button('share', 'share-variant-outline', share)}
     </Row>
   );

@@ -85,6 +85,7 @@ export default {
   },
   history: 'History',
   recordHint: 'You can keep this request and its history as a PDF.',
+  saveRecord: 'Save record as PDF',
   recordName: 'Request record - {{title}}',
   withdrawalNote: 'Reason for withdrawing',
   withdraw: {

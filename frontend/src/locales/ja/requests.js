@@ -84,6 +84,7 @@ export default {
   },
   history: '履歴',
   recordHint: '依頼の内容と履歴をPDFで保存できます。',
+  saveRecord: '記録をPDFで保存',
   recordName: '確認依頼の記録 {{title}}',
   withdrawalNote: '取り下げの理由',
   withdraw: {
