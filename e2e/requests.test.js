@@ -183,6 +183,14 @@ async function sendComposed(desk) {
   await desk.confirm();
 }
 
+test('a quotation sent with a proposal is filed as a quotation', async () => {
+  const { manager } = await setUp();
+  const desk = await compose(manager);
+  await desk.tap('field-type-other');
+  await sendComposed(desk);
+  await desk.sees('Filed in さくらハイツ › Quotation', 'document-folder');
+});
+
 test('after a lost reply, a retry is the same request, and an edit that came too late is pointed out', async () => {
   for (const [amount, told] of [
     ['9800', 'Request sent'],

@@ -4,7 +4,6 @@ import { DOC_TYPES } from '#common/enums.js';
 import { titleOf } from '#common/filing.js';
 import { formatBytes } from '#common/format.js';
 import { MAX_ATTACHMENTS } from '#common/limits.js';
-import { DOC_TYPE_OF_REQUEST } from '#common/requests.js';
 import { Button, IconButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { Field } from '../../components/fields/Field';
@@ -21,6 +20,7 @@ import { useFilePicker } from '../../hooks/useFilePicker';
 import { useText } from '../../hooks/useText';
 import { useTwins } from '../../hooks/useTwins';
 import { SideBySide } from '../parts/SideBySide';
+import { docTypeOf } from './docTypeOf';
 import { EarlierDocuments } from './EarlierDocuments';
 
 function DocumentFields({ form, name, file, onRemove }) {
@@ -55,7 +55,7 @@ function DocumentFields({ form, name, file, onRemove }) {
           name={`${name}.docType`}
           as={SelectField}
           label={t('requests.composer.folder')}
-          value={docType ?? DOC_TYPE_OF_REQUEST[type]}
+          value={docTypeOf(type, { file, docType })}
           options={DOC_TYPES.map((value) => ({ value, label: t(`terms.docType.${value}`) }))}
         />
       </SideBySide>

@@ -3,6 +3,7 @@ import { newClientId } from '../../services/device/ids';
 import { uploadMedia } from '../../services/media';
 import { postRequest } from '../../services/requests';
 import { fetchThreads } from '../../services/threads';
+import { docTypeOf } from './docTypeOf';
 
 const hashesOf = (files) => files.map(({ sha256 }) => sha256).join();
 
@@ -48,7 +49,11 @@ export function useDelivery(replacesId) {
       clientId,
       threadId: thread.id,
       replacesId,
-      documents: documents.map(({ file, ...filing }) => ({ ...filing, mediaId: mediaOf({ file }).id })),
+      documents: documents.map((document) => ({
+        mediaId: mediaOf(document).id,
+        title: document.title,
+        docType: docTypeOf(fields.type, document),
+      })),
       mediaIds: pictures.map((picture) => mediaOf(picture).id),
     });
     return { request, asComposed: isAsComposed(request, fields, attachments.map(mediaOf)) };
