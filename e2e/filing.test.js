@@ -93,6 +93,23 @@ test('sending the same bytes again is pointed out first', async () => {
   await desk.sees('再送', 'document-card');
 });
 
+test('among several files, the one sent before is named above them all, in chat and in a request', async () => {
+  const { manager, owner, path } = await addPair();
+  const files = [await pdfNamed('一.pdf', '一'), await pdfNamed('再送.pdf', '二')];
+  await sendDocument(manager, owner, { bytes: files[1].buffer });
+  const warning = /1 of these files has been sent before再送\.pdf$/;
+
+  const phone = await app.open(manager, { path });
+  await pick(phone, files);
+  await phone.sees(warning, 'filing-twins');
+  await phone.tap('filing-remove');
+  await phone.stopsSeeing('sent before');
+
+  await phone.goTo(`new-request?ownerId=${owner.user.id}`);
+  await phone.pickFiles('request-attach-document', files);
+  await phone.sees(warning, 'filing-twins');
+});
+
 test('offline, the folder is still suggested, and the file is filed on reconnecting', async () => {
   const { manager, path } = await addPair();
   const phone = await app.open(manager, { path });

@@ -16,7 +16,7 @@ import { discardQuestion } from '../../hooks/useDiscardGuard';
 import { useText } from '../../hooks/useText';
 import { FolderFields } from './FolderFields';
 import { folderPath } from './folders';
-import { TwinNotice } from './TwinNotice';
+import { TwinNotice, TwinSummary } from './TwinNotice';
 import { useFilingDrafts } from './useFilingDrafts';
 
 function Draft({ file, document, twin, reading, change, properties, onRemove }) {
@@ -69,6 +69,7 @@ export function FilingSheet({ ownerId, threadId, files, onSend, onClose }) {
   const [sending, setSending] = useState(false);
   const { drafts, properties, typed, checking } = useFilingDrafts({ ownerId, threadId, files: kept });
   const checked = drafts.map(({ document }) => filing.safeParse(document));
+  const sentBefore = drafts.filter(({ twin }) => twin).map(({ file }) => file);
 
   async function send() {
     setSending(true);
@@ -88,7 +89,7 @@ export function FilingSheet({ ownerId, threadId, files, onSend, onClose }) {
       footer={
         <Button
           icon="send"
-          label={t(drafts.some(({ twin }) => twin) ? 'documents.sendAgain' : 'documents.send')}
+          label={t(sentBefore.length > 0 ? 'documents.sendAgain' : 'documents.send')}
           busy={checking || sending}
           disabled={checked.some(({ success }) => !success)}
           onPress={send}
@@ -96,6 +97,7 @@ export function FilingSheet({ ownerId, threadId, files, onSend, onClose }) {
         />
       }
     >
+      <TwinSummary files={kept} sentBefore={sentBefore} />
       {drafts.map((draft) => (
         <Draft
           key={draft.file.id}

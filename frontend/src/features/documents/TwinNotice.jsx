@@ -20,3 +20,17 @@ export function TwinNotice({ twin }) {
     )
   );
 }
+
+/** Goes above several `files`, where a file's own warning may be out of sight, and names those that are `sentBefore`. */
+export function TwinSummary({ files, sentBefore }) {
+  const { t } = useText();
+  if (files.length < 2 || sentBefore.length === 0) return null;
+  return (
+    <Notice
+      tone="amber"
+      title={t('documents.someAlreadySent', { count: sentBefore.length })}
+      message={sentBefore.map(({ name }) => name).join('\n')}
+      testID="filing-twins"
+    />
+  );
+}

@@ -41,6 +41,8 @@ export default {
   reading: 'Reading the PDF to find its folder…',
   leaveOut: 'Leave out {{name}}',
   alreadySent: 'This file has been sent before',
+  someAlreadySent_one: '{{count}} of these files has been sent before',
+  someAlreadySent_other: '{{count}} of these files have been sent before',
   alreadySentAs: '“{{title}}”, {{day}}, in {{folder}}',
 
   download: 'Download as a ZIP',

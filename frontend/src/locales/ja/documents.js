@@ -38,6 +38,7 @@ export default {
   reading: 'PDFの内容から保存先を調べています…',
   leaveOut: '{{name}}を送信しない',
   alreadySent: '同じファイルが送信済みです',
+  someAlreadySent_other: '送信済みのファイルが{{count}}件含まれています',
   alreadySentAs: '{{day}}「{{title}}」（{{folder}}）',
 
   download: 'まとめてダウンロード',

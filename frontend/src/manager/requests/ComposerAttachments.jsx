@@ -12,7 +12,7 @@ import { TextField } from '../../components/fields/TextField';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { TwinNotice } from '../../features/documents/TwinNotice';
+import { TwinNotice, TwinSummary } from '../../features/documents/TwinNotice';
 import { AttachSheet } from '../../features/viewer/AttachSheet';
 import { MediaThumb } from '../../features/viewer/MediaThumb';
 import { showError } from '../../hooks/useAction';
@@ -23,10 +23,9 @@ import { SideBySide } from '../parts/SideBySide';
 import { docTypeOf } from './docTypeOf';
 import { EarlierDocuments } from './EarlierDocuments';
 
-function DocumentFields({ form, name, file, onRemove }) {
+function DocumentFields({ form, name, file, twin, onRemove }) {
   const { t } = useText();
-  const [ownerId, type, docType] = form.watch(['ownerId', 'type', `${name}.docType`]);
-  const [{ data: twin }] = useTwins(ownerId, [file]);
+  const [type, docType] = form.watch(['type', `${name}.docType`]);
   return (
     <Card>
       <Row>
@@ -42,7 +41,7 @@ function DocumentFields({ form, name, file, onRemove }) {
           testID="attachment-remove"
         />
       </Row>
-      {!file.copyOf && <TwinNotice twin={twin} />}
+      <TwinNotice twin={twin} />
       <SideBySide>
         <Field
           form={form}
@@ -70,6 +69,10 @@ export function ComposerAttachments({ form, earlier }) {
   const documents = useFieldArray({ control: form.control, name: 'documents' });
   const pictures = useFieldArray({ control: form.control, name: 'pictures' });
   const room = MAX_ATTACHMENTS - documents.fields.length - pictures.fields.length;
+  const attached = documents.fields.map(({ file }) => file);
+  const twins = useTwins(form.watch('ownerId'), attached).map(
+    ({ data }, index) => !attached[index].copyOf && data,
+  );
 
   const addDocument = (file, title) =>
     documents.append({ file, title, docType: null }, { shouldFocus: false });
@@ -83,6 +86,7 @@ export function ComposerAttachments({ form, earlier }) {
 
   return (
     <Section title={t('requests.attachments')}>
+      <TwinSummary files={attached} sentBefore={attached.filter((_, index) => twins[index])} />
       {earlier && (
         <EarlierDocuments
           earlier={earlier}
@@ -97,6 +101,7 @@ export function ComposerAttachments({ form, earlier }) {
           form={form}
           name={`documents.${index}`}
           file={file}
+          twin={twins[index]}
           onRemove={() => documents.remove(index)}
         />
       ))}
