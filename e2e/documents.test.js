@@ -73,6 +73,16 @@ test('an owner renames and moves a document, and the manager’s folders follow'
   await desk.sees('管理委託契約書', 'document-row');
 });
 
+test('a folder’s count of all years is not shown beside one year', async () => {
+  const { owner, propertyId, send } = await addCompany();
+  const { year } = await owner.get(`/documents/${await send()}`);
+  const phone = await app.open(owner, { path: `folders/${propertyId}/quotation` });
+  await phone.sees('1 file in all');
+  await phone.choose('folder-year', year);
+  await phone.stopsSeeing('1 file in all');
+  await phone.sees('御見積書', 'document-row');
+});
+
 test('a year downloads as a ZIP', async () => {
   const { owner, send } = await addCompany();
   const { year } = await owner.get(`/documents/${await send()}`);

@@ -48,7 +48,7 @@ export function FolderScreen({ route, navigation }) {
                   style={{ flexGrow: 1 }}
                   testID="folder-year"
                 />
-                <Text color="secondary">{t('documents.total', { count: folder.count })}</Text>
+                {!year && <Text color="secondary">{t('documents.total', { count: folder.count })}</Text>}
               </Row>
             )}
             <Notice message={Boolean(cutShort) && t('documents.olderOnline')} />
