@@ -65,6 +65,12 @@ const SISTER_BEFORE = /第[\d十]+ ?$/;
 const SISTER_AFTER =
   /^ ?(?:(?:ii+|iv|annex)(?![a-z])|あねっくす|[別新]館|[\d一二三四五六七八九十壱弐参]+[号番]館|第[\d十]+(?![\d十回期次版種駐半]|四半))/;
 
+// さくらハイツ2 is how さくらハイツⅡ gets typed. The 2 of さくらハイツ2階 counts something else.
+const SISTER_DIGIT = /^[2-9](?![\da-z年月日階号回期件台室戸]|部屋|[かが箇][月所])/;
+
+// A second building goes by its suffix alone: さくらハイツⅠ・Ⅱ, サンハイツA棟・B棟. This reads from the name's last character.
+const AND_SISTER = /^(?:. ?[i1] (?:ii|2)(?![\da-z年月日階号])|([棟館]) ?.[号番]?\1)/;
+
 function findProperties(plain, properties) {
   const entries = properties
     .filter(({ name }) => plainOf(name).trim())
@@ -72,7 +78,9 @@ function findProperties(plain, properties) {
   return findAll(plain, entries).map((mention) => ({
     ...mention,
     isSister:
-      SISTER_BEFORE.test(plain.slice(0, mention.start)) || SISTER_AFTER.test(plain.slice(mention.end)),
+      SISTER_BEFORE.test(plain.slice(0, mention.start)) ||
+      [SISTER_AFTER, SISTER_DIGIT].some((sister) => sister.test(plain.slice(mention.end))) ||
+      AND_SISTER.test(plain.slice(mention.end - 1)),
   }));
 }
 

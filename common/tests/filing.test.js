@@ -73,6 +73,23 @@ test('a numbered sister building is not taken for the one that has no number', (
     ['メゾン髙橋 第2駐車場.pdf', 'メゾン髙橋', 'other'],
   ]));
 
+test('a sister building that goes by a digit or a suffix alone means General', () =>
+  assertSuggests(
+    [
+      ['さくらハイツ2_見積書.pdf', null, 'quotation'],
+      ['さくらハイツ２消防点検.pdf', null, 'inspection'],
+      ['さくらハイツⅠ・Ⅱ 収支.pdf', null, 'statement'],
+      ['サンハイツA棟・B棟 見積.pdf', null, 'quotation'],
+      ['サンハイツA棟 見積.pdf', 'サンハイツA棟', 'quotation'],
+      ...['2階', '2F', '202', '2月分', '3部屋', '2ヶ所', '1・2月分', ' (2)', '_2'].map((rest) => [
+        `さくらハイツ${rest}.pdf`,
+        'さくらハイツ',
+        'other',
+      ]),
+    ],
+    propertiesOf('さくらハイツ', 'さくらハイツⅡ', 'サンハイツA棟', 'サンハイツB棟'),
+  ));
+
 test('what a document is outranks what it is about', () =>
   assertSuggests([
     ['消防点検見積.pdf', null, 'quotation'],
