@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import { eventually } from '../backend/tests/support/eventually.js';
 import { addProperty, makePdf, sendDocument } from '../backend/tests/support/records.js';
 import { useApp } from './support/app.js';
-import { DESK } from './support/device.js';
+import { DESK, SMALL_PHONE } from './support/device.js';
 
 const app = await useApp();
 const bytes = await makePdf();
@@ -81,6 +81,19 @@ test('a folder’s count of all years is not shown beside one year', async () =>
   await phone.choose('folder-year', year);
   await phone.stopsSeeing('1 file in all');
   await phone.sees('御見積書', 'document-row');
+});
+
+test('on a small phone, the count of new files does not break a folder’s name', async () => {
+  const { owner, propertyId, send } = await addCompany();
+  await send({ docType: 'statement' });
+  const phone = await app.open(owner, { path: 'documents', viewport: SMALL_PHONE, language: 'ja' });
+  const folder = `folder-${propertyId}-statement`;
+  await phone.sees('新着 1', folder);
+  const lines = await phone
+    .byId(folder)
+    .getByText('収支報告書')
+    .evaluate((name) => Math.round(name.clientHeight / parseFloat(getComputedStyle(name).lineHeight)));
+  assert.equal(lines, 1);
 });
 
 test('a year downloads as a ZIP', async () => {

@@ -2,11 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { isInFolder } from '#common/folders.js';
 import { Badge } from '../../components/Badge';
 import { Group, ListRow, Section } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { useText } from '../../hooks/useText';
 import { space } from '../../styles/theme';
 import { folderParams, placeName, TYPE_LOOKS } from './folders';
+
+/** With less, a folder's two counts side by side would break its name in the middle. */
+const ROOM_FOR_BOTH_COUNTS = 360;
+
+const Beside = (props) => <Row wrap {...props} />;
+const Stacked = (props) => <Column gap="xs" style={{ alignItems: 'flex-end' }} {...props} />;
 
 export function NewCount({ documents }) {
   const { t } = useText();
@@ -19,6 +26,8 @@ export function NewCount({ documents }) {
 export function Shelf({ shelf, unopened }) {
   const navigation = useNavigation();
   const { t } = useText();
+  const { width, scale, cramped } = useLayout();
+  const Counts = !cramped && width / scale < ROOM_FOR_BOTH_COUNTS ? Stacked : Beside;
   return (
     <Section
       title={placeName(t, shelf)}
@@ -32,12 +41,12 @@ export function Shelf({ shelf, unopened }) {
             {...TYPE_LOOKS[folder.docType]}
             title={t(`terms.docType.${folder.docType}`)}
             trailing={
-              <Row wrap>
+              <Counts>
                 <NewCount
                   documents={unopened.filter((document) => isInFolder(document, folderParams(folder)))}
                 />
                 <Text color="secondary">{t('documents.count', { count: folder.count })}</Text>
-              </Row>
+              </Counts>
             }
             onPress={() => navigation.navigate('Folder', folderParams(folder))}
             testID={`folder-${shelf.id}-${folder.docType}`}
