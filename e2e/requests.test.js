@@ -36,6 +36,7 @@ test('rejecting needs a comment, and the decision reaches both chats', async () 
     await phone.tap('request-reject');
     await phone.sees('Please write why you are rejecting this request');
   }
+  assert.match(await phone.byId('decision-comment').getAttribute('placeholder'), /^Please write why/);
   await phone.checkAccess();
   await phone.fill('decision-comment', COMMENT);
   await phone.tap('request-ask');

@@ -56,7 +56,14 @@ export function Answer({ request, field }) {
       </Column>
       <Section title={t('requests.yourAnswer')}>
         <Card>
-          <TextField multiline label={t('requests.commentLabel')} {...field} testID="decision-comment" />
+          {/* Focus brings only the box's first line into view, and the error below can be behind the buttons. */}
+          <TextField
+            multiline
+            label={t('requests.commentLabel')}
+            {...field}
+            placeholder={field.error ?? undefined}
+            testID="decision-comment"
+          />
         </Card>
       </Section>
     </>
