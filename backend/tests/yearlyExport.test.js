@@ -38,11 +38,26 @@ test('a room exports only its own lines, as numbers in a workbook', async () => 
   assert.equal(rowOf(rows, 'さくらハイツ 102', 'Total expense')[MARCH], 0);
 });
 
+async function printedFor(client) {
+  const path = join(server.variables.DATA_DIR, `${client.user.id}.pdf`);
+  await writeFile(path, await exported('pdf', {}, client));
+  return extractPdfText({ path, maxPages: 10, maxLength: 100_000 });
+}
+
 test('the PDF holds the figures and Japanese names', async () => {
-  const path = join(server.variables.DATA_DIR, 'year.pdf');
-  await writeFile(path, await exported('pdf'));
-  const text = await extractPdfText({ path, maxPages: 10, maxLength: 100_000 });
+  const text = await printedFor(owner);
   for (const part of ['メゾン髙橋', '173,750', '-150,000', '2 of 3']) assert.ok(text.includes(part), part);
+});
+
+test('the PDF keeps large figures on one line, and names the months on a table’s second page', async () => {
+  const other = await server.addOwner(manager);
+  await publishReport(manager, await addProperty(manager, other), '2025-03', [
+    ...Array.from({ length: 40 }, (_, index) => ['rent', 3_000_001, null, { label: `Floor ${index}` }]),
+    ['repair', 999_999_999_999],
+  ]);
+  const text = await printedFor(other);
+  const timesOf = (part) => text.split(part).length - 1;
+  assert.deepEqual(['120,000,040', '-999,879,999,959', 'Jan Feb Mar'].map(timesOf), [2, 2, 2]);
 });
 
 test('a name that looks like a formula stays text', async () => {

@@ -15,30 +15,42 @@ const readFont = (weight) =>
 const FONTS = { regular: readFont('400Regular'), bold: readFont('700Bold') };
 
 const [INK, MUTED, BRAND, RULE, TINT] = ['#111827', '#4b5563', '#15803d', '#d1d5db', '#dcfce7'];
-const CELL = { border: [0, 0, 0.5, 0], borderColor: RULE, padding: [3, 4] };
+const PADDING = 4;
+const CELL = { border: [0, 0, 0.5, 0], borderColor: RULE, padding: [3, PADDING] };
+
+/** Columns without a `width` share what the others leave. */
+function widthsOf({ page }, columns) {
+  const left = columns.reduce((rest, { width = 0 }) => rest - width, page.contentWidth);
+  const share = left / columns.filter(({ width }) => !width).length;
+  return columns.map(({ width = share }) => width);
+}
 
 function drawTable(pdf, { columns, rows }) {
-  const cellsOf = (cells, style) =>
-    cells.map((text, index) => ({
-      text: String(text ?? ''),
-      align: { x: columns[index].right ? 'right' : 'left' },
-      ...style,
-    }));
-  const bold = { font: { src: 'bold' } };
-  pdf
-    .font('regular')
-    .fontSize(columns.length > 8 ? 7 : 9)
-    .table({
-      columnStyles: columns.map(({ width = '*' }) => width),
-      defaultStyle: CELL,
-      data: [
-        cellsOf(
-          columns.map(({ title }) => title),
-          { ...bold, backgroundColor: TINT },
-        ),
-        ...rows.map((row) => cellsOf(row.cells, row.bold && bold)),
-      ],
+  const widths = widthsOf(pdf, columns);
+  const size = columns.length > 8 ? 7 : 9;
+  pdf.fontSize(size);
+  // A figure that wraps reads as two, so one too long for its column is set smaller, with a point to spare.
+  const sizeOfFigure = (text, src, width) =>
+    size * Math.min(1, (width - 2 * PADDING) / (pdf.font(src).widthOfString(text) + 1));
+  const cellsOf = ({ cells, bold }, style) =>
+    cells.map((cell, index) => {
+      const [text, src, { right }] = [String(cell ?? ''), bold ? 'bold' : 'regular', columns[index]];
+      return {
+        text,
+        align: { x: right ? 'right' : 'left' },
+        font: { src, size: right ? sizeOfFigure(text, src, widths[index]) : size },
+        ...style,
+      };
     });
+  pdf.table({
+    columnStyles: widths,
+    defaultStyle: CELL,
+    headerRows: 1,
+    data: [
+      cellsOf({ cells: columns.map(({ title }) => title), bold: true }, { backgroundColor: TINT }),
+      ...rows.map((row) => cellsOf(row)),
+    ],
+  });
 }
 
 /** A heading starts a new page unless there is room under it for a table's first rows. */

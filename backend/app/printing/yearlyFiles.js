@@ -14,6 +14,8 @@ const sheetRows = ({ propertyHeading, headings, sections, notes }) => [
 
 function pdfBlocks({ headings, sections, notes }) {
   const columns = headings.map((title, index) => (index < 2 ? { title, width: 58 } : { title, right: true }));
+  // The year's total has a digit more than its months.
+  columns.at(-1).width = 58;
   const printed = (cell) => (typeof cell === 'number' ? groupDigits(cell) : cell);
   return [
     ...notes.map((text) => ({ text })),
