@@ -75,6 +75,10 @@ const CLEAN = {
     ...LINES.filter(isExpense).map((line) => line.with(ITEM, line[ITEM].replace('手数料', '費'))),
   ],
   'items named under 摘要': [HEADINGS.with(ITEM, '摘要'), ...LINES],
+  'items named under 区分, with places under 摘要': changing(MEMO, () => '駐車場').with(
+    0,
+    HEADINGS.with(ITEM, '区分').with(MEMO, '摘要'),
+  ),
   'an expense for a vacant room': changing(MEMO, (memo, line) => (isExpense(line) ? '空室' : memo)),
   'deposits, remittances and totals': [
     ...STATEMENT,

@@ -24,6 +24,9 @@ import { addExampleCompany, csv, figuresOf, HEADINGS, LINES, WORKED_EXAMPLE } fr
 const server = await useServer();
 const { preview, tryPreview, answer, sakura } = await addExampleCompany(server);
 
+/** Adds a 区分 column, with `words` by row index. */
+const classed = (rows, words) => rows.map((row, index) => [...row, { 0: '区分', ...words }[index] ?? '']);
+
 /** The file, the question's code and row, and the answer that gives the worked example, if one can. */
 const ASKED = {
   'an unknown column': [[HEADINGS.with(AMOUNT, '請求'), ...LINES], 'column', 1, 'amount'],
@@ -84,10 +87,22 @@ const ASKED = {
     'isTotal',
   ],
   'a refund named in place of a direction': [
-    changing(AMOUNT, Math.abs).map((row, index) => [...row, { 0: '区分', 4: '返金' }[index] ?? '']),
+    classed(changing(AMOUNT, Math.abs), { 4: '返金' }),
     'marked',
     5,
     'asRefund',
+  ],
+  'a deposit named in place of a direction': [
+    classed([...STATEMENT, LINES[0].with(ITEM, '駐車場')], { 10: '敷金' }),
+    'marked',
+    11,
+    'skip',
+  ],
+  'a repair whose item is a word for income': [
+    classed(STATEMENT.with(7, STATEMENT[7].with(ITEM, '駐車場')), { 7: '修繕費' }),
+    'incomeAsExpense',
+    8,
+    'repair',
   ],
   'the asking rent of a vacant room': [
     [[...HEADINGS, '入居者名'], ...LINES, ['さくらハイツ', '103', '2025-03', '家賃', '65000', '', '空室']],

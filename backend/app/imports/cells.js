@@ -38,19 +38,25 @@ export function readAmount(row, column, table, findings) {
   return answer === undefined || answer === SKIP ? answer : parseYen(answer);
 }
 
+/** Under 区分, an office may write the direction itself or a category such as 修繕費. */
+function directionNamed(word) {
+  const meaning = meaningOf(itemKeyOf(word));
+  return CATEGORIES.includes(meaning) ? directionOf(meaning) : directionIn(word);
+}
+
 /** The direction that an amount's column, its row or its section states, if any. */
 export const statedDirection = (row, column) =>
-  column.direction ?? (row.direction ? directionIn(row.direction) : undefined) ?? row.section;
+  column.direction ?? (row.direction ? directionNamed(row.direction) : undefined) ?? row.section;
 
 /**
- * Gives AS_REFUND or another way to count an amount. A row may qualify it with a word, such as 返金 in place of a
- * direction, or 空室 beside a rent that nobody paid.
+ * Gives AS_REFUND or another way to count an amount. A row may qualify it with a word, such as 返金 or 預り金 in place
+ * of a direction, or 空室 beside a rent that nobody paid.
  */
 export function readMark(row, { unread, memos }, isReceipt, findings) {
   const ask = (subject, options) =>
     findings.ask(row.at, { code: 'marked', subject, about: [keyOf(subject)], options, lasting: true });
   const word = row.direction;
-  if (word && !isDash(word) && !directionIn(word) && !meaningOf(itemKeyOf(word)))
+  if (word && !isDash(word) && !directionNamed(word) && typeof meaningOf(itemKeyOf(word)) !== 'object')
     return ask(word, [AS_WRITTEN, AS_REFUND, SKIP]);
   const column = isReceipt
     ? [...unread, ...memos].find((index) => isUnearned(row.cells[index] ?? ''))

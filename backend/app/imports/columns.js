@@ -1,6 +1,7 @@
 import { utils } from '@e965/xlsx';
+import { unique } from '#common/collections.js';
 import { CATEGORIES } from '#common/enums.js';
-import { AMOUNT_ROLES, isLargeUnit, isTotal, itemKeyOf, roleOf } from './words.js';
+import { AMOUNT_ROLES, directionIn, isLargeUnit, isTotal, itemKeyOf, meaningOf, roleOf } from './words.js';
 
 /** A table has at most one column of each. */
 const SINGLE_ROLES = ['property', 'code', 'room', 'month', 'date', 'item', 'direction'];
@@ -35,6 +36,18 @@ function settle(column, columns, { at, findings }) {
   return CATEGORIES.includes(answer)
     ? { ...column, role: 'items', category: answer }
     : { ...column, role: answer, answered: true };
+}
+
+/** A table with no column of items may name them under 区分, or like an account book under 摘要. */
+function findItemNames(columns, body) {
+  const namesItems = ({ index }) => {
+    const words = unique(body.map((cells) => cells[index] ?? '')).filter((word) => !isTotal(word));
+    return !words.some(directionIn) && words.some((word) => CATEGORIES.includes(meaningOf(itemKeyOf(word))));
+  };
+  return (
+    columns.find((column) => column.role === 'direction' && namesItems(column)) ??
+    columns.find(({ role, key }) => role === 'memo' && DESCRIPTIONS.includes(key))
+  );
 }
 
 /**
@@ -87,11 +100,10 @@ export function readColumns({ rows, header, at }, findings) {
   }
   if (layout.month !== undefined) layout.date = undefined;
 
-  // An account book has no column of items, and names them in its 摘要.
-  const description = columns.find(({ role, key }) => role === 'memo' && DESCRIPTIONS.includes(key));
-  if (description && layout.item === undefined && !columns.some(({ role }) => role === 'items')) {
-    layout.item = description.index;
+  if (layout.item === undefined && !columns.some(({ role }) => role === 'items')) {
+    layout.item = findItemNames(columns, body)?.index;
     layout.memos = layout.memos.filter((index) => index !== layout.item);
+    if (layout.direction === layout.item) layout.direction = undefined;
   }
 
   const read = new Set([...SINGLE_ROLES.map((role) => layout[role]), ...layout.memos]);
