@@ -47,6 +47,11 @@ const CLEAN = {
     ['令和7年3月度 収支'],
     ...without(MONTH),
   ],
+  'the month in a remittance statement’s title, beside the months of writing and paying': [
+    ['2025年4月吉日'],
+    ['送金明細書 2025年3月分', '2025年4月作成', '4月末送金'],
+    ...without(MONTH),
+  ],
   'the month as a period in a title': [['対象期間：2025/03/01～2025/03/31'], ...without(MONTH)],
   'dates without a year below a title': [
     ['2025年3月分'],
@@ -115,6 +120,6 @@ test('months are read in every spelling that is certain', () => {
     [readMonth('令和元年5月'), readMonth('H31.4'), readMonth('3月分', '2025-03')],
     ['2019-05', '2019-04', '2025-03'],
   );
-  for (const text of ['2025.1', '1/3/2025', '25-Mar', '25/3', '7年3月', '3月', '2025-13', '2503'])
+  for (const text of ['2025.1', '1/3/2025', '25-Mar', '25/3', '7年3月', '3月', '2025-13', '2503', '50703'])
     assert.equal(readMonth(text), null, text);
 });

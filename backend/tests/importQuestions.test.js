@@ -137,6 +137,19 @@ const ASKED = {
   ],
   'no month': [without(MONTH), 'noMonth', 2, '2025-03'],
   'a title without a year': [[['令和6年度 3月分'], ...without(MONTH)], 'month', 3, '2025-03'],
+  'a title whose only year is that of writing': [
+    [['3月分 収支報告', '2025年4月作成'], ...without(MONTH)],
+    'month',
+    3,
+    '2025-03',
+  ],
+  'a title that spans months': [[['2025年1月～3月'], ...without(MONTH)], 'month', 3, '2025-03'],
+  'a copied sheet that keeps last month’s title': [
+    workbook({ '3月': [['2025年2月分'], ...without(MONTH)] }),
+    'month',
+    3,
+    '2025-03',
+  ],
   'a sheet named for a month': [workbook({ '3月': without(MONTH) }), 'month', 2, '2025-03'],
   'a later title without a year': [
     [['2025年3月分'], ...without(MONTH), ['4月分'], ...without(MONTH).slice(0, 2)],

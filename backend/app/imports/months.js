@@ -33,6 +33,8 @@ const SPELLINGS = [
     numberOf(name),
   ]),
   spelling(`(\\d{4})[-/ ](${NAME})`, (year, name) => [year, numberOf(name)]),
+  // Accounting programs write 令和7年3月 as 50703, which is also Excel's number for a day in 2038.
+  spelling('5[01]\\d(?:0[1-9]|1[0-2])', () => []),
   spelling('([3-6]\\d{4})(?:\\.\\d+)?', (serial) => {
     const date = new Date(EXCEL_DAY_ZERO + serial * DAY);
     return [date.getUTCFullYear(), date.getUTCMonth() + 1];
@@ -74,25 +76,36 @@ const MONTH_IN_TEXT = new RegExp(
   `${WHOLE_MONTH.source}|(?<![\\d/.-])\\d{4}(?: ?年 ?\\d{1,2} ?月(?! ?\\d{1,2} ?日)|[-/.]\\d{1,2}(?![-/.]?\\d))|(?<!\\d )\\b${NAME} \\d{4}`,
   'g',
 );
-const ABOUT_THE_FILE = /作成|発行|出力|印刷|送金|振込|created|printed|exported|generated|issued/;
+const BARE_MONTH = /(?<!\d)\d{1,2}月(?! ?\d{1,2} ?日)/g;
 const MONTH_LABEL = /^(対象|計上)?年?月:?$|^(month|period):?$/;
 
-/** The months that a title row names. A full date is when the file was made, unless it is labelled as the month. */
-export function monthsInTitle(cells) {
-  const texts = cells.filter(Boolean).map(normalized);
-  return texts
-    .flatMap((text, index) => {
-      const before = texts[index - 1] ?? '';
-      if (MONTH_LABEL.test(before)) return text;
-      if (/日:?$|^\D*:$/.test(before) && ABOUT_THE_FILE.test(before)) return [];
-      return [...text.matchAll(MONTH_IN_TEXT)]
-        .filter((match) => !ABOUT_THE_FILE.test(text.slice(Math.max(0, match.index - 12), match.index)))
-        .map(([found]) => found);
-    })
-    .map((text) => readMonth(text))
-    .filter(Boolean);
+/** Words beside the date on which a file was made or its money sent. 送金明細 is the statement's own name. */
+const ABOUT_THE_FILE =
+  /作成|発行|出力|印刷|(送金|振込)(?!明細|一覧|通知|報告|精算|の?ご?案内)|created|printed|exported|generated|issued/;
+const ENDS_ABOUT_THE_FILE = new RegExp(`^末?日?(吉日|${ABOUT_THE_FILE.source})`);
+
+const textsOf = (cells) => cells.filter(Boolean).map(normalized);
+
+/** What `pattern` finds in a title's cell, but for dates about the file. `before` is the cell on its left. */
+function mentionsIn(text, pattern, before = '') {
+  if (/日:?$|^\D*:$/.test(before) && ABOUT_THE_FILE.test(before)) return [];
+  return [...text.matchAll(pattern)]
+    .filter(({ index }) => !ABOUT_THE_FILE.test(text.slice(Math.max(0, index - 12), index)))
+    .filter(({ 0: found, index }) => !ENDS_ABOUT_THE_FILE.test(text.slice(index + found.length)))
+    .map(([found]) => found);
 }
 
-/** A month that a title row names without a readable year, such as 3月; or undefined. */
-export const bareMonthIn = (cells) =>
-  /(?<!\d)\d{1,2}月(?! ?\d{1,2} ?日)/.exec(normalized(cells.join('\n')))?.[0];
+/** The months that a title row names. A full date is when the file was made, unless it is labelled as the month. */
+export const monthsInTitle = (cells) =>
+  textsOf(cells)
+    .flatMap((text, index, texts) =>
+      MONTH_LABEL.test(texts[index - 1] ?? '') ? text : mentionsIn(text, MONTH_IN_TEXT, texts[index - 1]),
+    )
+    .map((text) => readMonth(text))
+    .filter(Boolean);
+
+/** A month that a title row names without a readable year, such as 3月, and that is none of `known`; or undefined. */
+export const bareMonthIn = (cells, known) =>
+  textsOf(cells)
+    .flatMap((text, index, texts) => mentionsIn(text, BARE_MONTH, texts[index - 1]))
+    .find((text) => !known.some((month) => readMonth(text, month)));

@@ -16,7 +16,7 @@ export class Placement {
     Object.assign(this, { table, directory, findings, givenMonth: month });
     const titles = [[table.name], ...table.rows.slice(0, table.header.index)];
     this.#titleMonths = unique(titles.flatMap(monthsInTitle));
-    if (this.#titleMonths.length === 0) this.#bareMonth = bareMonthIn(titles.flat());
+    this.#bareMonth = titles.map((cells) => bareMonthIn(cells, this.#titleMonths)).find(Boolean);
     this.#titleProperty = directory.namedIn(titles.flat());
   }
 
@@ -25,7 +25,7 @@ export class Placement {
     const months = monthsInTitle(cells);
     this.#latestMonths = unique([...this.#latestMonths, ...months]);
     this.#titleMonths = unique([...this.#titleMonths, ...months]);
-    this.#bareMonth = months.length > 0 ? undefined : (bareMonthIn(cells) ?? this.#bareMonth);
+    this.#bareMonth = bareMonthIn(cells, months) ?? (months.length > 0 ? undefined : this.#bareMonth);
     this.#titleProperty = this.directory.namedIn(cells);
     this.#titleRow = at.row;
   }
