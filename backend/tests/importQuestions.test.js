@@ -104,12 +104,17 @@ const ASKED = {
     8,
     'repair',
   ],
-  'the asking rent of a vacant room': [
-    [[...HEADINGS, '入居者名'], ...LINES, ['さくらハイツ', '103', '2025-03', '家賃', '65000', '', '空室']],
-    'marked',
-    11,
-    'skip',
-  ],
+  ...Object.fromEntries(
+    ['空室', '（空室）', '空室中', '※滞納', '3月分未入金'].map((mark) => [
+      `a rent marked ${mark}`,
+      [
+        [[...HEADINGS, '入居者名'], ...LINES, ['さくらハイツ', '103', '2025-03', '家賃', '65000', '', mark]],
+        'marked',
+        11,
+        'skip',
+      ],
+    ]),
+  ),
   'income in the section for expenses': [
     [...STATEMENT.toSpliced(4, 1), ['支出の部'], LINES[3].with(AMOUNT, '10000')],
     'incomeAsExpense',
@@ -187,6 +192,7 @@ const ASKED = {
     2,
   ],
   'amounts in thousands': [[['単位：千円'], ...STATEMENT], 'largeUnit', 2],
+  'thousands named in a footnote': [[...STATEMENT, ['※金額の単位は千円']], 'largeUnit', 1],
   'a summary sheet': [workbook({ 明細: STATEMENT, 集計: RENT_ROLL }), 'sheets', 3, 'sheet:明細'],
   'rent paid back in the expense column': [
     [

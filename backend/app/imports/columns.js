@@ -9,6 +9,7 @@ const ANSWERS = ['ignore', ...SINGLE_ROLES, ...AMOUNT_ROLES, 'memo', ...CATEGORI
 const DESCRIPTIONS = ['摘要', 'description'];
 
 const holdsAmounts = ({ role }) => role === 'items' || AMOUNT_ROLES.includes(role);
+const isFootnote = (cells) => cells.findIndex(Boolean) === cells.findLastIndex(Boolean);
 
 /** True if a known heading cannot be taken at its word, because another column may hold the same figures. */
 function clashes(column, columns) {
@@ -79,7 +80,7 @@ export function readColumns({ rows, header, at }, findings) {
 
   // Figures in thousands are rounded, so no answer can turn them into yen.
   const largeUnit = rows
-    .slice(0, header.index + 2)
+    .filter((cells, index) => index <= header.index + 1 || isFootnote(cells))
     .flat()
     .find(isLargeUnit);
   if (largeUnit) return findings.ask(at, { code: 'largeUnit', subject: largeUnit }) ?? null;

@@ -99,10 +99,12 @@ export const looksLikeRoom = (text) =>
   /^[a-z]?-?\d{1,4}[a-z]?(号室?)?$/.test(keyOf(text)) || isWholeBuilding(text);
 export const isDitto = (text) => /^(〃|同上|々|″|")$/.test(text);
 export const isDash = (text) => /^[¥￥\\\s]*[-−‐–—―ー－]+$/.test(text);
-export const isLargeUnit = (text) => /(^|[([【]|単位:?)(千|万|百万)円|inthousands/.test(keyOf(text));
+export const isLargeUnit = (text) => /(^|[([【]|単位[:は]?)(千|万|百万)円|inthousands/.test(keyOf(text));
 
 export const isUnearned = memoized((text) =>
-  /^(空室|空き|空|空家|空き家|募集中|未収|未入金|未納|滞納|滞納中|vacant|unpaid)$/.test(keyOf(text)),
+  /^[([【<※*]?(空き?(室|家|部屋)?|募集|未収金?|未入金|未納|滞納|vacant|unpaid)中?[)\]】>]?$/.test(
+    itemKeyOf(text),
+  ),
 );
 
 export const isNet = (text) => /差引|収支|^net/.test(keyOf(text));
