@@ -110,6 +110,22 @@ for (const [form, file] of Object.entries(CLEAN))
     assert.deepEqual([found.problems, figuresOf(found)], [[], WORKED_EXAMPLE]);
   });
 
+test('a property with no amounts, and a memo with no amount, are set aside in sight', async () => {
+  const { setAside } = await preview([
+    ['2025年3月分'],
+    ['物件名', '号室', '家賃', '共益費', '備考'],
+    ['さくらハイツ', '101', '80000'],
+    ['さくらハイツ', '102', '', '', '70000'],
+    ['さくらハイツ', '103'],
+    ['メゾン髙橋', '201', '0', '-'],
+    ['メゾン髙橋', '共用部'],
+  ]);
+  assert.deepEqual(setAside, [
+    { row: 4, message: 'No amount: “さくらハイツ 102 70000”' },
+    { row: 6, message: '“メゾン髙橋” has no amounts, so no report is made for it.' },
+  ]);
+});
+
 test('months are read in every spelling that is certain', () => {
   const march =
     `2025-03 2025/3 2025.03 202503 20250331 ２０２５年３月分 2025年3月31日 令和7年3月 R7.3 R07/03/31 令7.3.1 Mar-25

@@ -1,3 +1,4 @@
+import { groupBy } from '#common/collections.js';
 import { MAX_NAME, MAX_TITLE } from '#common/limits.js';
 import { directionOf } from '#common/reportTotals.js';
 import { formatYen, parseYen } from '#common/yen.js';
@@ -22,6 +23,18 @@ export class TableReader {
     const rows = readRows(table, table.layout, directory);
     this.sumsOfRooms = findSumsOfRooms(rows, this.#figuresOf);
     for (const row of rows) this.#readRow(row);
+    this.#noteEmptyProperties(rows);
+  }
+
+  /** A room with no amounts needs no mention, but a property with none gets no report. */
+  #noteEmptyProperties(rows) {
+    const isNothing = (text = '') => !text || isDash(text) || parseYen(text) === 0;
+    const isEmptyRoom = ({ room, item, cells }) =>
+      room && !item && this.layout.amounts.every(({ index }) => isNothing(cells[index]));
+    const counted = new Set(this.entries.map(({ at }) => at));
+    for (const [subject, group] of groupBy(rows, ({ property, code }) => property || code))
+      if (subject && group.every((row) => !counted.has(row.at) && isEmptyRoom(row)))
+        this.findings.putAside(group[0].at, 'emptyProperty', { subject });
   }
 
   #readRow(row) {
@@ -90,9 +103,10 @@ export class TableReader {
   #readWords(row) {
     const { at, cells, item, room } = row;
     const named = row.property || row.code;
-    if (!item && room && (named || looksLikeRoom(room))) return;
+    const isRoom = !item && room && (named || looksLikeRoom(room));
+    if (isRoom && !row.memo) return;
     const isLine = item && (named || room || meaningOf(itemKeyOf(item)));
-    if (!isLine) this.placement.noteWords(row);
+    if (!isLine && !isRoom) this.placement.noteWords(row);
     const isNil = this.layout.amounts.some(({ index }) => isDash(cells[index] ?? ''));
     if (isLine && !isNil && !this.findings.ask(at, { code: 'noAmount', options: [SKIP] })) return;
     this.findings.putAside(at, 'noAmount', { subject: cells.filter(Boolean).join(' ') });

@@ -61,6 +61,7 @@ export default {
       header: 'A row of headings.',
       total: 'A total row. It is checked against the lines and not counted.',
       noAmount: 'No amount: “{{subject}}”',
+      emptyProperty: '“{{subject}}” has no amounts, so no report is made for it.',
       neither: '{{subject}} {{amount}} is neither income nor expense.',
       skippedRow: 'Left out, as answered: “{{subject}}”',
       skippedAmount: 'Left out, as answered: {{subject}} {{amount}}',
