@@ -152,7 +152,7 @@ test('a file that takes many transactions is saved whole', async () => {
   assert.deepEqual(await Promise.all(reportIds.map((id) => netOf(manager, id))), Array(12).fill(400));
 });
 
-test('a code tells apart properties of one name, and must agree with the name', async () => {
+test('a code tells apart properties of one name, and outweighs only a name that none has', async () => {
   const { manager, owner, sakura, preview } = await addExampleCompany(server);
   const twin = await addProperty(manager, owner, 'さくらハイツ');
   await manager.patch(`/properties/${sakura.id}`, { code: '007' });
@@ -162,10 +162,15 @@ test('a code tells apart properties of one name, and must agree with the name', 
     ['ｂ－２', ''],
     ['', 'さくらハイツ'],
     ['007', 'メゾン髙橋'],
+    ['007', '桜ハイツ'],
+    ['007', '桜ハイツ'],
   ];
-  const found = await preview([['物件コード', '物件名', '家賃'], ...rows.map((row) => [...row, '1000'])], {
-    month: MONTH,
-  });
+  const found = await preview(
+    [['物件コード', '物件名', '家賃'], ...rows.map((row, index) => [...row, 1000 + index])],
+    {
+      month: MONTH,
+    },
+  );
   assert.deepEqual(
     found.reports.map(({ propertyId }) => propertyId),
     [sakura.id, twin.id],
@@ -174,6 +179,13 @@ test('a code tells apart properties of one name, and must agree with the name', 
     found.questions.map(({ code }) => code),
     ['sameName', 'propertyCode'],
   );
+  assert.equal(found.reports[0].income, 3009);
+  assert.deepEqual(found.setAside, [
+    {
+      row: 6,
+      message: 'The name “桜ハイツ” was not used. Its rows count for さくらハイツ, whose code is 007.',
+    },
+  ]);
 });
 
 for (const language of ['en', 'ja'])

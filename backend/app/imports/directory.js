@@ -16,6 +16,7 @@ const only = (matches) => (matches?.length === 1 ? matches[0] : undefined);
 /** A company's properties and rooms by the names in a file. A find gives the match, SKIP, or undefined after asking. */
 export class Directory {
   #rooms = new Map();
+  #otherNames = new Set();
 
   /** A property's `rooms` is the JSON of `[{id, label}]`. */
   constructor(properties, findings) {
@@ -48,9 +49,19 @@ export class Directory {
     return accept(answer) ?? answer;
   }
 
+  /** A code outweighs a name that no property has, which the manager is told once. */
+  #noteOtherName(at, name, property) {
+    if (!name || this.hasName(name) || this.#otherNames.has(name)) return;
+    this.#otherNames.add(name);
+    this.findings.putAside(at, 'otherName', { subject: name, code: property.code, property: property.name });
+  }
+
   findProperty(at, name, code) {
     const matches = this.#match(name, code);
-    if (matches.length === 1) return matches[0];
+    if (matches.length === 1) {
+      if (code) this.#noteOtherName(at, name, matches[0]);
+      return matches[0];
+    }
     const unknown = matches.length === 0;
     return this.askForProperty(at, {
       code: unknown ? (this.hasName(name) ? 'propertyCode' : 'property') : 'sameName',

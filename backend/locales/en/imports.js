@@ -62,6 +62,8 @@ export default {
       total: 'A total row. It is checked against the lines and not counted.',
       noAmount: 'No amount: “{{subject}}”',
       emptyProperty: '“{{subject}}” has no amounts, so no report is made for it.',
+      otherName:
+        'The name “{{subject}}” was not used. Its rows count for {{property}}, whose code is {{code}}.',
       neither: '{{subject}} {{amount}} is neither income nor expense.',
       skippedRow: 'Left out, as answered: “{{subject}}”',
       skippedAmount: 'Left out, as answered: {{subject}} {{amount}}',

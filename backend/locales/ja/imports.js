@@ -61,6 +61,7 @@ export default {
       total: '合計の行です。明細との照合にのみ使い、計上しません。',
       noAmount: '金額のない行です（{{subject}}）。',
       emptyProperty: '「{{subject}}」には金額がないため、収支報告を作成しません。',
+      otherName: '物件名「{{subject}}」は使わず、物件コード{{code}}の「{{property}}」に計上しています。',
       neither: '{{subject}} {{amount}}は、収入にも支出にも計上しません。',
       skippedRow: '回答に従い、取り込みません（{{subject}}）。',
       skippedAmount: '回答に従い、取り込みません（{{subject}} {{amount}}）。',
