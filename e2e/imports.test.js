@@ -72,6 +72,18 @@ test('the manager answers four problems on screen, and can forget an answer', wi
   assert.equal((await manager.all('/reports/imports/answers')).length, 2);
 });
 
+test('a problem on many rows names each of them, once', async () => {
+  const { manager } = await addExampleCompany(app);
+  const vacant = ['さくらハイツ', '103', '2025-03', '65000', '3000', '空室'];
+  const device = await openImport(
+    manager,
+    fileOf([['物件名', '号室', '年月', '家賃', '共益費', '入居者'], ...Array(7).fill(vacant)]),
+  );
+  await device.sees('Problems 7');
+  await device.tap('answer-2-marked-rows');
+  await device.sees('Row 2Row 3Row 4Row 5Row 6Row 7Row 8A row marked', 'import-question');
+});
+
 test('a draft’s lines that would go are shown, and can be kept', async () => {
   const { manager, maison } = await addExampleCompany(app);
   const { id } = await draftReport(manager, maison, '2025-03', [['tax', 9000]]);

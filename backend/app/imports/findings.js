@@ -6,6 +6,7 @@ export const SKIP = 'skip';
 /** Enough to work through; the counts say how many more there are. */
 const MAX_LISTED = 1000;
 const MAX_QUESTIONS = 100;
+/** A question names its first rows even where the list of problems is full. */
 const ROWS_NAMED = 5;
 const MAX_QUOTED = 100;
 
@@ -22,6 +23,7 @@ export class Findings {
   setAsideCount = 0;
   #questions = new Map();
   #answered = new Map();
+  #askedOfRow = {};
   #answers;
   #t;
 
@@ -32,6 +34,14 @@ export class Findings {
 
   #say = (key, values) =>
     this.#t(`imports.${key}`, { replace: { ...values, subject: quoted(values?.subject) } });
+
+  /** A row with several amounts raises the same question for each. */
+  #isRepeat(at, key) {
+    if (this.#askedOfRow.at !== at) this.#askedOfRow = { at, keys: new Set() };
+    const repeat = this.#askedOfRow.keys.has(key);
+    this.#askedOfRow.keys.add(key);
+    return repeat;
+  }
 
   putAside(at, code, values) {
     this.setAsideCount += 1;
@@ -49,6 +59,8 @@ export class Findings {
     const key = hash('sha256', JSON.stringify([code, ...about]), 'base64url');
     const answer = this.#answers.get(key);
     const accepted = answer !== undefined && (options.includes(answer) || accept?.(answer));
+    if (this.#isRepeat(at, key)) return accepted ? answer : undefined;
+    const listed = !accepted && this.problems.length < MAX_LISTED;
     const describe = () => this.#say(`problem.${code}`, { ...values, subject });
     const questions = accepted ? this.#answered : this.#questions;
 
@@ -67,11 +79,11 @@ export class Findings {
         count: 0,
       });
     const question = questions.get(key);
-    if (question && question.count++ < ROWS_NAMED) question.places.push(at);
+    if (question && (question.count++ < ROWS_NAMED || listed)) question.places.push(at);
     if (accepted) return answer;
 
     this.problemCount += 1;
-    if (this.problems.length < MAX_LISTED) this.problems.push({ ...at, message: describe() });
+    if (listed) this.problems.push({ ...at, message: describe() });
     return undefined;
   }
 

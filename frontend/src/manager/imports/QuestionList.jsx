@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,11 +14,47 @@ import { useStyles } from './Import.styles';
 import { isUsable } from './useAnswers';
 import { placeLabel } from './wording';
 
+const PLACES_AT_FIRST = 5;
+
+function Places({ question: { places, count }, settled, testID }) {
+  const { t } = useText();
+  const [all, setAll] = useState(false);
+  const shown = all ? places : places.slice(0, PLACES_AT_FIRST);
+  const more = t('imports.moreRows', { count: count - shown.length });
+  return (
+    <Row wrap gap="xs">
+      {shown.map((place, index) => (
+        <Badge
+          key={index}
+          label={placeLabel(t, place)}
+          tone={settled ? 'green' : 'amber'}
+          icon={settled && index === 0 ? 'check' : undefined}
+        />
+      ))}
+      {places.length > shown.length ? (
+        <Button
+          variant="plain"
+          icon="chevron-down"
+          label={more}
+          onPress={() => setAll(true)}
+          testID={`${testID}-rows`}
+        />
+      ) : (
+        count > shown.length && (
+          <Text size="small" color="secondary">
+            {more}
+          </Text>
+        )
+      )}
+    </Row>
+  );
+}
+
 function QuestionCard({ question, answers, month }) {
   const styles = useStyles();
   const { t } = useText();
   const { desk } = useLayout();
-  const { key, places, count, message, answer, lasting } = question;
+  const { key, places, message, answer, lasting } = question;
   const value = answers.valueOf(question);
   const settled = Boolean(value) && isUsable(question, value);
   const testID = `answer-${places[0].row}-${question.code}`;
@@ -26,21 +63,7 @@ function QuestionCard({ question, answers, month }) {
     <Card testID="import-question">
       <Box gap="md">
         <Column gap="sm" grow={desk}>
-          <Row wrap gap="xs">
-            {places.map((place, index) => (
-              <Badge
-                key={index}
-                label={placeLabel(t, place)}
-                tone={settled ? 'green' : 'amber'}
-                icon={settled && index === 0 ? 'check' : undefined}
-              />
-            ))}
-            {count > places.length && (
-              <Text size="small" color="secondary">
-                {t('imports.moreRows', { count: count - places.length })}
-              </Text>
-            )}
-          </Row>
+          <Places key={key} {...{ question, settled, testID }} />
           <Text>{message}</Text>
         </Column>
         <Column key={key} gap="xs" style={desk && styles.answer}>
