@@ -108,7 +108,6 @@ export default {
     publish: 'Report published',
     correct: 'Correction published',
     remove: 'Draft deleted',
-    retract: 'Report retracted',
   },
 
   conflict: {

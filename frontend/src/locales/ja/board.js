@@ -102,7 +102,6 @@ export default {
     publish: '収支報告を公開しました',
     correct: '訂正を公開しました',
     remove: '下書きを削除しました',
-    retract: '収支報告を取り消しました',
   },
 
   conflict: {

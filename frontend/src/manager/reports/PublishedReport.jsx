@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { DocumentCard } from '../../features/documents/DocumentCard';
 import { ReportPreview } from '../../features/reports/ReportPreview';
-import { showSuccess, useRefresh } from '../../hooks/useAction';
+import { useRefresh } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useText } from '../../hooks/useText';
 import { retractReport } from '../../services/board';
@@ -22,10 +22,7 @@ function RetractSheet({ report, name, onClose }) {
   const { t, month } = useText();
   const refresh = useRefresh();
   const form = useSchemaForm(withReason, { reason: '' });
-  async function retract({ reason }) {
-    await retractReport(report, reason).finally(() => refresh('reports'));
-    showSuccess(t('board.done.retract'));
-  }
+  const retract = ({ reason }) => retractReport(report, reason).finally(() => refresh('reports'));
   return (
     <FormSheet
       title={t('board.retractTitle')}
