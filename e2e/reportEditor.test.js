@@ -153,6 +153,23 @@ test('typing survives a bad amount, a failed save and a reload', async () => {
   await office.sees('Not started', 'board-row');
 });
 
+test('a save that fails its check goes to the field at fault, however far away', async () => {
+  const { manager, owner } = await addCompany();
+  const property = await addProperty(manager, owner);
+  await publishReport(manager, property, month, Array(30).fill(['rent', 1000]));
+  const office = await openEditor(manager, property);
+  const focusOn = (testId) => office.byId(testId).and(office.page.locator(':focus')).waitFor();
+  await office.tap('start-correction');
+  await office.tap('line-29');
+  await office.fill('line-29-amount', '1.5');
+  await office.tap('line-0');
+  await office.tap('report-correct');
+  await focusOn('line-29-amount');
+  await office.fill('line-29-amount', '1500');
+  await office.tap('report-correct');
+  await focusOn('field-reason');
+});
+
 test("a colleague's save is never overwritten without a choice", async () => {
   const { manager, owner } = await addCompany();
   const property = await addProperty(manager, owner);

@@ -20,4 +20,5 @@ export const useStyles = themedStyles(({ textScale }) => ({
   fill: { flex: 1, minWidth: 0 },
   controls: { justifyContent: 'flex-end' },
   shrink: { flexShrink: 1 },
+  pushedRight: { marginLeft: 'auto' },
 }));

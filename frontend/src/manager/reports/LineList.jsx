@@ -29,7 +29,7 @@ function errorsByLine(errors) {
   );
 }
 
-export function LineList({ sheet: { rooms, quotations }, lines, errors, edit, onAdd }) {
+export function LineList({ sheet: { rooms, quotations }, lines, errors, inputRefOf, edit, onAdd }) {
   const { t } = useText();
   const { desk } = useLayout();
   const { roomy } = useSpace();
@@ -84,7 +84,7 @@ export function LineList({ sheet: { rooms, quotations }, lines, errors, edit, on
           {shown.map(([index, line]) => (
             <LineRow
               key={line.key}
-              {...{ line, index, rooms }}
+              {...{ line, index, rooms, inputRefOf }}
               quotation={quotationsById.get(line.requestId)}
               errors={faults.get(index)}
               open={line.key === openKey || faults.has(index)}

@@ -40,7 +40,7 @@ function Direction({ category }) {
   return <Badge tone={TONES[direction]} label={useText().t(`terms.${direction}`)} />;
 }
 
-function LineFields({ line, index, rooms, errors, open, onChange, onNext }) {
+function LineFields({ line, index, rooms, errors, inputRefOf, open, onChange, onNext }) {
   const styles = useStyles();
   const { t } = useText();
   const { desk } = useLayout();
@@ -51,6 +51,7 @@ function LineFields({ line, index, rooms, errors, open, onChange, onNext }) {
     value: line[name],
     onChange: (value) => onChange(line.key, { [name]: value }),
     error: errors?.[name],
+    inputRef: inputRefOf(`lines.${index}.${name}`),
     style: styles[name],
     testID: `line-${index}-${name}`,
   });
@@ -144,9 +145,11 @@ export const LineRow = memo(function LineRow({ quotation, onOpen, onRemove, ...f
               {title}
             </Text>
             {amount === null ? (
-              <Text color="secondary">{t('board.noAmount')}</Text>
+              <Text color="secondary" style={styles.pushedRight}>
+                {t('board.noAmount')}
+              </Text>
             ) : (
-              <Yen bold amount={amount} />
+              <Yen bold amount={amount} style={styles.pushedRight} />
             )}
           </Row>
           <Row wrap>

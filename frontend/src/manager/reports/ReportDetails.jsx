@@ -73,7 +73,7 @@ function PdfField({ report, pdf, title, uploading, onUploading, onChange }) {
 }
 
 /** All of a report but its lines. */
-export function ReportDetails({ values, errors, edit, ...attaching }) {
+export function ReportDetails({ values, errors, inputRefOf, edit, ...attaching }) {
   const { t } = useText();
   const setter = (name) => (value) => edit(() => ({ [name]: value }));
   const field = (name) => ({
@@ -82,6 +82,7 @@ export function ReportDetails({ values, errors, edit, ...attaching }) {
     value: values[name],
     onChange: setter(name),
     error: errors[name],
+    inputRef: inputRefOf(name),
     testID: `field-${name}`,
   });
   const title = {
@@ -89,6 +90,7 @@ export function ReportDetails({ values, errors, edit, ...attaching }) {
     value: values.pdf?.title,
     onChange: (text) => edit(({ pdf }) => ({ pdf: { ...pdf, title: text } })),
     error: errors['pdf.title'],
+    inputRef: inputRefOf('pdf.title'),
     testID: 'field-pdf-title',
   };
   return (

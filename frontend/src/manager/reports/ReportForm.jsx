@@ -72,7 +72,7 @@ export function ReportForm({ sheet, frame, typing }) {
   const actions = useReportActions(sheet, typing, () =>
     navigation.popTo('Tabs', { screen: 'Reports', params: { month } }),
   );
-  const { errors, running } = actions;
+  const { errors, inputRefOf, running } = actions;
   const [preview, setPreview] = useState(null);
   const [uploading, setUploading] = useState(false);
   const correcting = report?.status === 'published';
@@ -127,14 +127,18 @@ export function ReportForm({ sheet, frame, typing }) {
           value={values.reason}
           onChange={(reason) => edit(() => ({ reason }))}
           error={errors.reason}
+          inputRef={inputRefOf('reason')}
           testID="field-reason"
         />
       )}
       {values.lines.length === 0 && <Starters sheet={sheet} onAdd={addLines} />}
-      <LineList {...{ sheet, errors, edit }} lines={values.lines} onAdd={addLines} />
+      <LineList {...{ sheet, errors, inputRefOf, edit }} lines={values.lines} onAdd={addLines} />
       <Quotations quotations={sheet.quotations} lines={values.lines} onAdd={addLines} />
       {tight && totals}
-      <ReportDetails {...{ report, values, errors, edit, uploading }} onUploading={setUploading} />
+      <ReportDetails
+        {...{ report, values, errors, inputRefOf, edit, uploading }}
+        onUploading={setUploading}
+      />
       {!desk && previewButton}
       {cramped && controls}
       {!correcting && (

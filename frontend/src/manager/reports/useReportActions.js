@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { totalsOf } from '#common/reportTotals.js';
 import { describeIssue } from '#common/schemas/fields.js';
 import { reportContent, withReason } from '#common/schemas/reports.js';
@@ -12,20 +12,29 @@ import { totalFacts } from '../parts/Totals';
 
 const correctedContent = reportContent.extend(withReason.shape);
 
-/** `check()` gives the content if the values pass. After a failed check, `errors` (by field path) follow the typing. */
+/**
+ * `check()` gives the content if the values pass. After a failed check, `errors` (by field path) follow the typing,
+ * and the first field at fault, which may be out of sight, takes the focus through `inputRefOf(path)`.
+ */
 function useChecks(schema, values) {
   const { t } = useText();
-  const [failed, setFailed] = useState(false);
+  const [firstIssue, setFirstIssue] = useState();
+  const input = useRef(null);
+  useEffect(() => void input.current?.focus(), [firstIssue]);
+  const inputRefOf = useCallback(
+    (path) => (path === firstIssue?.path.join('.') ? input : undefined),
+    [firstIssue],
+  );
   const errors = useMemo(() => {
-    const issues = (failed && schema.safeParse(values).error?.issues) || [];
+    const issues = (firstIssue && schema.safeParse(values).error?.issues) || [];
     return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), describeIssue(t, message)]));
-  }, [failed, schema, values, t]);
+  }, [firstIssue, schema, values, t]);
   function check() {
-    const { data, success } = schema.safeParse(values);
-    setFailed(!success);
+    const { data, error } = schema.safeParse(values);
+    setFirstIssue(error?.issues[0]);
     return data;
   }
-  return { check, errors };
+  return { check, errors, inputRefOf };
 }
 
 /** The editor's buttons. A failure leaves the typing as it is, and shows in `failure` and `errors`. */
@@ -36,7 +45,10 @@ export function useReportActions({ property, month, report }, typing, onFinished
   const refresh = useRefresh();
   const showReport = useShowReport();
   const correcting = report?.status === 'published';
-  const { check, errors } = useChecks(correcting ? correctedContent : reportContent, typing.values);
+  const { check, errors, inputRefOf } = useChecks(
+    correcting ? correctedContent : reportContent,
+    typing.values,
+  );
 
   const write = useMutation({
     mutationFn: ({ work }) => work(),
@@ -91,6 +103,7 @@ export function useReportActions({ property, month, report }, typing, onFinished
   return {
     check,
     errors: allErrors,
+    inputRefOf,
     failure: fieldFailure || (write.error?.temporary && write.error.message),
     running: write.isPending ? write.variables.name : null,
     save() {
