@@ -129,6 +129,12 @@ test('a retry after a lost reply succeeds and changes nothing', async () => {
   );
 });
 
+async function printedRecord({ id }) {
+  const path = join(server.variables.DATA_DIR, 'record.pdf');
+  await fs.writeFile(path, await manager.get(`/requests/${id}/record`));
+  return extractPdfText({ path, maxPages: 1, maxLength: Infinity });
+}
+
 test('a comment is stored, posted and printed as typed, and a blank one cannot reject', async () => {
   const { owner, send, messages } = await setUp();
   const bytes = await makePdf();
@@ -143,9 +149,7 @@ test('a comment is stored, posted and printed as typed, and a blank one cannot r
   socket.close();
   assert.equal((await messages('decision'))[0].text, COMMENT);
 
-  const path = join(server.variables.DATA_DIR, 'record.pdf');
-  await fs.writeFile(path, await manager.get(`/requests/${request.id}/record`));
-  const printed = await extractPdfText({ path, maxPages: 1, maxLength: Infinity });
+  const printed = await printedRecord(request);
   for (const text of [
     COMMENT,
     'Rejected by 佐藤',
@@ -153,6 +157,13 @@ test('a comment is stored, posted and printed as typed, and a blank one cannot r
     createHash('sha256').update(bytes).digest('hex'),
   ])
     assert.ok(printed.includes(text), text);
+});
+
+test('the record prints emoji', async () => {
+  const { owner, send } = await setUp();
+  const request = await send();
+  await decideRequest(owner, request, 'approved', 'お願いします🙏早めに');
+  assert.match(await printedRecord(request), /お願いします🙏早めに/);
 });
 
 test('pending requests come by due date, and an overdue one can be approved', async () => {

@@ -3,16 +3,18 @@ import { buffer } from 'node:stream/consumers';
 import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
-// Noto Sans JP has name characters such as 𠮷, which the app's own font lacks.
-const readFont = (weight) =>
-  openSync(
-    createRequire(import.meta.url).resolve(
-      `@expo-google-fonts/noto-sans-jp/${weight}/NotoSansJP_${weight}.ttf`,
-    ),
-  );
+const readFont = (file) => openSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/${file}`));
 
-// Each thread parses them once, which spares every document a good part of its time.
-const FONTS = { regular: readFont('400Regular'), bold: readFont('700Bold') };
+// Each thread parses them once, which spares every document a good part of its time. Noto Sans JP has name
+// characters such as 𠮷, which the app's own font lacks.
+const FONTS = {
+  regular: readFont('noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf'),
+  bold: readFont('noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf'),
+  emoji: readFont('noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
+};
+
+/** No font has a shape for a tab. */
+const printable = (value) => String(value ?? '').replaceAll('\t', ' ');
 
 const [INK, MUTED, BRAND, RULE, TINT] = ['#111827', '#4b5563', '#15803d', '#d1d5db', '#dcfce7'];
 const PADDING = 4;
@@ -34,7 +36,7 @@ function drawTable(pdf, { columns, rows }) {
     size * Math.min(1, (width - 2 * PADDING) / (pdf.font(src).widthOfString(text) + 1));
   const cellsOf = ({ cells, bold }, style) =>
     cells.map((cell, index) => {
-      const [text, src, { right }] = [String(cell ?? ''), bold ? 'bold' : 'regular', columns[index]];
+      const [text, src, { right }] = [printable(cell), bold ? 'bold' : 'regular', columns[index]];
       return {
         text,
         align: { x: right ? 'right' : 'left' },
@@ -51,6 +53,16 @@ function drawTable(pdf, { columns, rows }) {
       ...rows.map((row) => cellsOf(row)),
     ],
   });
+}
+
+/** Emoji have a font of their own. A line ends in the text's font, which sets its height. */
+function drawText(pdf, text) {
+  for (const line of printable(text).split(/\r?\n/)) {
+    const runs = `${line} `.split(/([\p{RGI_Emoji}[\p{Emoji}--\p{ASCII}]]+)/v);
+    for (const [index, run] of runs.entries())
+      if (run)
+        pdf.font(index % 2 ? 'emoji' : 'regular', 10).text(run, { continued: index < runs.length - 1 });
+  }
 }
 
 /** A heading starts a new page unless there is room under it for a table's first rows. */
@@ -70,10 +82,10 @@ function drawBlock(pdf, block) {
         defaultStyle: CELL,
         data: block.facts.map(([label, value]) => [
           { text: label, textColor: MUTED },
-          { text: String(value), textColor: INK },
+          { text: printable(value), textColor: INK },
         ]),
       });
-  else pdf.font('regular').fontSize(10).text(block.text);
+  else drawText(pdf, block.text);
 }
 
 export default function drawPdf({ title, blocks, landscape }) {
