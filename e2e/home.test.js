@@ -50,3 +50,23 @@ test('the month that Home opens stays on one line under large text', async () =>
     assert.equal(Math.floor(lines), 1);
   }
 });
+
+test('a screen that breaks offers a retry, and leaves the rest of the app working', async () => {
+  const owner = await app.addOwner(manager);
+  await publishReport(manager, await addProperty(manager, owner), '2025-03', [['rent', 80000]]);
+  const phone = await app.open(owner, {
+    path: 'reports',
+    serviceWorkers: 'block',
+    prepare: (context) =>
+      context.route('**/reports/ledger/2025*', (route) =>
+        route.fulfill({ json: { stamp: 'x', reports: 1 } }),
+      ),
+  });
+  await phone.sees('Something went wrong on this screen');
+  await phone.stopIntercepting();
+  await phone.tap('tab-home');
+  await phone.sees('¥80,000', 'home-net');
+  await phone.tap('tab-reports');
+  await phone.tapText('Retry');
+  await phone.sees('¥80,000', 'report-net');
+});

@@ -60,6 +60,19 @@ export function Skeleton({ rows = 4 }) {
   );
 }
 
+export function LoadFailure({ hint, onRetry }) {
+  const { t } = useText();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="red"
+      title={t('app.loadFailed')}
+      hint={hint}
+      action={{ icon: 'refresh', label: t('app.retry'), onPress: () => onRetry() }}
+    />
+  );
+}
+
 /** A query's data once it has some, even from an earlier sync. Until then a skeleton, or why there is none. */
 export function Loaded({ query, rows, children }) {
   const { t } = useText();
@@ -77,15 +90,7 @@ export function Loaded({ query, rows, children }) {
       />
     );
   if (!error || isFetching) return <Skeleton rows={rows} />;
-  return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="red"
-      title={t('app.loadFailed')}
-      hint={error.message}
-      action={{ icon: 'refresh', label: t('app.retry'), onPress: () => refetch() }}
-    />
-  );
+  return <LoadFailure hint={error.message} onRetry={refetch} />;
 }
 
 /** A row in place of a record that is not here yet. One that failed to load is asked for again when tapped. */

@@ -8,6 +8,7 @@ import { useUser } from '../contexts/SessionContext';
 import { useLayout } from '../hooks/useLayout';
 import { useText } from '../hooks/useText';
 import { OfflineReserve } from './OfflineReserve';
+import { ScreenGuard } from './ScreenGuard';
 import { SCREENS } from './screens';
 import { SideRail, TabBar } from './TabBar';
 import { useStyles } from './TabBar.styles';
@@ -15,7 +16,10 @@ import { TABS } from './tabs';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-const NO_HEADER = { headerShown: false };
+const FRAMING = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenGuard>{children}</ScreenGuard>,
+};
 
 function screensOf(role) {
   const tabNames = TABS[role].map(({ name }) => name);
@@ -42,7 +46,7 @@ function linkingOf(role) {
 function Tabs() {
   const { desk } = useLayout();
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => !desk && <TabBar {...props} />}>
+    <Tab.Navigator {...FRAMING} tabBar={(props) => !desk && <TabBar {...props} />}>
       {screensOf(useUser().role).tabs.map(([name, { component }]) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
@@ -72,7 +76,7 @@ export function AppNavigator() {
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ formatter: () => t('terms.appName') }}
     >
-      <Stack.Navigator screenOptions={NO_HEADER} layout={(props) => <Shell {...props} />}>
+      <Stack.Navigator {...FRAMING} layout={(props) => <Shell {...props} />}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(role).stacked.map(([name, { component }]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -24,6 +24,7 @@ export default {
   optional: '{{label}} (optional)',
   noMatches: 'No matches',
   loading: 'Loading',
+  screenBroke: 'Something went wrong on this screen. Messages and answers that you have sent are safe.',
   loadFailed: 'This could not be loaded',
   tapToRetry: 'This could not be loaded. Tap to try again.',
   fullTitle: 'Full title',

@@ -24,6 +24,7 @@ export default {
   optional: '{{label}}（任意）',
   noMatches: '該当するものがありません',
   loading: '読み込み中',
+  screenBroke: 'この画面で問題が発生しました。送信したメッセージや回答には影響ありません。',
   loadFailed: '読み込めませんでした',
   tapToRetry: '読み込めませんでした。押すと再読み込みします。',
   fullTitle: 'タイトル全文',
