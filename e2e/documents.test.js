@@ -62,7 +62,7 @@ test('an owner renames and moves a document, and the manager’s folders follow'
   await phone.tap('filing-property-general');
   await phone.tap('filing-type-contract');
   await phone.checkAccess();
-  await phone.tap('sheet-save');
+  await Promise.all([phone.sees('Saved', 'toast'), phone.tap('sheet-save')]);
   await phone.sees('Moved from Property A › Quotation to General › Contract', 'document-history');
   await phone.sees('Renamed from “scan0001” to “管理委託契約書”', 'document-history');
   assert.equal(await phone.byId('document-recall').count(), 0);

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useConfirm } from '../contexts/DialogContext';
 import { discardQuestion } from '../hooks/useDiscardGuard';
 import { useReloadGuard } from '../hooks/useReloadGuard';
@@ -12,10 +13,13 @@ export function FormSheet({ title, form, submitLabel, danger, onSave, onSaved, o
   const { t } = useText();
   const confirm = useConfirm();
   useReloadGuard(form.dirty);
+  // A toast shown any sooner would appear in the sheet, and go with it.
+  const afterClosing = useRef(null);
+  useEffect(() => () => void afterClosing.current?.(), []);
   const save = form.submit(async (values) => {
     await onSave(values);
+    afterClosing.current = onSaved;
     onClose();
-    onSaved?.();
   });
   async function close() {
     if (!form.dirty || (await confirm(discardQuestion(t)))) onClose();
