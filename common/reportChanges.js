@@ -1,5 +1,6 @@
 import { groupBy, unique } from './collections.js';
-import { sumAmounts } from './reportTotals.js';
+import { sumAmounts, totalsOf } from './reportTotals.js';
+import { DETAILS } from './schemas/reports.js';
 
 const itemOf = ({ roomId, category, label }) => JSON.stringify([roomId, category, label]);
 const memosOf = (lines) =>
@@ -22,4 +23,19 @@ export function changesBetween(oldLines, newLines) {
     const [roomId, category, label] = JSON.parse(item);
     return [{ roomId, category, label, before, after, ...(reworded && { memo: newMemo }) }];
   });
+}
+
+/** What an owner is told about the step from one revision to the next. */
+export function correctionOf(before, after) {
+  return {
+    reason: after.reason,
+    publishedAt: after.publishedAt,
+    net: { before: totalsOf(before.lines).net, after: totalsOf(after.lines).net },
+    changes: changesBetween(before.lines, after.lines),
+    details: DETAILS.filter((field) => before[field] !== after[field]).map((field) => ({
+      field,
+      before: before[field],
+      after: after[field],
+    })),
+  };
 }

@@ -208,6 +208,11 @@ test('a published report is corrected, retracted and then made afresh', async ()
   await office.tap('report-correct');
   await office.sees('Please fill this in');
   await office.fill('field-reason', '入金の計上もれ');
+  await office.tap('report-preview');
+  await office.sees('入金の計上もれ', 'preview');
+  await office.sees(/Rent.*¥1,000.*¥2,000/s, 'report-change');
+  assert.equal(await office.byId('report-change').count(), 2);
+  await office.tap('sheet-close');
   await office.tap('report-correct');
   await office.confirm();
   await office.sees('Corrected', 'board-row');

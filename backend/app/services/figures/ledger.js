@@ -1,9 +1,8 @@
 // What the app keeps, so that it can show any scope and month of one owner without asking again.
 import { createHash } from 'node:crypto';
 import { groupBy, pick } from '#common/collections.js';
-import { changesBetween } from '#common/reportChanges.js';
+import { correctionOf } from '#common/reportChanges.js';
 import { packReports } from '#common/reportPacking.js';
-import { totalsOf } from '#common/reportTotals.js';
 import { monthsOfYear } from '#common/reportYear.js';
 import { DETAILS } from '#common/schemas/reports.js';
 import { readLinesOf, selectPublished, selectReportable } from '../../models/publishedReports.js';
@@ -45,20 +44,6 @@ async function readRevisions(ctx, reports) {
     .orderBy('revision')
     .execute();
   return groupBy(revisions, ({ reportId }) => reportId);
-}
-
-function correctionOf(before, after) {
-  return {
-    reason: after.reason,
-    publishedAt: after.publishedAt,
-    net: { before: totalsOf(before.lines).net, after: totalsOf(after.lines).net },
-    changes: changesBetween(before.lines, after.lines),
-    details: DETAILS.filter((field) => before[field] !== after[field]).map((field) => ({
-      field,
-      before: before[field],
-      after: after[field],
-    })),
-  };
 }
 
 /** The report with its latest lines, and its corrections, newest first. */

@@ -37,7 +37,7 @@ function Change({ title, hint, before, after, format = formatYen }) {
   );
 }
 
-function Correction({ property, correction: { publishedAt, reason, net, changes, details } }) {
+export function Correction({ property, correction: { publishedAt, reason, net, changes, details } }) {
   const { t, day, instantDay } = useText();
   const formats = { note: String, remittanceDate: day };
   return (

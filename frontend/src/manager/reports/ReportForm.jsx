@@ -149,7 +149,7 @@ export function ReportForm({ sheet, frame, typing }) {
       )}
       {preview && (
         <Sheet title={t('board.previewTitle')} onClose={() => setPreview(null)} testID="preview">
-          <ReportPreview {...preview} {...{ property, rooms, month }} />
+          <ReportPreview {...preview} {...{ property, rooms, month }} corrects={correcting && report} />
         </Sheet>
       )}
     </Screen>
