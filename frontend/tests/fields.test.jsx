@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 import { DateField } from '../src/components/fields/DateField';
 import { Segmented } from '../src/components/fields/Segmented';
 import { SelectField } from '../src/components/fields/SelectField';
+import { StatusFilter } from '../src/features/requests/StatusFilter';
 import { ON_IOS, show } from './support/show';
 
 const onChange = jest.fn();
@@ -27,13 +28,29 @@ test('a date comes back from the system’s picker as the day that was chosen', 
   expect(onChange.mock.calls).toEqual([['2025-03-31']]);
 });
 
-test('short choices use the segmented control', async () => {
-  await show(<Segmented label="Scope" options={optionsOf('All', 'Room')} value={0} onChange={onChange} />);
+function chooseSegment(index, label) {
   expect(screen.queryByRole('radio')).toBeNull();
   if (ON_IOS)
-    act(() => nativeView(/SegmentedControl/).props.onChange({ nativeEvent: { selectedSegmentIndex: 1 } }));
-  else fireEvent.press(screen.getByText('Room'));
+    act(() =>
+      nativeView(/SegmentedControl/).props.onChange({ nativeEvent: { selectedSegmentIndex: index } }),
+    );
+  else fireEvent.press(screen.getByText(label));
+}
+
+test('short choices use the segmented control', async () => {
+  await show(<Segmented label="Scope" options={optionsOf('All', 'Room')} value={0} onChange={onChange} />);
+  chooseSegment(1, 'Room');
   expect(onChange.mock.calls).toEqual([[1]]);
+});
+
+test('so do the statuses of requests, with their counts', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 440, fontScale: 1 } });
+  const counts = { pending: 2, approved: 1, rejected: 3, withdrawn: 0 };
+  await show(<StatusFilter value="pending" counts={counts} onChange={onChange} />);
+  chooseSegment(2, 'Rejected 3');
+  expect(onChange.mock.calls).toEqual([['rejected']]);
+  act(() => Dimensions.set({ window }));
 });
 
 test('choices too long for it become chips', async () => {

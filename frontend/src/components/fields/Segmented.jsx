@@ -30,16 +30,17 @@ const AROUND_FOUR_LABELS = 8 * space.md + 4 * space.sm + 2 * space.lg;
 
 /**
  * One choice among a few `{value, label}`. Phones use the system control while the labels fit it. Otherwise, and
- * on web, where that control tells screen readers nothing, the choices are chips that wrap. Each is `${testID}-${value}`.
+ * on web, where that control tells screen readers nothing, the choices are chips that wrap, each `${testID}-${value}`,
+ * or the caller's own `children`.
  */
-export function Segmented({ options, value, onChange, testID, ...frame }) {
+export function Segmented({ options, value, onChange, testID, children, ...frame }) {
   const styles = useStyles();
   const { colors, font, dark, textScale } = useTheme();
   const { width, scale } = useLayout();
-  const longest = Math.max(...options.map(({ label }) => label.length));
-  const fits = longest * fontSize.small * scale < (width * 0.8) / options.length;
-  const inOneRow = widthOfText(options.map(({ label }) => label).join(''), fontSize.small * scale);
-  const inPairs = options.length === 4 && inOneRow + AROUND_FOUR_LABELS > width;
+  const widths = options.map(({ label }) => widthOfText(label, fontSize.small * scale));
+  const fits = (Math.max(...widths) + space.sm) * options.length < width - 2 * space.lg;
+  const inPairs =
+    options.length === 4 && widths.reduce((sum, each) => sum + each, AROUND_FOUR_LABELS) > width;
   // On Android the control applies the system's font scale itself.
   const size = fontSize.small * (Platform.OS === 'ios' ? scale : textScale);
   const lettering = (color) => ({ ...font.bold, fontSize: size, color });
@@ -59,18 +60,20 @@ export function Segmented({ options, value, onChange, testID, ...frame }) {
           testID={testID}
         />
       ) : (
-        <View role="radiogroup" aria-label={frame.label} style={styles.track}>
-          {options.map((option) => (
-            <Chip
-              key={option.value}
-              label={option.label}
-              chosen={option.value === value}
-              onPress={() => onChange(option.value)}
-              style={inPairs && styles.paired}
-              testID={`${testID}-${option.value}`}
-            />
-          ))}
-        </View>
+        (children ?? (
+          <View role="radiogroup" aria-label={frame.label} style={styles.track}>
+            {options.map((option) => (
+              <Chip
+                key={option.value}
+                label={option.label}
+                chosen={option.value === value}
+                onPress={() => onChange(option.value)}
+                style={inPairs && styles.paired}
+                testID={`${testID}-${option.value}`}
+              />
+            ))}
+          </View>
+        ))
       )}
     </FieldFrame>
   );

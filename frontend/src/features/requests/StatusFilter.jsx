@@ -1,4 +1,5 @@
 import { REQUEST_STATUSES } from '#common/enums.js';
+import { Segmented } from '../../components/fields/Segmented';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -8,8 +9,8 @@ import { useStyles } from './requests.styles';
 
 const ROOM_FOR_FOUR = 360;
 
-/** The four statuses, each with its count. All stay in sight, since a bar that scrolls sideways is easily missed. */
-export function StatusFilter({ value, counts, onChange }) {
+/** All four stay in sight, since a bar that scrolls sideways is easily missed. */
+function Tiles({ value, counts, onChange }) {
   const styles = useStyles();
   const { t } = useText();
   const { width, scale } = useLayout();
@@ -40,5 +41,19 @@ export function StatusFilter({ value, counts, onChange }) {
         );
       })}
     </Row>
+  );
+}
+
+/** The four statuses, each with its count. */
+export function StatusFilter({ value, counts, onChange }) {
+  const { t } = useText();
+  const options = REQUEST_STATUSES.map((status) => ({
+    value: status,
+    label: `${t(`terms.requestStatus.${status}`)} ${counts?.[status] ?? '–'}`,
+  }));
+  return (
+    <Segmented bare label={t('requests.status')} {...{ options, value, onChange }} testID="filter">
+      <Tiles {...{ value, counts, onChange }} />
+    </Segmented>
   );
 }
