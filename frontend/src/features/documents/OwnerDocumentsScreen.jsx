@@ -4,9 +4,8 @@ import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { useUser } from '../../contexts/SessionContext';
 import { useFolders, useUnopenedDocuments } from '../../hooks/useDocuments';
-import { useOwners } from '../../hooks/useOwners';
+import { useOwnerName } from '../../hooks/useOwners';
 import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
 import { space } from '../../styles/theme';
@@ -19,8 +18,7 @@ import { Shelf } from './Shelf';
 export function OwnerDocumentsScreen({ route }) {
   const ownerId = route.params?.ownerId;
   const { t } = useText();
-  const { role } = useUser();
-  const owner = useOwners({ enabled: role === 'manager' }).data?.find(({ id }) => id === ownerId);
+  const ownerName = useOwnerName(ownerId);
   const { q, field } = useSearch();
   const [archiving, setArchiving] = useState(false);
   const folders = useFolders(ownerId);
@@ -35,7 +33,7 @@ export function OwnerDocumentsScreen({ route }) {
   return (
     <Screen
       title={t('app.tabs.documents')}
-      subtitle={owner?.displayName}
+      subtitle={ownerName}
       toolbar={<SearchField label={t('documents.search')} {...field} />}
       actions={[shelves.length > 0 && { ...archive, testID: 'archive' }]}
       scroll={false}

@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useUser } from '../../contexts/SessionContext';
 import { useLayout } from '../../hooks/useLayout';
-import { useOwners } from '../../hooks/useOwners';
+import { useOwnerName } from '../../hooks/useOwners';
 import { useRequestCounts, useRequests } from '../../hooks/useRequests';
 import { useSearch } from '../../hooks/useSearch';
 import { useText } from '../../hooks/useText';
@@ -18,7 +18,7 @@ import { StatusFilter } from './StatusFilter';
 
 function OwnerFilter({ ownerId, onClear }) {
   const { t } = useText();
-  const name = useOwners().data?.find(({ id }) => id === ownerId)?.displayName ?? '';
+  const name = useOwnerName(ownerId) ?? '';
   return (
     <Notice icon="filter-outline" message={t('requests.onlyOwner', { name })}>
       <Button variant="secondary" label={t('requests.allOwners')} onPress={onClear} testID="all-owners" />
