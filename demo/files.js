@@ -49,15 +49,11 @@ export function demoFiles(ctx, actor) {
         cells: [name, formatYen(price)],
         bold: index === items.length,
       }));
-      return {
-        amount,
-        documents: [
-          await document(title, [['工事場所', place]], {
-            columns: [{ title: '品名' }, { title: '金額', width: 120, right: true }],
-            rows,
-          }),
-        ],
-      };
+      const attachment = await document(title, [['工事場所', place]], {
+        columns: [{ title: '品名' }, { title: '金額', width: 120, right: true }],
+        rows,
+      });
+      return { amount, documents: [{ ...attachment, docType: 'quotation' }] };
     },
     heaterPhoto: async () =>
       upload(await sharp(Buffer.from(WATER_HEATER)).jpeg().toBuffer(), '給湯器.jpg', 'photo'),
