@@ -1,11 +1,11 @@
-import { foldText, searchWords } from './text.js';
+import { foldText, formsOf, searchWords } from './text.js';
 
 /** A character with the voicing marks that fold into it, as in ｶﾞ. */
 const CHARACTER = /.[\u3099\u309A\uFF9E\uFF9F]?/gsu;
 
 /** Cuts `text`, unchanged, into `{text, matches}` parts, by where a search for `query` finds its words. */
 export function splitByMatches(text, query) {
-  const words = searchWords(query);
+  const words = searchWords(query).flatMap(formsOf);
   if (words.length === 0) return [{ text, matches: false }];
 
   let folded = '';

@@ -1,3 +1,6 @@
+import { unique } from './collections.js';
+import { groupDigits } from './yen.js';
+
 const KATAKANA_TO_HIRAGANA = 0x60;
 
 /** Names keep old forms that few people can type. */
@@ -34,8 +37,14 @@ export const searchTextOf = (...parts) =>
 
 export const searchWords = (query = '') => foldText(query).split(/\s+/).filter(Boolean);
 
+/** The ways in which a search word may be written: 176000 is also 176,000, and the reverse. */
+export function formsOf(word) {
+  const plain = word.replace(/(?<=\d),(?=\d{3})/g, '');
+  return unique([word, plain, plain.replace(/\d+/g, groupDigits)]);
+}
+
 export const matchesSearch = (searchText, query) =>
-  searchWords(query).every((word) => searchText.includes(word));
+  searchWords(query).every((word) => formsOf(word).some((form) => searchText.includes(form)));
 
 /** Ordering these keys by code unit sorts names naturally: 101, 102, 1001. */
 export const sortKeyOf = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));

@@ -58,6 +58,16 @@ test('a new title is searched together with the text', async () => {
   assert.deepEqual(await titlesFor('稼働率 満室'), []);
 });
 
+test('an amount is found with or without its commas, in a title or a text', async () => {
+  const bytes = await makePdf('書面', `${'屋上の防水工事。'.repeat(12)}合計 ¥1,176,000`);
+  await sendDocument(manager, owner, { title: '内金 50000円', bytes });
+  await eventually(async () => (await titlesFor('防水')).length > 0);
+  assert.deepEqual(await titlesFor('50,000'), ['内金 50000円']);
+  assert.deepEqual(await titlesFor('1176001'), []);
+  for (const q of ['1176000', '1,176,000', '50,000 １１７６０００'])
+    assert.match((await owner.all('/documents', { q }))[0].excerpt, /合計¥1,176,000/, q);
+});
+
 test('a broken PDF is still found by its title', async () =>
   assert.deepEqual(await titlesFor('壊れた'), ['壊れたファイル']));
 

@@ -25,6 +25,14 @@ test('a name’s old kanji are found by the everyday ones, and the reverse', () 
   assert.ok(matchesSearch(searchTextOf('渡辺'), '渡邊'));
 });
 
+test('an amount is found with or without its commas', () => {
+  const record = searchTextOf('請求 1,176,000円', '内金 50000円');
+  assert.deepEqual(
+    ['1176000円', '５０，０００', '1176001'].map((query) => matchesSearch(record, query)),
+    [true, true, false],
+  );
+});
+
 test('an ideographic space is blank', () => {
   assert.deepEqual(['\u3000\n', null, ' a'].map(isBlank), [true, true, false]);
 });

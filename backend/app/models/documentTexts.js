@@ -3,8 +3,8 @@
 import { crc32 } from 'node:zlib';
 import { sql } from 'kysely';
 import { unique } from '#common/collections.js';
-import { foldText } from '#common/text.js';
-import { among, contains, insertRow, updateRow } from './rows.js';
+import { foldText, formsOf } from '#common/text.js';
+import { among, insertRow, matchesWord, updateRow } from './rows.js';
 
 const EXCERPT = { lead: 16, length: 70 };
 
@@ -70,12 +70,17 @@ export async function reindexText(tx, document) {
 const ownText = (columns) =>
   sql`select ${columns} from "documentTexts" where number = documents."textNumber"`;
 
+/** What the index holds for a text with `word` in it, whichever form that has. */
+function gramsOf(word) {
+  const characters = [...word];
+  const grams = characters.length > 1 ? pairsOf(characters) : characters;
+  const forms = formsOf(word);
+  return grams.filter((gram) => forms.every((form) => form.includes(gram)));
+}
+
 /** A condition on `documents`: going by the index, its title and text may hold all `words` between them. */
 export function mayHoldWords(ctx, ownerId, words) {
-  const grams = words
-    .map((word) => [...word])
-    .flatMap((characters) => (characters.length > 1 ? pairsOf(characters) : characters));
-  const tokens = tokensOf(ownerId, grams);
+  const tokens = tokensOf(ownerId, words.flatMap(gramsOf));
   // Shown a common word, PostgreSQL would split every row's grams instead of using the index. A subquery hides it.
   const candidates =
     ctx.engine === 'postgres'
@@ -86,16 +91,17 @@ export function mayHoldWords(ctx, ownerId, words) {
 }
 
 /** A condition on `documents`: its text holds `word`. */
-export const holdsWord = (ctx, word) => sql`(${ownText(contains(ctx, 'documentTexts.searchText', word))})`;
+export const holdsWord = (ctx, word) => sql`(${ownText(matchesWord(ctx, 'documentTexts.searchText', word))})`;
 
 /** A column for `documents`: its text around the first of `words` that its title lacks. */
 export function excerptAround(ctx, words) {
   const [position, larger] = ctx.engine === 'postgres' ? ['strpos', 'greatest'] : ['instr', 'max'];
-  const word = sql`case ${sql.join(
-    words.map((each) => sql`when not ${contains(ctx, 'documents.searchText', each)} then ${each}`),
-    sql` `,
-  )} end`;
-  const found = sql`${sql.raw(position)}("documentTexts"."searchText", ${word})`;
-  const start = sql`${sql.raw(larger)}(1, ${found} - ${sql.lit(EXCERPT.lead)})`;
+  const before = (form) =>
+    sql`${sql.raw(position)}("documentTexts"."searchText", ${form}) - ${sql.lit(EXCERPT.lead)}`;
+  const cases = words.map(
+    (word) => sql`when not ${matchesWord(ctx, 'documents.searchText', word)}
+      then ${sql.raw(larger)}(1, ${sql.join(formsOf(word).map(before))})`,
+  );
+  const start = sql`case ${sql.join(cases, sql` `)} end`;
   return sql`(${ownText(sql`substr(text, ${start}, ${sql.lit(EXCERPT.length)})`)})`;
 }

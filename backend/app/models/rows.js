@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { chunks } from '#common/collections.js';
-import { searchWords } from '#common/text.js';
+import { formsOf, searchWords } from '#common/text.js';
 
 const ROWS_AT_ONCE = 2000;
 
@@ -75,10 +75,17 @@ export const among = (ctx, column, values) =>
 export const contains = (ctx, column, word) =>
   sql`${sql.raw(ctx.engine === 'postgres' ? 'strpos' : 'instr')}(${sql.ref(column)}, ${word}) > 0`;
 
+/** A condition that `column` holds a search word in any of its forms. */
+export const matchesWord = (ctx, column, word) =>
+  sql`(${sql.join(
+    formsOf(word).map((form) => contains(ctx, column, form)),
+    sql` or `,
+  )})`;
+
 /** Keeps the rows in which every word of `q` is in one of these `searchTextOf` columns. Takes one column or a list. */
 export const searching = (ctx, query, columns, q) =>
   searchWords(q).reduce(
     (narrowed, word) =>
-      narrowed.where((eb) => eb.or([columns].flat().map((column) => contains(ctx, column, word)))),
+      narrowed.where((eb) => eb.or([columns].flat().map((column) => matchesWord(ctx, column, word)))),
     query,
   );

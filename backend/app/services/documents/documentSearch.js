@@ -3,7 +3,7 @@ import { searchWords } from '#common/text.js';
 import { NEWEST_FIRST, selectDocuments } from '../../models/documents.js';
 import { excerptAround, holdsWord, mayHoldWords } from '../../models/documentTexts.js';
 import { readPage } from '../../models/pages.js';
-import { contains, searching } from '../../models/rows.js';
+import { matchesWord, searching } from '../../models/rows.js';
 import { documentResourceFor } from '../../resources/document.js';
 
 /** Begins the cursor once the matching titles have run out. */
@@ -11,7 +11,7 @@ const IN_TEXT = 'text.';
 
 /** Documents that have every word, but only if their text is counted. */
 function matchingByText(ctx, documents, ownerId, words) {
-  const inTitle = (word) => contains(ctx, 'documents.searchText', word);
+  const inTitle = (word) => matchesWord(ctx, 'documents.searchText', word);
   return documents
     .where(mayHoldWords(ctx, ownerId, words))
     .where((eb) => eb.not(eb.and(words.map(inTitle))))
